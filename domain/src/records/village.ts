@@ -1,0 +1,25 @@
+import type { MultiPolygon } from 'geojson';
+import type { Coordinates } from './common';
+
+/** The options that staff edit in the app, as opposed to the server's environment settings. */
+export interface CouncilOptions {
+  cleanup_items: string[];
+  cleanup_exclusions: string;
+  cleanup_instructions: string;
+  retention_months: number | null;
+  version: number;
+}
+
+export type LibraryAccess = { mode: 'search' } | { mode: 'link'; search_url: string } | { mode: 'none' };
+
+export interface Village extends CouncilOptions {
+  name: string;
+  council_name: string;
+  public_url: string;
+  time_zone: string;
+  centre: Coordinates;
+  boundary: MultiPolygon | null;
+  map_tile_url: string | null;
+  map_attribution: string | null;
+  library: LibraryAccess;
+}

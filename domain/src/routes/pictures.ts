@@ -1,0 +1,22 @@
+import * as v from 'valibot';
+import { LIMITS } from '../limits';
+import { PICTURE_WIDTHS } from '../rules/picture-size';
+import { defineRoutes, describeJsonReply, FILE_REPLY } from './route';
+
+export const pictureRoutes = defineRoutes({
+  upload: {
+    method: 'POST',
+    path: '/staff/pictures',
+    access: 'staff',
+    upload: { field: 'file', maxBytes: LIMITS.staffImageBytes },
+    status: 201,
+    reply: describeJsonReply<{ url: string }>(),
+  },
+  get: {
+    method: 'GET',
+    path: '/pictures/:id',
+    access: 'public',
+    query: v.object({ width: v.optional(v.picklist(PICTURE_WIDTHS.map(String))) }),
+    reply: FILE_REPLY,
+  },
+});

@@ -1,0 +1,22 @@
+import type { PublicListName, PublicRecords } from '../lists/names';
+import type { Village } from '../records/village';
+import { defineRoutes, describeJsonReply, type Route } from './route';
+
+export const publicRoutes = defineRoutes({
+  getHealth: {
+    method: 'GET',
+    path: '/health',
+    access: 'public',
+    reply: describeJsonReply<{ status: 'ok' }>(),
+  },
+  getVillage: { method: 'GET', path: '/village', access: 'public', reply: describeJsonReply<Village>() },
+});
+
+export function getPublicListRoute<Name extends PublicListName>(listName: Name) {
+  return {
+    method: 'GET',
+    path: `/${listName}` as `/${PublicListName}`,
+    access: 'public',
+    reply: describeJsonReply<PublicRecords[Name][]>(),
+  } as const satisfies Route;
+}

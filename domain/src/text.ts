@@ -1,0 +1,27 @@
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en');
+}
+
+/** Returns "1 report" or "2 reports". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** Returns "A", "A and B" or "A, B and C". Hermes lacks `Intl.ListFormat`. */
+export function formatList(items: readonly string[]): string {
+  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Removes case, diacritics, apostrophes and repeated whitespace, for comparison. */
+export function normalizeText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]|['‘’ʼ`]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .toLowerCase();
+}

@@ -1,0 +1,59 @@
+import { TZDateMini } from '@date-fns/tz/date/mini';
+import { tzOffset } from '@date-fns/tz/tzOffset';
+import type { CalendarDate, ClockTime, Timestamp } from '../records/common';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** The current instant and the village's IANA time zone: the input of every time-dependent rule. */
+export interface VillageTime {
+  now: Date;
+  timeZone: string;
+}
+
+function toLocalIsoString(instant: Date | Timestamp, timeZone: string): string {
+  const date = new Date(instant);
+  return new Date(date.getTime() + tzOffset(timeZone, date) * MINUTE_MS).toISOString();
+}
+
+export function toCalendarDate(instant: Date | Timestamp, timeZone: string): CalendarDate {
+  return toLocalIsoString(instant, timeZone).slice(0, 10);
+}
+
+export function toClockTime(instant: Date | Timestamp, timeZone: string): ClockTime {
+  return toLocalIsoString(instant, timeZone).slice(11, 16);
+}
+
+export function toTimestamp(date: CalendarDate, time: ClockTime, timeZone: string): Timestamp {
+  const [year = NaN, month = NaN, day = NaN] = date.split('-').map(Number);
+  const [hour = NaN, minute = NaN] = time.split(':').map(Number);
+  return new Date(new TZDateMini(year, month - 1, day, hour, minute, timeZone).getTime()).toISOString();
+}
+
+export function getToday({ now, timeZone }: VillageTime): CalendarDate {
+  return toCalendarDate(now, timeZone);
+}
+
+export function getStartOfDay(date: CalendarDate, timeZone: string): Timestamp {
+  return toTimestamp(date, '00:00', timeZone);
+}
+
+// A CalendarDate parses as UTC midnight, so the arithmetic below never meets a DST transition.
+
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+/** Returns 1 for Monday through 7 for Sunday. */
+export function getIsoWeekday(date: CalendarDate): number {
+  return new Date(date).getUTCDay() || 7;
+}
+
+export function isCalendarDate(text: string): boolean {
+  return /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(Date.parse(text)) && addDays(text, 0) === text;
+}
