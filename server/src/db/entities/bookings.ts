@@ -1,0 +1,41 @@
+import type { CleanupBooking, CollectionDate } from '@fingerpost/domain/records/bookings';
+import type { Owner } from '@fingerpost/domain/records/owner';
+import { EntitySchema } from 'typeorm';
+import {
+  allowNull,
+  date,
+  integer,
+  ownerColumns,
+  primaryUuid,
+  text,
+  timestamp,
+  uuid,
+  versionedColumns,
+} from './columns';
+
+export const collectionDateEntity = new EntitySchema<CollectionDate>({
+  name: 'collection_dates',
+  columns: { ...versionedColumns, date, slots: integer, booked: integer },
+});
+
+export interface BookingRow extends CleanupBooking, Owner {
+  /** A hash of the submitted content, which tells a retry from a reused id. */
+  request_hash: string | null;
+}
+
+export const bookingEntity = new EntitySchema<BookingRow>({
+  name: 'bookings',
+  columns: {
+    id: primaryUuid,
+    ...ownerColumns,
+    reference: text,
+    address: text,
+    collection_date_id: uuid,
+    items: { ...text, array: true },
+    volume_m3: integer,
+    status: text,
+    cancellation_reason: allowNull(text),
+    request_hash: allowNull(text),
+    created_at: timestamp,
+  },
+});

@@ -1,0 +1,11 @@
+import type { ConnectionName, ConnectionState } from '@fingerpost/domain/records/connections';
+import { connectionStateEntity } from '../entities/council';
+import type { Transaction } from '../executor';
+
+export async function updateConnectionState(
+  { manager }: Transaction,
+  name: ConnectionName,
+  values: Partial<ConnectionState>,
+): Promise<void> {
+  await manager.update(connectionStateEntity, { name }, values);
+}

@@ -1,0 +1,34 @@
+import type { Profile } from '@fingerpost/domain/records/account';
+import { profileEntity } from '../entities/account';
+import type { Executor, Transaction } from '../executor';
+
+export function lockProfile({ manager }: Executor, id: string): Promise<Profile | null> {
+  return manager.findOne(profileEntity, { where: { id }, lock: { mode: 'for_no_key_update' } });
+}
+
+export function findProfile({ manager }: Executor, id: string): Promise<Profile | null> {
+  return manager.findOneBy(profileEntity, { id });
+}
+
+/** Returns the locked profile of `email`, creating a resident if there is none. */
+export async function upsertProfile({ manager, now }: Transaction, email: string): Promise<Profile> {
+  const [profile] = await manager.query<[Profile]>(
+    `INSERT INTO profiles (email, created_at) VALUES ($1, $2)
+     ON CONFLICT (email) DO UPDATE SET role = profiles.role
+     RETURNING *`,
+    [email, now],
+  );
+  return profile;
+}
+
+export async function updateProfile(
+  { manager }: Transaction,
+  id: string,
+  values: Partial<Profile>,
+): Promise<void> {
+  await manager.update(profileEntity, { id }, values);
+}
+
+export async function removePushTokens({ manager }: Transaction, pushTokens: string[]): Promise<void> {
+  await manager.query('UPDATE profiles SET push_token = NULL WHERE push_token = ANY($1)', [pushTokens]);
+}

@@ -1,0 +1,3 @@
+import type { ScheduledJob } from './scheduled-job';
+
+export const BOOKING_JOBS: ScheduledJob[] = [];

@@ -1,0 +1,3 @@
+import type { ScheduledJob } from './scheduled-job';
+
+export const PARKING_JOBS: ScheduledJob[] = [];

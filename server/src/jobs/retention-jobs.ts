@@ -1,0 +1,3 @@
+import type { ScheduledJob } from './scheduled-job';
+
+export const RETENTION_JOBS: ScheduledJob[] = [];

@@ -1,0 +1,55 @@
+import { parseCronItems, run, type Runner, type RunnerOptions } from 'graphile-worker';
+import { createQueueLogger } from '../db/queue-logger';
+import type { ServiceContext } from '../services/context';
+import { maintainJobQueue } from '../services/messages/queue-maintenance';
+import { BOOKING_JOBS } from './booking-jobs';
+import { PARKING_JOBS } from './parking-jobs';
+import { QUEUED_JOBS } from './queued-jobs';
+import { RETENTION_JOBS } from './retention-jobs';
+import type { ScheduledJob } from './scheduled-job';
+
+const SCHEDULED_JOBS: ScheduledJob[] = [
+  { name: 'maintain_job_queue', schedule: '* * * * *', runsAtStart: true, run: maintainJobQueue },
+  ...BOOKING_JOBS,
+  ...PARKING_JOBS,
+  ...RETENTION_JOBS,
+];
+
+export function buildRunnerOptions(context: ServiceContext) {
+  return {
+    connectionString: context.settings.DATABASE_URL,
+    logger: createQueueLogger(context.logger),
+    noHandleSignals: true,
+    taskList: Object.fromEntries([
+      ...Object.entries(QUEUED_JOBS).map(([name, runJob]) => [
+        name,
+        (payload: never) => runJob(context, payload),
+      ]),
+      ...SCHEDULED_JOBS.map((job) => [job.name, () => job.run(context)]),
+    ]),
+  } satisfies RunnerOptions;
+}
+
+export async function startJobRunner(context: ServiceContext): Promise<Runner> {
+  const runner = await run({
+    ...buildRunnerOptions(context),
+    concurrency: 6,
+    maxPoolSize: 6,
+    parsedCronItems: parseCronItems(
+      SCHEDULED_JOBS.map(({ name, schedule }) => ({
+        task: name,
+        match: schedule,
+        options: getScheduleOptions(name),
+      })),
+    ),
+  });
+  for (const { name } of SCHEDULED_JOBS.filter((job) => job.runsAtStart)) {
+    await runner.addJob(name, {}, getScheduleOptions(name));
+  }
+  return runner;
+}
+
+/** The key coalesces missed ticks, and the priority puts them ahead of a backlog of messages. */
+function getScheduleOptions(jobName: string) {
+  return { jobKey: jobName, maxAttempts: 1, priority: -1 };
+}

@@ -1,0 +1,6 @@
+import type { ServiceContext } from '../services/context';
+import type { RouteBinding } from './http/binding';
+
+export function bindGroundRoutes(_context: ServiceContext): RouteBinding[] {
+  return [];
+}

@@ -1,0 +1,16 @@
+import { ServiceError } from '../errors';
+
+interface StoredRequest {
+  user_id: string | null;
+  request_hash: string | null;
+}
+
+/** Accepts a reused record id only as a retry: the same owner sending the same content. */
+export function assertSameRequest(stored: StoredRequest, received: StoredRequest): void {
+  if (stored.user_id === received.user_id && stored.request_hash === received.request_hash) return;
+  throw new ServiceError(
+    'conflict',
+    'id_in_use',
+    'This could not be sent, because it clashes with something sent before.',
+  );
+}

@@ -1,0 +1,89 @@
+import { LIST_DESCRIPTIONS, type ListUpdate } from '@fingerpost/domain/lists/descriptions';
+import type { ListName, ListRecords, ListValues } from '@fingerpost/domain/lists/names';
+import type { Profile } from '@fingerpost/domain/records/account';
+import type { Executor, Transaction } from '../../db/executor';
+import { recordActivity } from '../../db/queries/activity';
+import {
+  deleteListRecord,
+  findListRecord,
+  findListRecords,
+  insertListRecords,
+  updateListRecord,
+} from '../../db/queries/list-records';
+import { assertCurrentVersion, createNotFoundError, createValidationError } from '../../errors';
+import { collectionDateHooks } from '../bookings/collection-date-hooks';
+import type { ServiceContext } from '../context';
+import { groundHooks } from '../grounds/ground-hooks';
+import { carParkHooks } from '../parking/car-park-hooks';
+import type { ListHooks } from './list-hooks';
+
+const LIST_HOOKS: { [Name in ListName]?: ListHooks<ListRecords[Name]> } = {
+  'car-parks': carParkHooks,
+  grounds: groundHooks,
+  'collection-dates': collectionDateHooks,
+};
+
+export function createStaffListService<Name extends ListName>(context: ServiceContext, listName: Name) {
+  type Item = ListRecords[Name];
+  const { database } = context;
+  const { singular, getTitle, checkRecord } = LIST_DESCRIPTIONS[listName];
+  const hooks: ListHooks<Item> = LIST_HOOKS[listName] ?? {};
+
+  async function requireRecord(executor: Executor, id: string, options?: { lock: boolean }): Promise<Item> {
+    const record = await findListRecord(executor, listName, id, options);
+    if (!record) throw createNotFoundError(singular);
+    return record;
+  }
+
+  function logChange(transaction: Transaction, verb: string, record: Item): Promise<void> {
+    const summary = `${verb} the ${singular} “${getTitle(record)}”`;
+    return recordActivity(transaction, [{ subject_type: listName, subject_id: record.id, summary }]);
+  }
+
+  /** For a create, the result lacks the columns that the database fills in. */
+  async function prepareRecord(
+    transaction: Transaction,
+    values: object,
+    previous: Item | null,
+  ): Promise<Item> {
+    const fieldErrors = checkRecord?.({ ...previous, ...values } as Item);
+    if (fieldErrors) throw createValidationError(fieldErrors);
+    const storedValues = (await hooks.beforeSave?.(context, transaction, values, previous)) ?? values;
+    return { ...previous, ...storedValues } as Item;
+  }
+
+  return {
+    listRecords: () => findListRecords(database, listName),
+
+    getRecord: (id: string) => requireRecord(database, id),
+
+    createRecord: (actor: Profile, values: ListValues<Name>) =>
+      database.runTransaction(actor, async (transaction) => {
+        const prepared = await prepareRecord(transaction, values, null);
+        const [record] = (await insertListRecords(transaction, listName, [prepared])) as [Item];
+        await hooks.afterSave?.(context, transaction, record, null);
+        await logChange(transaction, 'Added', record);
+        return record;
+      }),
+
+    updateRecord: (actor: Profile, id: string, { version, ...values }: ListUpdate<Name>) =>
+      database.runTransaction(actor, async (transaction): Promise<Item> => {
+        const previous = await requireRecord(transaction, id, { lock: true });
+        assertCurrentVersion(previous, version);
+        const prepared = await prepareRecord(transaction, values, previous);
+        const record = { ...prepared, version: previous.version + 1, updated_at: transaction.now };
+        await updateListRecord(transaction, listName, record);
+        await hooks.afterSave?.(context, transaction, record, previous);
+        await logChange(transaction, 'Edited', record);
+        return record;
+      }),
+
+    deleteRecord: (actor: Profile, id: string) =>
+      database.runTransaction(actor, async (transaction) => {
+        const record = await requireRecord(transaction, id, { lock: true });
+        await hooks.beforeDelete?.(context, transaction, record);
+        await deleteListRecord(transaction, listName, id);
+        await logChange(transaction, 'Deleted', record);
+      }),
+  };
+}

@@ -1,0 +1,31 @@
+import { html } from '@fingerpost/domain/html';
+import type { MailMessage } from '../../gateways/mail';
+import type { MessageContent } from '../../job-payloads';
+import type { Settings } from '../../settings';
+
+export function composeMail(settings: Settings, to: string, content: MessageContent): MailMessage {
+  const { subject, paragraphs, linkLabel } = content;
+  const url = settings.PUBLIC_URL + content.path;
+  const body = html`<!doctype html>
+    <html lang="en">
+      <body style="margin:0;padding:24px;background:#F5F8F4;color:#1B1B1B;font:16px/24px Arial,sans-serif">
+        <div
+          style="max-width:520px;margin:auto;padding:24px;background:#FFFFFF;border:1px solid #D7E4D7;border-radius:16px"
+        >
+          <p style="margin:0;color:#2E7D32;font-weight:bold">${settings.VILLAGE_NAME}</p>
+          <h1 style="margin:8px 0 16px;font-size:22px;line-height:30px">${subject}</h1>
+          ${paragraphs.map((paragraph) => html`<p style="white-space:pre-line">${paragraph}</p>`)}
+          <p>
+            <a
+              href="${url}"
+              style="display:inline-block;padding:12px 20px;background:#2E7D32;color:#FFFFFF;border-radius:10px;font-weight:bold;text-decoration:none"
+              >${linkLabel}</a
+            >
+          </p>
+          <p style="margin:24px 0 0;color:#4A4A4A;font-size:13px">${settings.COUNCIL_NAME}</p>
+        </div>
+      </body>
+    </html>`;
+  const text = [...paragraphs, `${linkLabel}: ${url}`, settings.COUNCIL_NAME].join('\n\n');
+  return { to, subject, text, html: body.source };
+}

@@ -1,0 +1,10 @@
+import { capRetryDelays, deleteExhaustedJobs, unlockAbandonedJobs } from '../../db/queries/job-queue';
+import type { ServiceContext } from '../context';
+
+export function maintainJobQueue({ database }: ServiceContext): Promise<void> {
+  return database.runTransaction(null, async (transaction) => {
+    await unlockAbandonedJobs(transaction);
+    await deleteExhaustedJobs(transaction);
+    await capRetryDelays(transaction);
+  });
+}
