@@ -1,0 +1,58 @@
+import '@/device/intlPolyfills';
+import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { useColorScheme, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ConfirmationHost } from '@/components/shell/ConfirmationHost';
+import { ErrorBoundary } from '@/components/shell/ErrorBoundary';
+import { ToastHost } from '@/components/shell/ToastHost';
+import { VillageProvider } from '@/components/shell/VillageProvider';
+import { useAppFonts } from '@/device/fonts';
+import { AppServicesContext } from '@/hooks/useAppServices';
+import { type AppDependencies, createAppServices } from '@/lib/appServices';
+import { startBackgroundRefresh } from '@/lib/backgroundRefresh';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { darkTheme, lightTheme, ThemeContext } from '@/styles';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App(dependencies: AppDependencies) {
+  const [services] = useState(() => createAppServices(dependencies));
+  const [isSessionRestored, setIsSessionRestored] = useState(false);
+  const isReady = useAppFonts() && isSessionRestored;
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+
+  useEffect(() => {
+    // If the stored session cannot be read, the app starts signed out.
+    void Promise.allSettled([services.session.restore()]).then(() => setIsSessionRestored(true));
+    return startBackgroundRefresh(services);
+  }, [services]);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <AppServicesContext value={services}>
+      <QueryClientProvider client={services.queryClient}>
+        <ThemeContext value={theme}>
+          <SafeAreaProvider>
+            <View style={{ flex: 1, backgroundColor: theme.colors.page }}>
+              <StatusBar />
+              <ErrorBoundary>
+                <VillageProvider>
+                  <RootNavigator />
+                </VillageProvider>
+              </ErrorBoundary>
+              <ConfirmationHost />
+              <ToastHost />
+            </View>
+          </SafeAreaProvider>
+        </ThemeContext>
+      </QueryClientProvider>
+    </AppServicesContext>
+  );
+}

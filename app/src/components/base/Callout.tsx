@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, type ViewProps } from 'react-native';
+import { radius, spacing, type Tone, useTheme } from '@/styles';
+import { Icon, type IconName } from './Icon';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+
+const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = {
+  success: 'check-circle',
+  warning: 'alert',
+  danger: 'alert-circle',
+};
+
+interface CalloutProps extends Pick<ViewProps, 'role' | 'style' | 'children'> {
+  tone: Tone;
+  icon?: IconName;
+  title?: string;
+  message?: string;
+  /** A control at the trailing edge. */
+  action?: ReactNode;
+}
+
+/** A tinted message. Give it `role="alert"` when it appears in response to an action. */
+export function Callout({ tone, icon, title, message, action, children, role, style }: CalloutProps) {
+  const { tint, border } = useTheme().colors.tones[tone];
+  return (
+    <Row role={role} style={[styles.callout, { backgroundColor: tint, borderColor: border }, style]}>
+      <Row fill align="flex-start">
+        <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'information'} color={tone} />
+        <Stack fill gap="xs">
+          {!!title && (
+            <Text variant="label" color={tone}>
+              {title}
+            </Text>
+          )}
+          {!!message && <Text style={styles.message}>{message}</Text>}
+          {children}
+        </Stack>
+      </Row>
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  callout: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm + spacing.xs,
+    borderRadius: radius.card,
+    borderWidth: 1,
+  },
+  message: { fontSize: 14, lineHeight: 20 },
+});

@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { createStyles, MIN_TARGET_SIZE, radius, spacing, useBreakpoints } from '@/styles';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress(): void;
+  icon?: IconName;
+  /** `radio` when only one chip of its group can be selected. */
+  role?: 'checkbox' | 'radio';
+}
+
+export function Chip({ label, isSelected, onPress, icon, role = 'checkbox' }: ChipProps) {
+  const styles = useStyles();
+  const color = isSelected ? 'onAction' : 'accentText';
+  const shownIcon = isSelected && role === 'checkbox' ? 'check' : icon;
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <Row gap="xs" style={[styles.pill, isSelected && styles.selectedPill]}>
+        {shownIcon && <Icon name={shownIcon} size={17} color={color} />}
+        <Text variant="label" color={color}>
+          {label}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
+
+interface ChipGroupProps {
+  label: string;
+  children: ReactNode;
+  role?: 'group' | 'radiogroup';
+  /** On phones, scrolls sideways to the screen's edges instead of wrapping. */
+  isScrollable?: boolean;
+}
+
+export function ChipGroup({ label, children, role = 'group', isScrollable = false }: ChipGroupProps) {
+  const styles = useStyles();
+  const shouldScroll = useBreakpoints().isPhone && isScrollable;
+  const group = (
+    <Row role={role} aria-label={label} wrap={!shouldScroll} gap="none" style={{ columnGap: spacing.sm }}>
+      {children}
+    </Row>
+  );
+  if (!shouldScroll) return group;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrollerContent}
+    >
+      {group}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  target: {
+    minHeight: MIN_TARGET_SIZE,
+    minWidth: MIN_TARGET_SIZE,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+    borderRadius: radius.pill,
+  },
+  pill: {
+    minHeight: 36,
+    paddingHorizontal: 14,
+    borderRadius: radius.bar,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.panel,
+  },
+  selectedPill: { backgroundColor: colors.action, borderColor: colors.action },
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.md },
+  scrollerContent: { paddingHorizontal: spacing.md },
+}));

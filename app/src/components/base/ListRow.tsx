@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MIN_TARGET_SIZE, radius, spacing, type Tone } from '@/styles';
+import { Icon, type IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+import { Stack } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string | null;
+  icon?: IconName;
+  tone?: Tone;
+  /** Shown instead of the icon. */
+  leading?: ReactNode;
+  /** Defaults to a chevron when the row has `onPress`. */
+  trailing?: ReactNode;
+  /** Shown below the subtitle. */
+  children?: ReactNode;
+  onPress?(): void;
+}
+
+export function Chevron() {
+  return <Icon name="chevron-right" size={22} color="mutedText" />;
+}
+
+export function ListRow({ title, subtitle, icon, tone, leading, trailing, children, onPress }: ListRowProps) {
+  const content = (
+    <>
+      {leading ?? (icon && <IconBadge icon={icon} tone={tone} />)}
+      <Stack fill style={{ gap: 2 }}>
+        <Text variant="subheading">{title}</Text>
+        {!!subtitle && <Text variant="caption">{subtitle}</Text>}
+        {children}
+      </Stack>
+      {trailing ?? (onPress && <Chevron />)}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm + spacing.xs,
+    minHeight: MIN_TARGET_SIZE,
+    borderRadius: radius.control,
+  },
+});

@@ -1,0 +1,53 @@
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { createStyles, MIN_TARGET_SIZE, radius, useTheme } from '@/styles';
+import { IconButton } from '../base/Button';
+import { Icon } from '../base/Icon';
+import { useControlStyles } from './Field';
+
+interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
+  /** The accessible name, and the default placeholder. */
+  label: string;
+  value: string;
+  onChangeText(text: string): void;
+}
+
+export function SearchField({ label, ...inputProps }: SearchFieldProps) {
+  const styles = useStyles();
+  const controlStyles = useControlStyles();
+  const { colors } = useTheme();
+  return (
+    <View style={styles.container}>
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.placeholderText}
+        enterKeyHint="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        maxLength={200}
+        {...inputProps}
+        style={[controlStyles.box, controlStyles.text, styles.input]}
+      />
+      <View style={styles.icon}>
+        <Icon name="magnify" size={22} />
+      </View>
+      {inputProps.value !== '' && (
+        <IconButton
+          label="Clear search"
+          icon="close"
+          variant="quiet"
+          onPress={() => inputProps.onChangeText('')}
+          style={styles.clearButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  container: { justifyContent: 'center' },
+  input: { paddingHorizontal: MIN_TARGET_SIZE, borderRadius: radius.card },
+  icon: { position: 'absolute', left: 14, pointerEvents: 'none' },
+  clearButton: { position: 'absolute', right: 2 },
+}));

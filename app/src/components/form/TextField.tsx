@@ -1,0 +1,36 @@
+import type { Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { typography, useTheme } from '@/styles';
+import { Field, type FieldProps, useControlStyles } from './Field';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({ label, hint, error, isOptional, ...inputProps }: TextFieldProps) {
+  const controlStyles = useControlStyles();
+  const { colors } = useTheme();
+  const isVerbatim = inputProps.inputMode === 'email' || inputProps.inputMode === 'url';
+  return (
+    <Field label={label} hint={hint} error={error} isOptional={isOptional}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        accessibilityHint={error ?? hint}
+        placeholderTextColor={colors.placeholderText}
+        {...(isVerbatim && { autoCapitalize: 'none', autoCorrect: false })}
+        {...inputProps}
+        style={[
+          controlStyles.box,
+          controlStyles.text,
+          inputProps.multiline && styles.multiline,
+          !!error && controlStyles.invalid,
+        ]}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  multiline: { minHeight: 112, lineHeight: typography.body.lineHeight, textAlignVertical: 'top' },
+});

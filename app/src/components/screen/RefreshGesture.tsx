@@ -1,0 +1,1 @@
+export { RefreshControl as RefreshGesture } from 'react-native';

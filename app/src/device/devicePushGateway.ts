@@ -1,0 +1,41 @@
+import * as Notifications from 'expo-notifications';
+import type { PushGateway, ReceivedPush } from './pushGateway';
+
+function toReceivedPush(
+  { request: { content } }: Notifications.Notification,
+  wasOpened: boolean,
+): ReceivedPush {
+  const path = content.data?.path;
+  return {
+    title: content.title ?? '',
+    body: content.body ?? '',
+    path: typeof path === 'string' ? path : null,
+    wasOpened,
+  };
+}
+
+export const devicePushGateway: PushGateway = {
+  async register() {
+    // Android 13 shows the permission prompt only once a channel exists.
+    await Notifications.setNotificationChannelAsync('default', {
+      name: 'Council updates',
+      importance: Notifications.AndroidImportance.DEFAULT,
+    });
+    const { granted } = await Notifications.requestPermissionsAsync();
+    if (!granted) return null;
+    const { type, data } = await Notifications.getDevicePushTokenAsync();
+    return `${type}:${data}`;
+  },
+
+  onReceive(handler) {
+    const subscriptions = [
+      Notifications.addNotificationReceivedListener((notification) =>
+        handler(toReceivedPush(notification, false)),
+      ),
+      Notifications.addNotificationResponseReceivedListener(({ notification }) =>
+        handler(toReceivedPush(notification, true)),
+      ),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  },
+};

@@ -1,0 +1,2 @@
+// Browsers implement the Intl APIs that Hermes lacks.
+export {};

@@ -1,0 +1,28 @@
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { isTabName, type ScreenName, type ScreenTarget } from '@/navigation/screenTable';
+
+export function buildNavigateAction(name: ScreenName, params?: object) {
+  return isTabName(name)
+    ? CommonActions.navigate('Tabs', { screen: name, params }, { pop: true })
+    : CommonActions.navigate(name, params, { pop: true });
+}
+
+export function buildReplaceAction(name: ScreenName, params?: object) {
+  // `popTo` replaces the current screen when the target is not in the stack.
+  return isTabName(name)
+    ? StackActions.popTo('Tabs', { screen: name, params })
+    : StackActions.popTo(name, params);
+}
+
+export function useNavigate() {
+  const navigation = useNavigation();
+  return useMemo(
+    () => ({
+      navigateTo: (...[name, params]: ScreenTarget) => navigation.dispatch(buildNavigateAction(name, params)),
+      /** Removes the current screen, so that Back does not return to it. */
+      replaceWith: (...[name, params]: ScreenTarget) => navigation.dispatch(buildReplaceAction(name, params)),
+    }),
+    [navigation],
+  );
+}

@@ -1,0 +1,20 @@
+import type { Village } from '@fingerpost/domain/records/village';
+import type { VillageTime } from '@fingerpost/domain/time/calendar';
+import { createContext, use, useMemo } from 'react';
+import { useAppServices } from './useAppServices';
+import { useStore } from './useStore';
+
+export const VillageContext = createContext<Village | null>(null);
+
+export function useVillage(): Village {
+  const village = use(VillageContext);
+  if (!village) throw new Error('useVillage requires a VillageContext provider.');
+  return village;
+}
+
+/** Returns the server's time in the village's zone, and re-renders every few seconds. */
+export function useVillageTime(): VillageTime {
+  const now = useStore(useAppServices().serverClock.store);
+  const timeZone = useVillage().time_zone;
+  return useMemo(() => ({ now, timeZone }), [now, timeZone]);
+}

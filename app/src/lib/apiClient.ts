@@ -1,0 +1,109 @@
+import { buildRoutePath, type ReplyOf, type Route, type RouteInput } from '@fingerpost/domain/routes/route';
+import { ApiError, NetworkError } from './apiErrors';
+
+const READ_TIMEOUT_MS = 10_000;
+const WRITE_TIMEOUT_MS = 30_000;
+const TRANSFER_TIMEOUT_MS = 120_000;
+
+interface RequestOptions {
+  /** Sends multipart. On phones this is an expo-file-system `File`. */
+  file?: Blob;
+  timeoutMs?: number;
+}
+
+export type CallInput<R extends Route> = RouteInput<R> & RequestOptions;
+
+type UntypedInput = RequestOptions & { id?: string; query?: object; body?: object };
+
+export interface DownloadedFile {
+  bytes: Uint8Array<ArrayBuffer>;
+  contentType: string;
+  fileName: string;
+}
+
+export interface ApiClient {
+  call<R extends Route>(route: R, input: CallInput<R>): Promise<ReplyOf<R>>;
+  download<R extends Route>(route: R, input: CallInput<R>): Promise<DownloadedFile>;
+}
+
+interface ApiClientOptions {
+  serverUrl: string;
+  getToken(): string | null;
+  onUnauthorized(): void;
+  /** Called for each reply, with its `Date` header. */
+  onReply(serverDate: string | null): void;
+  onNetworkError(route: Route): void;
+}
+
+function encodeBody(
+  route: Route,
+  { body, file }: UntypedInput,
+): { body?: BodyInit; headers?: Record<string, string> } {
+  if (route.upload && file) {
+    const form = new FormData();
+    for (const [name, value] of Object.entries(body ?? {})) {
+      if (value !== undefined && value !== null)
+        form.append(name, typeof value === 'string' ? value : JSON.stringify(value));
+    }
+    form.append(route.upload.field, file);
+    return { body: form };
+  }
+  return body ? { body: JSON.stringify(body), headers: { 'Content-Type': 'application/json' } } : {};
+}
+
+async function readJson(response: Response) {
+  return response.status === 204 ? undefined : response.json();
+}
+
+async function readFile(response: Response): Promise<DownloadedFile> {
+  return {
+    bytes: new Uint8Array(await response.arrayBuffer()),
+    contentType: response.headers.get('Content-Type') ?? '',
+    fileName: /filename="(.+?)"/.exec(response.headers.get('Content-Disposition') ?? '')?.[1] ?? 'download',
+  };
+}
+
+function getDefaultTimeout(route: Route): number {
+  if (route.upload || route.reply.format === 'file') return TRANSFER_TIMEOUT_MS;
+  return route.method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS;
+}
+
+export function createApiClient(options: ApiClientOptions): ApiClient {
+  async function sendRequest<Reply>(
+    route: Route,
+    input: UntypedInput,
+    readReply: (response: Response) => Promise<Reply>,
+  ) {
+    const token = route.access === 'public' ? null : options.getToken();
+    const { body, headers } = encodeBody(route, input);
+    const abortController = new AbortController();
+    const timeout = setTimeout(() => abortController.abort(), input.timeoutMs ?? getDefaultTimeout(route));
+    try {
+      const response = await fetch(options.serverUrl + buildRoutePath(route, input), {
+        method: route.method,
+        headers: token ? { ...headers, Authorization: `Bearer ${token}` } : headers,
+        body,
+        signal: abortController.signal,
+      });
+      // A proxy's or captive portal's page is not JSON, so it is reported as a network error below.
+      const result = response.ok
+        ? await readReply(response)
+        : new ApiError(response.status, await response.json());
+      options.onReply(response.headers.get('Date'));
+      if (response.status === 401 && token !== null && token === options.getToken()) options.onUnauthorized();
+      if (result instanceof ApiError) throw result;
+      return result;
+    } catch (error) {
+      if (error instanceof ApiError) throw error;
+      options.onNetworkError(route);
+      throw new NetworkError(abortController.signal.aborted);
+    } finally {
+      clearTimeout(timeout);
+    }
+  }
+
+  return {
+    call: (route, input) => sendRequest(route, input, readJson),
+    download: (route, input) => sendRequest(route, input, readFile),
+  };
+}

@@ -1,0 +1,47 @@
+import { buildRoutePath, type ReplyOf, type Route } from '@fingerpost/domain/routes/route';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
+import { QueryClient, queryOptions } from '@tanstack/react-query';
+import type { ApiClient, CallInput } from './apiClient';
+import { PRIVATE_KEY_PREFIX } from './storage';
+
+export const PRIVATE_QUERIES = { queryKey: ['private'] };
+
+function createPersister(prefix: string) {
+  return experimental_createQueryPersister({
+    prefix,
+    maxAge: Infinity,
+    refetchOnRestore: 'always',
+    storage: {
+      getItem: (key) => AsyncStorage.getItem(key),
+      removeItem: (key) => AsyncStorage.removeItem(key),
+      // When storage is full, no offline copy is better than an outdated one.
+      setItem: (key, value) => AsyncStorage.setItem(key, value).catch(() => AsyncStorage.removeItem(key)),
+    },
+  }).persisterFn;
+}
+
+// Staff replies hold residents' details, so they are never written to the device.
+const PERSISTERS: Partial<Record<Route['access'], ReturnType<typeof createPersister>>> = {
+  public: createPersister('cache'),
+  signedIn: createPersister(`${PRIVATE_KEY_PREFIX}cache`),
+};
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // Requests fail instead of pausing while offline; reconnecting refetches the queries.
+      queries: { networkMode: 'always', retry: false, staleTime: 10_000 },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+export function buildQueryOptions<R extends Route>(api: ApiClient, route: R, input: CallInput<R>) {
+  return queryOptions<ReplyOf<R>>({
+    queryKey: [route.access === 'public' ? 'public' : 'private', buildRoutePath(route, input as object)],
+    queryFn: () => api.call(route, input),
+    // A route with query parameters is a search, whose replies would accumulate without bound.
+    persister: route.query ? undefined : PERSISTERS[route.access],
+  });
+}

@@ -1,0 +1,24 @@
+import { createStore } from './store';
+
+// The `Date` header has one-second resolution and arrives late, so a smaller offset is noise.
+const MIN_OFFSET_MS = 3_000;
+
+/** The server's current time, derived from the device's clock and the latest `Date` header. */
+export function createServerClock() {
+  const store = createStore(new Date());
+  let offsetMs = 0;
+
+  function updateTime(): void {
+    store.setState(new Date(Date.now() + offsetMs));
+  }
+
+  function synchronize(dateHeader: string | null): void {
+    const measuredOffsetMs = Date.parse(dateHeader ?? '') - Date.now();
+    if (Number.isNaN(measuredOffsetMs)) return;
+    // The header is truncated to the second; rounding up keeps an age from being understated.
+    offsetMs = Math.abs(measuredOffsetMs) < MIN_OFFSET_MS ? 0 : measuredOffsetMs + 1_000;
+    updateTime();
+  }
+
+  return { store, updateTime, synchronize };
+}

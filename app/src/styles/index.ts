@@ -1,0 +1,15 @@
+export { CONTENT_WIDTHS, useBreakpoints } from './breakpoints';
+export {
+  type ColorName,
+  createStyles,
+  darkTheme,
+  lightTheme,
+  type Theme,
+  ThemeContext,
+  useColor,
+  useTheme,
+} from './theme';
+export type { Tone } from './tokens/colors';
+export { radius } from './tokens/radius';
+export { MIN_TARGET_SIZE, spacing, type SpacingName } from './tokens/spacing';
+export { FONT_NAMES, type TextVariant, typography } from './tokens/typography';
