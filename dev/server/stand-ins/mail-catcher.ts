@@ -1,0 +1,39 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+export interface CaughtMail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+}
+
+/** A loopback SMTP server that keeps every message in memory. */
+export async function startMailCatcher() {
+  const messages: CaughtMail[] = [];
+  const smtpServer = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onData(stream, { envelope }, callback) {
+      simpleParser(stream).then(({ subject = '', text = '', html }) => {
+        messages.push(
+          ...envelope.rcptTo.map(({ address }) => ({ to: address, subject, text, html: html || '' })),
+        );
+        callback();
+      }, callback);
+    },
+  });
+  // A client that disconnects mid-message is reported as a server error.
+  smtpServer.on('error', () => {});
+  const listener = smtpServer.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+
+  return {
+    messages,
+    url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    stop: () => new Promise<void>((resolve) => smtpServer.close(resolve)),
+  };
+}

@@ -1,0 +1,2 @@
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const DESK_VIEWPORT = { width: 1280, height: 800 };
