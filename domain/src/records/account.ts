@@ -17,3 +17,5 @@ export interface Credentials {
   token: string;
   profile: Profile;
 }
+
+export type StaffMember = Pick<Profile, 'id' | 'email'>;

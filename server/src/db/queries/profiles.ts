@@ -1,4 +1,4 @@
-import type { Profile } from '@fingerpost/domain/records/account';
+import type { Profile, StaffMember } from '@fingerpost/domain/records/account';
 import { profileEntity } from '../entities/account';
 import type { Executor, Transaction } from '../executor';
 
@@ -31,4 +31,26 @@ export async function updateProfile(
 
 export async function removePushTokens({ manager }: Transaction, pushTokens: string[]): Promise<void> {
   await manager.query('UPDATE profiles SET push_token = NULL WHERE push_token = ANY($1)', [pushTokens]);
+}
+
+export function findStaffMembers({ manager }: Executor): Promise<StaffMember[]> {
+  return manager.find(profileEntity, {
+    select: { id: true, email: true },
+    where: { role: 'staff' },
+    order: { email: 'ASC' },
+  });
+}
+
+/** Serializes the transactions that name the same `key`, where no single row can be locked. */
+export async function acquireTransactionLock({ manager }: Transaction, key: string): Promise<void> {
+  await manager.query('SELECT pg_advisory_xact_lock(hashtext($1))', [key]);
+}
+
+/** Also unassigns the person's open reports, which nobody would otherwise pick up. */
+export async function revokeStaffRole(transaction: Transaction, id: string): Promise<void> {
+  await updateProfile(transaction, id, { role: 'resident' });
+  await transaction.manager.query(
+    'UPDATE reports SET assignee_id = NULL WHERE assignee_id = $1 AND closed_at IS NULL',
+    [id],
+  );
 }
