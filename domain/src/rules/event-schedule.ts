@@ -1,9 +1,17 @@
 import type { CalendarDate } from '../records/common';
 import type { VillageEvent } from '../records/guide';
-import { getToday, toCalendarDate, type VillageTime } from '../time/calendar';
+import { addDays, getStartOfDay, getToday, toCalendarDate, type VillageTime } from '../time/calendar';
 import { formatDate, formatTime } from '../time/format';
 
 type EventTimes = Pick<VillageEvent, 'starts_at' | 'ends_at' | 'all_day'>;
+
+export function getAllDayTimes(date: CalendarDate, timeZone: string): EventTimes {
+  return {
+    starts_at: getStartOfDay(date, timeZone),
+    ends_at: getStartOfDay(addDays(date, 1), timeZone),
+    all_day: true,
+  };
+}
 
 /** Returns the first and last village dates that the event occupies. */
 export function getEventDates({ starts_at, ends_at }: EventTimes, timeZone: string) {
