@@ -1,0 +1,76 @@
+import { formatNumber } from '@fingerpost/domain/text';
+import Svg, { G, Line, Rect, Text as SvgText } from 'react-native-svg';
+import { typography, useTheme } from '@/styles';
+import type { ChartData } from './chartData';
+
+const LABEL_HEIGHT = 20;
+const MIN_BAR_HEIGHT = 2;
+/** The fraction of a group's width that its bars fill. */
+const BAR_FILL = 0.76;
+
+export interface BarPlotProps extends Pick<ChartData, 'series' | 'groups'> {
+  height?: number;
+  /** The value of a full-height bar. Defaults to the largest value. */
+  maxValue?: number;
+  /** When false, only a highlighted group shows its values. */
+  hasValueLabels?: boolean;
+}
+
+/** Horizontal positions are percentages, so the plot needs no layout measurement. */
+export function BarPlot({ series, groups, height = 160, maxValue = 1, hasValueLabels = true }: BarPlotProps) {
+  const { colors } = useTheme();
+  const baseline = height - LABEL_HEIGHT;
+  const scaleMax = Math.max(
+    maxValue,
+    1,
+    ...groups.flatMap(({ values }) => values.map((value) => value ?? 0)),
+  );
+  const hasHighlight = groups.some((group) => group.isHighlighted);
+  const barWidth = BAR_FILL / series.length;
+  const toPercent = (groupUnits: number) => `${(100 * groupUnits) / groups.length}%`;
+
+  return (
+    <Svg width="100%" height={height}>
+      <Line x1="0" x2="100%" y1={baseline} y2={baseline} stroke={colors.border} />
+      {groups.map(({ label, axisLabel = label, values, isHighlighted }, groupIndex) => {
+        const textProps = {
+          fill: isHighlighted ? colors.text : colors.mutedText,
+          fontFamily: typography[isHighlighted ? 'label' : 'caption'].fontFamily,
+          fontSize: 11,
+          textAnchor: 'middle',
+        } as const;
+        return (
+          <G key={label}>
+            {series.map(({ name, tone }, seriesIndex) => {
+              const value = values[seriesIndex] ?? null;
+              if (value === null) return null;
+              const left = groupIndex + (1 - BAR_FILL) / 2 + seriesIndex * barWidth;
+              const barHeight = Math.max(MIN_BAR_HEIGHT, ((baseline - LABEL_HEIGHT) * value) / scaleMax);
+              return (
+                <G key={name}>
+                  <Rect
+                    x={toPercent(left)}
+                    y={baseline - barHeight}
+                    width={toPercent(barWidth)}
+                    height={barHeight}
+                    rx={4}
+                    fill={colors.tones[tone][hasHighlight && !isHighlighted ? 'border' : 'solid']}
+                    stroke={colors.surface}
+                  />
+                  {(hasValueLabels || isHighlighted) && (
+                    <SvgText {...textProps} x={toPercent(left + barWidth / 2)} y={baseline - barHeight - 5}>
+                      {formatNumber(value)}
+                    </SvgText>
+                  )}
+                </G>
+              );
+            })}
+            <SvgText {...textProps} x={toPercent(groupIndex + 0.5)} y={height - 4}>
+              {axisLabel}
+            </SvgText>
+          </G>
+        );
+      })}
+    </Svg>
+  );
+}
