@@ -1,4 +1,5 @@
 import type { CollectionDate } from '../records/bookings';
+import { MAX_SLOTS } from '../rules/collection-dates';
 import { createIntegerSchema } from '../schemas/values';
 import { formatDate } from '../time/format';
 import { createDateField, type ListDescription } from './field';
@@ -11,7 +12,7 @@ export const collectionDateList = {
     slots: {
       label: 'Slots',
       kind: 'integer',
-      schema: createIntegerSchema(0, 100_000),
+      schema: createIntegerSchema(0, MAX_SLOTS),
       hint: 'How many households the crew can visit that day.',
     },
   },

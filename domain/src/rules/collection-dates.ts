@@ -1,9 +1,28 @@
-import type { CollectionDate } from '../records/bookings';
+import type { BookingRefusal, CollectionDate } from '../records/bookings';
 import type { CalendarDate } from '../records/common';
 import { countDaysBetween } from '../time/calendar';
 
-export const MIN_BOOKING_LEAD_DAYS = 2;
+const MIN_BOOKING_LEAD_DAYS = 2;
+export const MAX_SLOTS = 100_000;
 
-export function isDateBookable({ date, slots, booked }: CollectionDate, today: CalendarDate): boolean {
-  return booked < slots && countDaysBetween(today, date) >= MIN_BOOKING_LEAD_DAYS;
+export const DATE_FULL_REFUSAL: BookingRefusal = {
+  code: 'date_full',
+  message: 'That date has just filled up. Choose another.',
+};
+
+export const DATE_UNAVAILABLE_REFUSAL: BookingRefusal = {
+  code: 'date_unavailable',
+  message: `That date is no longer available. Choose another, at least ${MIN_BOOKING_LEAD_DAYS} days ahead.`,
+};
+
+export function checkDateBookable(
+  { date, slots, booked }: CollectionDate,
+  today: CalendarDate,
+): BookingRefusal | null {
+  if (countDaysBetween(today, date) < MIN_BOOKING_LEAD_DAYS) return DATE_UNAVAILABLE_REFUSAL;
+  return booked < slots ? null : DATE_FULL_REFUSAL;
+}
+
+export function isDateBookable(collectionDate: CollectionDate, today: CalendarDate): boolean {
+  return checkDateBookable(collectionDate, today) === null;
 }

@@ -1,0 +1,58 @@
+import type { BookingRefusal, CollectionDate } from '../records/bookings';
+import type { CalendarDate } from '../records/common';
+import { formatCount } from '../text';
+import { addDays } from '../time/calendar';
+import { formatDate } from '../time/format';
+
+export const DATE_IN_USE_REFUSAL: BookingRefusal = {
+  code: 'date_has_bookings',
+  message:
+    'A date that has had bookings cannot be deleted. To close it, move its bookings or set its slots to 0.',
+};
+
+/** `hasBookings` includes cancelled bookings, whose history names the date. */
+export function checkDateEdit(
+  previous: CollectionDate,
+  { date = previous.date, slots = previous.slots }: Partial<CollectionDate>,
+  hasBookings: boolean,
+): BookingRefusal | null {
+  if (hasBookings && date !== previous.date) {
+    return {
+      code: 'date_has_bookings',
+      field: 'date',
+      message:
+        'A date that has had bookings cannot be changed. Add the new date and move the bookings to it.',
+    };
+  }
+  if (slots < previous.booked) {
+    return {
+      code: 'slots_below_booked',
+      field: 'slots',
+      message: `This date has ${formatCount(previous.booked, 'booking')}, so it needs at least that many slots.`,
+    };
+  }
+  return null;
+}
+
+export function countMissingSlots({ slots, booked }: CollectionDate, bookingCount: number): number {
+  return Math.max(0, booked + bookingCount - slots);
+}
+
+/** Checks that staff may move `bookingCount` bookings to `target`. */
+export function checkMoveTarget(
+  target: CollectionDate,
+  bookingCount: number,
+  today: CalendarDate,
+): BookingRefusal | null {
+  if (target.date <= today) return { code: 'date_unavailable', message: 'Choose a date after today.' };
+  const missingSlotCount = countMissingSlots(target, bookingCount);
+  if (missingSlotCount === 0) return null;
+  return {
+    code: 'date_full',
+    message: `${formatDate(target.date)} needs ${formatCount(missingSlotCount, 'more slot')}, so nothing was moved.`,
+  };
+}
+
+export function listWeeklyDates(firstDate: CalendarDate, weekCount: number): CalendarDate[] {
+  return Array.from({ length: weekCount }, (_, weekIndex) => addDays(firstDate, 7 * weekIndex));
+}

@@ -1,0 +1,81 @@
+import { capitalizeText, normalizeText } from '../text';
+
+const STREET_TYPES_BY_ABBREVIATION = new Map(
+  Object.entries({
+    av: 'avenue',
+    ave: 'avenue',
+    blvd: 'boulevard',
+    cct: 'circuit',
+    cl: 'close',
+    cr: 'crescent',
+    cres: 'crescent',
+    ct: 'court',
+    dr: 'drive',
+    esp: 'esplanade',
+    gr: 'grove',
+    hwy: 'highway',
+    ln: 'lane',
+    pde: 'parade',
+    pl: 'place',
+    rd: 'road',
+    st: 'street',
+    tce: 'terrace',
+    wy: 'way',
+  }),
+);
+const STREET_TYPES = new Set(STREET_TYPES_BY_ABBREVIATION.values());
+
+// The last of the leading numbers, as in "Unit 3, 12A" or "3/12-14", and then the street up to a comma.
+const NUMBERED_ADDRESS = /^(.*?\d[a-z]?)[\s,]+(?=[^\d,]{3})([^\d\s,/-][^\d,]*)/i;
+
+interface StreetAddress {
+  /** Any unit number, and then the house number. */
+  numbers: string[];
+  /** With its type spelled out, and without the suburb. */
+  street: string;
+}
+
+/** Parses an address as people type it. One without a number is all street. */
+function parseAddress(address: string): StreetAddress {
+  const [, numberText = '', streetText = address] = NUMBERED_ADDRESS.exec(address) ?? [];
+  const [firstWord = '', ...otherWords] = streetText.toLowerCase().match(/[^\s.,]+/g) ?? [];
+  // The first word is never the type, as in "St Johns Road".
+  const expandedWords = otherWords.map((word) => STREET_TYPES_BY_ABBREVIATION.get(word) ?? word);
+  const typeIndex = expandedWords.findIndex(
+    (word, index) => STREET_TYPES.has(word) && !STREET_TYPES.has(expandedWords[index + 1] ?? ''),
+  );
+  const streetWords = [firstWord, ...(typeIndex < 0 ? expandedWords : expandedWords.slice(0, typeIndex + 1))];
+  return {
+    numbers: numberText.toLowerCase().match(/\d+(-\d+)?[a-z]?/g) ?? [],
+    street: streetWords.map(capitalizeText).join(' '),
+  };
+}
+
+/** Returns the same key for "3/12 Wattle St." and "Unit 3, 12 wattle street, Wattle Cove". */
+export function getAddressKey(address: string): string {
+  const { numbers, street } = parseAddress(address);
+  return normalizeText(`${numbers.join('/')} ${street}`);
+}
+
+/** Sorts as text by street, house number and unit. */
+function getSortKey({ numbers, street }: StreetAddress): string {
+  const paddedNumbers = numbers.map((number) => number.replace(/\d+/, (digits) => digits.padStart(6, '0')));
+  return [normalizeText(street), ...paddedNumbers.reverse()].join('\n');
+}
+
+export function groupByStreet<Booking extends { address: string }>(bookings: Booking[]) {
+  const sortedEntries = bookings
+    .map((booking) => {
+      const address = parseAddress(booking.address);
+      return { booking, street: address.street, sortKey: getSortKey(address) };
+    })
+    .sort((first, second) => Number(first.sortKey > second.sortKey) - Number(first.sortKey < second.sortKey));
+
+  const groups = new Map<string, { name: string; bookings: Booking[] }>();
+  for (const { booking, street } of sortedEntries) {
+    const group = groups.get(normalizeText(street)) ?? { name: street, bookings: [] };
+    group.bookings.push(booking);
+    groups.set(normalizeText(street), group);
+  }
+  return [...groups.values()];
+}
