@@ -7,6 +7,7 @@ import { parseSettings } from '@fingerpost/server/settings';
 import express from 'express';
 import { SAMPLE_VILLAGE_SETTINGS } from './sample/village';
 import { startMailCatcher } from './stand-ins/mail-catcher';
+import { createTileRouter } from './stand-ins/map-tiles';
 import { createPushRecorder } from './stand-ins/push-recorder';
 
 interface StackOptions {
@@ -34,6 +35,7 @@ export async function startDevStack({
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: url,
     SMTP_URL: mailCatcher.url,
+    MAP_TILE_URL: `${url}/dev/tiles/{z}/{x}/{y}.svg`,
   });
   const application = await startApplication({
     settings,
@@ -44,6 +46,7 @@ export async function startDevStack({
   });
   await application.startJobs();
 
+  router.use('/dev/tiles', createTileRouter());
   router.post('/dev/api/pushes/take', (request, response) => {
     response.json(pushRecorder.takePushes(String(request.query.token)));
   });

@@ -1,44 +1,39 @@
-import { addDays, getToday, toTimestamp } from '@fingerpost/domain/time/calendar';
+import { LIST_NAMES } from '@fingerpost/domain/lists/names';
+import { recordActivity } from '@fingerpost/server/db/queries/activity';
 import { insertListRecords } from '@fingerpost/server/db/queries/list-records';
+import { insertPictures } from '@fingerpost/server/db/queries/pictures';
+import { grantStaffRole } from '@fingerpost/server/services/account/staff-members';
 import { getVillageTime, type ServiceContext } from '@fingerpost/server/services/context';
+import { seedBookings } from './bookings';
+import { buildSampleLists } from './lists';
+import { renderSamplePictures } from './pictures';
+import { seedReports } from './reports';
+import { TEST_LOGINS } from './village';
 
 export async function seedSampleVillage(context: ServiceContext): Promise<void> {
-  const time = getVillageTime(context);
-  const today = getToday(time);
-  const centre = context.settings.VILLAGE_CENTRE;
+  const lists = buildSampleLists(getVillageTime(context));
+  const pictures = await renderSamplePictures();
 
   await context.database.runTransaction(null, async (transaction) => {
-    const businesses = await insertListRecords(transaction, 'businesses', [
-      { name: 'Joe’s Café', category: 'Cafés', address: '4 Plaza Lane', ...centre },
-      { name: 'Cove Books', category: 'Shops', address: '18 Wattle Street', ...centre },
-      { name: 'Banksia Barbers', category: 'Hair and beauty', address: '7 Ferry Road', ...centre },
-    ]);
-    await insertListRecords(
-      transaction,
-      'offers',
-      businesses.map(({ id }, index) => ({
-        business_id: id,
-        title: `${10 + 5 * index}% off for locals`,
-        valid_from: today,
-        valid_to: addDays(today, 7 * index),
+    await grantStaffRole(transaction, TEST_LOGINS.staff);
+    const colleague = await grantStaffRole(transaction, TEST_LOGINS.colleague);
+    await insertPictures(transaction, pictures);
+    for (const listName of LIST_NAMES) await insertListRecords(transaction, listName, lists[listName]);
+    await seedReports(transaction, colleague);
+    await seedBookings(transaction, lists['collection-dates']);
+    await recordActivity({ ...transaction, actor: colleague }, [
+      ...lists.notices.map(({ id, title }) => ({
+        subject_type: 'notices',
+        subject_id: id,
+        summary: `Added the notice “${title}”`,
       })),
-    );
-    await insertListRecords(
-      transaction,
-      'events',
-      ['Growers’ market', 'Jazz in the plaza', 'Outdoor cinema'].map((title, index) => ({
-        title,
-        venue: 'Village Plaza',
-        starts_at: toTimestamp(addDays(today, index + 1), '17:30', time.timeZone),
-        ends_at: toTimestamp(addDays(today, index + 1), '20:00', time.timeZone),
-      })),
-    );
-    await insertListRecords(transaction, 'car-parks', [
-      { name: 'Plaza car park', capacity: 200, free_spaces: 84, reported_at: transaction.now, ...centre },
-    ]);
-    await insertListRecords(transaction, 'grounds', [
-      { name: 'Wattle Oval', status: 'closed' },
-      { name: 'Ferry Park', status: 'open' },
+      ...lists.grounds
+        .filter(({ status }) => status !== 'open')
+        .map(({ id, name }) => ({
+          subject_type: 'grounds',
+          subject_id: id,
+          summary: `Edited the ground “${name}”`,
+        })),
     ]);
   });
 }
