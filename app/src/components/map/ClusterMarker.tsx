@@ -1,0 +1,34 @@
+import { formatNumber } from '@fingerpost/domain/text';
+import { View } from 'react-native';
+import { createStyles, MIN_TARGET_SIZE, radius, spacing } from '@/styles';
+import { Text } from '../base/Text';
+import type { PinCluster } from './clusters';
+import { MapMarker } from './MapMarker';
+
+export function ClusterMarker({ cluster, onPress }: { cluster: PinCluster; onPress?(): void }) {
+  const styles = useStyles();
+  const count = formatNumber(cluster.pinCount);
+  return (
+    <MapMarker position={cluster} accessibleName={`Group of ${count} pins`} onPress={onPress}>
+      <View style={styles.disc}>
+        <Text variant="label" color="white" allowFontScaling={false}>
+          {count}
+        </Text>
+      </View>
+    </MapMarker>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  disc: {
+    minWidth: MIN_TARGET_SIZE,
+    height: MIN_TARGET_SIZE,
+    paddingHorizontal: spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 4,
+    borderColor: colors.paleGreen,
+    backgroundColor: colors.deepGreen,
+  },
+}));

@@ -1,0 +1,121 @@
+import type { Coordinates } from '@fingerpost/domain/records/common';
+import { addOffset, describePosition, sortByDistance } from '@fingerpost/domain/rules/geography';
+import { useState } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { isMapAvailable } from '@/device/mapAvailability';
+import { type LocationProblem, useCurrentLocation } from '@/hooks/useCurrentLocation';
+import { useVillage } from '@/hooks/useVillage';
+import { Button } from '../base/Button';
+import { Callout } from '../base/Callout';
+import { IconText } from '../base/IconText';
+import { Row, Stack } from '../base/Layout';
+import { FieldError } from '../form/Field';
+import { OptionDialog } from '../form/OptionDialog';
+import { PinArrows } from './PinArrows';
+import { usePlaces } from './usePlaces';
+import { type MapPin, VillageMap } from './VillageMap';
+
+interface PinPickerProps {
+  /** Null until the person moves or confirms the pin, which meanwhile shows at the village center. */
+  value: Coordinates | null;
+  onChange(value: Coordinates): void;
+  error?: string;
+}
+
+export function PinPicker({ value, onChange, error }: PinPickerProps) {
+  const villageCenter = useVillage().centre;
+  const places = usePlaces();
+  const { lat, lng } = value ?? villageCenter;
+  const [initialCenter] = useState({ lat, lng });
+  const [isChoosingPlace, setIsChoosingPlace] = useState(false);
+  const [problem, setProblem] = useState<LocationProblem | null>(null);
+  const { isLocating, requestLocation, cancelRequest } = useCurrentLocation({
+    onFound: placePin,
+    onProblem: setProblem,
+  });
+  const pin: MapPin = { id: 'pin', name: 'Your pin', lat, lng, tone: value ? 'success' : 'neutral' };
+
+  function describePin(position: Coordinates): string {
+    const [landmark = { ...villageCenter, name: 'the village centre' }] = sortByDistance(places, position);
+    return `Pin placed ${describePosition(position, landmark)}.`;
+  }
+
+  function placePin(position: Coordinates): void {
+    cancelRequest();
+    setProblem(null);
+    // Six decimal places are about 10 cm.
+    onChange({ lat: Number(position.lat.toFixed(6)), lng: Number(position.lng.toFixed(6)) });
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(describePin(position));
+  }
+
+  const hint = isMapAvailable()
+    ? 'Not placed yet. Tap the map, or use the arrows.'
+    : 'Not placed yet. The arrows start from the village centre.';
+  const buttonProps = { variant: 'secondary', size: 'small', style: styles.button } as const;
+  return (
+    <Stack gap="sm">
+      <Row wrap>
+        <Button
+          {...buttonProps}
+          label="Use my location"
+          icon="crosshairs-gps"
+          isBusy={isLocating}
+          onPress={requestLocation}
+        />
+        <Button
+          {...buttonProps}
+          label="Choose a place"
+          icon="magnify"
+          onPress={() => setIsChoosingPlace(true)}
+        />
+      </Row>
+      {problem && (
+        <Callout role="alert" tone="warning" message={`${problem.message} You can place the pin by hand.`}>
+          {problem.action && <Button {...buttonProps} {...problem.action} />}
+        </Callout>
+      )}
+      <VillageMap
+        label="Map for placing the pin"
+        pins={[pin]}
+        selectedPinId={pin.id}
+        centre={initialCenter}
+        onPressMap={placePin}
+        onDragPin={placePin}
+        style={styles.map}
+      />
+      <Row wrap>
+        <View aria-live="polite" style={styles.status}>
+          <IconText
+            icon={value ? 'check-circle' : 'map-marker-question-outline'}
+            color={value ? 'success' : 'mutedText'}
+            text={value ? describePin(value) : hint}
+          />
+        </View>
+        {!value && (
+          <Button label="Confirm this spot" variant="tinted" size="small" onPress={() => placePin(pin)} />
+        )}
+      </Row>
+      <PinArrows onMove={(offset) => placePin(addOffset(pin, offset))} />
+      <FieldError message={error} />
+      {isChoosingPlace && (
+        <OptionDialog
+          title="Choose a place"
+          options={places.map((place) => ({
+            value: place,
+            label: place.name,
+            description: place.description,
+          }))}
+          onSelect={placePin}
+          onClose={() => setIsChoosingPlace(false)}
+        />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+  map: { height: 260 },
+  status: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+});

@@ -1,0 +1,34 @@
+import type { Coordinates } from '@fingerpost/domain/records/common';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useVillage } from '@/hooks/useVillage';
+import type { MapCamera, Viewport } from './mapTypes';
+import { getBounds, isInView } from './viewport';
+
+const STREET_MARGIN_METERS = 60;
+const VILLAGE_MARGIN_METERS = 400;
+
+/** Frames `center`, else the pins, else the village. It moves only when those change, never on a refresh. */
+export function useMapCamera(pins: readonly Coordinates[], center?: Coordinates, selectedPin?: Coordinates) {
+  const villageCenter = useVillage().centre;
+  const cameraRef = useRef<MapCamera>(null);
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+
+  const homeBounds = useMemo(() => {
+    const points = center ? [center] : pins;
+    return points.length > 0
+      ? getBounds(points, STREET_MARGIN_METERS)
+      : getBounds([villageCenter], VILLAGE_MARGIN_METERS);
+  }, [center, pins, villageCenter]);
+
+  const [west, south, east, north] = homeBounds;
+  useEffect(() => cameraRef.current?.fitBounds([west, south, east, north]), [west, south, east, north]);
+
+  const revealSelectedPin = useEffectEvent(() => {
+    if (selectedPin && viewport && !isInView(selectedPin, viewport.bounds)) {
+      cameraRef.current?.setView(selectedPin, viewport.zoom);
+    }
+  });
+  useEffect(() => revealSelectedPin(), [selectedPin?.lat, selectedPin?.lng]);
+
+  return { cameraRef, homeBounds, viewport, setViewport };
+}

@@ -1,0 +1,3 @@
+export function isMapAvailable(): boolean {
+  return true;
+}

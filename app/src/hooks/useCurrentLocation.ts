@@ -1,0 +1,45 @@
+import type { Coordinates } from '@fingerpost/domain/records/common';
+import { useRef, useState } from 'react';
+import { Linking } from 'react-native';
+import { getCurrentLocation } from '@/device/location';
+import type { LocationFailure } from '@/device/locationResult';
+import type { Toast } from '@/lib/toasts';
+
+export type LocationProblem = Pick<Toast, 'message' | 'action'>;
+
+const PROBLEMS: Record<LocationFailure, LocationProblem> = {
+  denied: { message: 'We do not have permission to use your location.' },
+  blocked: {
+    message: 'Location is turned off for this app.',
+    action: { label: 'Open settings', onPress: () => void Linking.openSettings() },
+  },
+  unavailable: { message: 'We could not find your location. Check that it is turned on.' },
+};
+
+interface LocationCallbacks {
+  onFound(coordinates: Coordinates): void;
+  onProblem(problem: LocationProblem): void;
+}
+
+export function useCurrentLocation({ onFound, onProblem }: LocationCallbacks) {
+  const [isLocating, setIsLocating] = useState(false);
+  const latestRequestId = useRef(0);
+
+  async function requestLocation(): Promise<void> {
+    const requestId = ++latestRequestId.current;
+    setIsLocating(true);
+    const result = await getCurrentLocation();
+    if (requestId !== latestRequestId.current) return;
+    setIsLocating(false);
+    if (result.status === 'found') onFound(result.coordinates);
+    else onProblem(PROBLEMS[result.status]);
+  }
+
+  /** Discards the pending result, so that a slow fix cannot override a later choice. */
+  function cancelRequest(): void {
+    latestRequestId.current += 1;
+    setIsLocating(false);
+  }
+
+  return { isLocating, requestLocation, cancelRequest };
+}
