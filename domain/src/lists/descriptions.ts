@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { versionSchema } from '../schemas/values';
+import { idSchema, versionSchema } from '../schemas/values';
 import { carParkList } from './car-park-list';
 import { collectionDateList } from './collection-date-list';
 import type { Field, ListDescription } from './field';
@@ -25,6 +25,9 @@ export function getListFields(listName: ListName): [key: string, field: Field][]
   return Object.entries(LIST_DESCRIPTIONS[listName].fields);
 }
 
+/** A create that names its own `id` can be retried without adding a second record. */
+export type ListCreate<Name extends ListName> = ListValues<Name> & { id?: string };
+
 export type ListUpdate<Name extends ListName> = ListValues<Name> & { version?: number };
 
 export function buildCreateSchema<Name extends ListName>(listName: Name) {
@@ -32,7 +35,8 @@ export function buildCreateSchema<Name extends ListName>(listName: Name) {
     key,
     defaultValue === undefined ? schema : v.optional(schema, defaultValue),
   ]);
-  return v.object(Object.fromEntries(entries)) as v.GenericSchema as v.GenericSchema<ListValues<Name>>;
+  const schema: v.GenericSchema = v.object({ ...Object.fromEntries(entries), id: v.optional(idSchema) });
+  return schema as v.GenericSchema<ListCreate<Name>>;
 }
 
 export function buildUpdateSchema<Name extends ListName>(listName: Name) {

@@ -44,7 +44,10 @@ export const businessList: ListDescription<Business> = {
     phone: phoneField,
     website: createNullableField('Website', 'website', websiteSchema),
     weekly_hours: createNullableField('Weekly hours', 'weeklyHours', weeklyHoursSchema),
-    hours: { ...createTextField('Opening hours', 500, 'longText'), hint: 'Shown exactly as you type it.' },
+    hours: {
+      ...createTextField('Opening hours', 500, 'longText'),
+      hint: 'Shown exactly as you type it, such as “By appointment”.',
+    },
     active: createBooleanField('Active', true, 'Shown in the directory, once it has a pin.'),
   },
   getTitle: (business) => business.name,

@@ -1,6 +1,12 @@
+import { eventSeriesRoutes } from '@fingerpost/domain/routes/event-series';
 import type { ServiceContext } from '../services/context';
-import type { RouteBinding } from './http/binding';
+import { repeatEventWeekly } from '../services/lists/event-series';
+import { bindRoute, type RouteBinding } from './http/binding';
 
-export function bindEventSeriesRoutes(_context: ServiceContext): RouteBinding[] {
-  return [];
+export function bindEventSeriesRoutes(context: ServiceContext): RouteBinding[] {
+  return [
+    bindRoute(eventSeriesRoutes.repeatWeekly, ({ actor, id, body }) =>
+      repeatEventWeekly(context, actor, id, body.until),
+    ),
+  ];
 }

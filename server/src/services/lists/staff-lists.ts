@@ -1,5 +1,10 @@
-import { LIST_DESCRIPTIONS, type ListUpdate } from '@fingerpost/domain/lists/descriptions';
-import type { ListName, ListRecords, ListValues } from '@fingerpost/domain/lists/names';
+import { LIST_DESCRIPTIONS, type ListCreate, type ListUpdate } from '@fingerpost/domain/lists/descriptions';
+import type { ListName, ListRecords } from '@fingerpost/domain/lists/names';
+import {
+  type FieldGroup,
+  findChangedGroups,
+  formatGroupLabels,
+} from '@fingerpost/domain/lists/record-changes';
 import type { Profile } from '@fingerpost/domain/records/account';
 import type { Executor, Transaction } from '../../db/executor';
 import { recordActivity } from '../../db/queries/activity';
@@ -10,7 +15,7 @@ import {
   insertListRecords,
   updateListRecord,
 } from '../../db/queries/list-records';
-import { assertCurrentVersion, createNotFoundError, createValidationError } from '../../errors';
+import { assertCurrentVersion, createNotFoundError, createValidationError, ServiceError } from '../../errors';
 import { collectionDateHooks } from '../bookings/collection-date-hooks';
 import type { ServiceContext } from '../context';
 import { groundHooks } from '../grounds/ground-hooks';
@@ -35,8 +40,14 @@ export function createStaffListService<Name extends ListName>(context: ServiceCo
     return record;
   }
 
-  function logChange(transaction: Transaction, verb: string, record: Item): Promise<void> {
-    const summary = `${verb} the ${singular} “${getTitle(record)}”`;
+  function logChange(
+    transaction: Transaction,
+    verb: string,
+    record: Item,
+    changes: FieldGroup[] = [],
+  ): Promise<void> {
+    const detail = changes.length > 0 ? ` (${formatGroupLabels(changes)})` : '';
+    const summary = `${verb} the ${singular} “${getTitle(record)}”${detail}`;
     return recordActivity(transaction, [{ subject_type: listName, subject_id: record.id, summary }]);
   }
 
@@ -52,13 +63,21 @@ export function createStaffListService<Name extends ListName>(context: ServiceCo
     return { ...previous, ...storedValues } as Item;
   }
 
+  function acceptRetry(record: Item, values: object): Item {
+    if (findChangedGroups(listName, record, values).length === 0) return record;
+    const message = `This ${singular} was already added, with other details. Open it from the list to change them.`;
+    throw new ServiceError('conflict', 'id_in_use', message);
+  }
+
   return {
     listRecords: () => findListRecords(database, listName),
 
     getRecord: (id: string) => requireRecord(database, id),
 
-    createRecord: (actor: Profile, values: ListValues<Name>) =>
+    createRecord: (actor: Profile, values: ListCreate<Name>) =>
       database.runTransaction(actor, async (transaction) => {
+        const existing = values.id && (await findListRecord(transaction, listName, values.id));
+        if (existing) return acceptRetry(existing, values);
         const prepared = await prepareRecord(transaction, values, null);
         const [record] = (await insertListRecords(transaction, listName, [prepared])) as [Item];
         await hooks.afterSave?.(context, transaction, record, null);
@@ -74,7 +93,7 @@ export function createStaffListService<Name extends ListName>(context: ServiceCo
         const record = { ...prepared, version: previous.version + 1, updated_at: transaction.now };
         await updateListRecord(transaction, listName, record);
         await hooks.afterSave?.(context, transaction, record, previous);
-        await logChange(transaction, 'Edited', record);
+        await logChange(transaction, 'Edited', record, findChangedGroups(listName, previous, record));
         return record;
       }),
 

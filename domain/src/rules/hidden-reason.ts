@@ -1,0 +1,53 @@
+import type { ListName, ListRecords } from '../lists/names';
+import type { CalendarDate, Timestamp } from '../records/common';
+import type { Business } from '../records/guide';
+import { isDateBookable } from './collection-dates';
+import { isBusinessVisible } from './visibility';
+
+export type HiddenReason =
+  'inactive' | 'needsPin' | 'draft' | 'businessHidden' | 'startsLater' | 'full' | 'bookingClosed' | 'ended';
+
+export interface ListingContext {
+  now: Timestamp;
+  today: CalendarDate;
+  /** Only offers need it. */
+  businessesById: ReadonlyMap<string, Business>;
+}
+
+type HiddenRule<Item> = (record: Item, context: ListingContext) => HiddenReason | null;
+
+const HIDDEN_RULES: { [Name in ListName]?: HiddenRule<ListRecords[Name]> } = {
+  businesses({ active, lat }) {
+    if (lat === null) return 'needsPin';
+    return active ? null : 'inactive';
+  },
+  events({ ends_at, published }, { now }) {
+    if (ends_at <= now) return 'ended';
+    return published ? null : 'draft';
+  },
+  offers(offer, { today, businessesById }) {
+    const business = businessesById.get(offer.business_id);
+    if (offer.valid_to < today) return 'ended';
+    if (!offer.published) return 'draft';
+    if (business && !isBusinessVisible(business)) return 'businessHidden';
+    return offer.valid_from > today ? 'startsLater' : null;
+  },
+  notices({ starts_at, ends_at }, { now }) {
+    if (ends_at <= now) return 'ended';
+    return starts_at > now ? 'startsLater' : null;
+  },
+  'collection-dates'(collectionDate, { today }) {
+    if (collectionDate.date < today) return 'ended';
+    if (collectionDate.booked >= collectionDate.slots) return 'full';
+    return isDateBookable(collectionDate, today) ? null : 'bookingClosed';
+  },
+};
+
+/** Explains to staff why the public list omits a record. Returns null for a record that is not hidden. */
+export function getHiddenReason<Name extends ListName>(
+  listName: Name,
+  record: ListRecords[Name],
+  context: ListingContext,
+): HiddenReason | null {
+  return HIDDEN_RULES[listName]?.(record, context) ?? null;
+}
