@@ -1,4 +1,5 @@
 import type { Coordinates, Timestamp } from './common';
+import type { Owner } from './owner';
 
 export const REPORT_CATEGORIES = ['pothole', 'graffiti', 'dumping', 'lighting', 'tree', 'other'] as const;
 export type ReportCategory = (typeof REPORT_CATEGORIES)[number];
@@ -48,4 +49,25 @@ export interface ReportEvent {
   status: ReportStatus;
   note: string | null;
   at: Timestamp;
+}
+
+/** A report with the fields that only staff may read. */
+export interface ManagedReport extends IssueReport, Owner {
+  assignee_id: string | null;
+}
+
+/** All that a resident may know of another person's report. */
+export type RedactedReport = Pick<
+  IssueReport,
+  'id' | 'reference' | 'category' | 'status' | 'lat' | 'lng' | 'created_at' | 'updated_at'
+>;
+
+/** A resident's own report in full, or a followed one redacted. */
+export type ResidentReport = IssueReport | RedactedReport;
+
+export type ReportWithHistory = ResidentReport & { history: ReportEvent[] };
+
+export interface NearbyReport extends RedactedReport {
+  is_own: boolean;
+  is_followed: boolean;
 }

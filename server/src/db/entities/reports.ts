@@ -1,11 +1,9 @@
 import type { Timestamp } from '@fingerpost/domain/records/common';
-import type { Owner } from '@fingerpost/domain/records/owner';
-import type { IssueReport, ReportEvent } from '@fingerpost/domain/records/reports';
+import type { ManagedReport, ReportEvent } from '@fingerpost/domain/records/reports';
 import { EntitySchema } from 'typeorm';
 import { allowNull, bytes, float, ownerColumns, primaryUuid, text, timestamp, uuid } from './columns';
 
-export interface ReportRow extends IssueReport, Owner {
-  assignee_id: string | null;
+export interface ReportRow extends ManagedReport {
   /** A hash of the submitted content, which tells a retry from a reused id. */
   request_hash: string | null;
 }

@@ -34,6 +34,7 @@ export class Reports1799366406000 implements MigrationInterface {
         CHECK ((closed_at IS NOT NULL) = (status IN ('resolved', 'rejected')))
       );
       CREATE INDEX ON reports (user_id, created_at);
+      CREATE INDEX ON reports (category, lat, lng) WHERE closed_at IS NULL AND duplicate_of_id IS NULL;
 
       CREATE TABLE report_events (
         id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -1,0 +1,27 @@
+import { reportRoutes } from '@fingerpost/domain/routes/reports';
+import { buildRoutePath } from '@fingerpost/domain/routes/route';
+import { useMemo, useState } from 'react';
+import { useAppServices } from '@/hooks/useAppServices';
+import { useStore } from '@/hooks/useStore';
+import { Button } from '../base/Button';
+import { Callout } from '../base/Callout';
+import { PhotoFrame } from './PhotoFrame';
+
+/** A sent report's photo, which the server gives only to its reporter and to staff. */
+export function ReportPhoto({ reportId }: { reportId: string }) {
+  const { serverUrl, session } = useAppServices();
+  const { token } = useStore(session.store);
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+  const uri = serverUrl + buildRoutePath(reportRoutes.getPhoto, { id: reportId });
+  const source = useMemo(() => ({ uri, headers: { Authorization: `Bearer ${token}` } }), [uri, token]);
+
+  if (uri !== failedUri) return <PhotoFrame source={source} onError={() => setFailedUri(uri)} />;
+  return (
+    <Callout
+      tone="neutral"
+      icon="image-off-outline"
+      message="The photo could not be loaded."
+      action={<Button label="Retry" variant="quiet" size="small" onPress={() => setFailedUri(null)} />}
+    />
+  );
+}

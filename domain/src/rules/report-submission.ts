@@ -1,0 +1,29 @@
+import { LIMITS } from '../limits';
+import type { Coordinates } from '../records/common';
+import type { CouncilContact } from '../records/guide';
+import { getDistanceMeters } from './geography';
+
+export const NEARBY_RADIUS_METERS = 75;
+const MAX_NEARBY_REPORTS = 5;
+
+export const DAILY_LIMIT_MESSAGE = `You can send ${LIMITS.reportsPerResidentPerDay} reports a day. Please try again tomorrow, or phone the council.`;
+
+/** Returns the nearest `reports` within `NEARBY_RADIUS_METERS` of `pin`, nearest first. */
+export function selectNearbyReports<Report extends Coordinates>(
+  reports: Report[],
+  pin: Coordinates,
+): Report[] {
+  return reports
+    .map((report) => ({ report, distanceMeters: getDistanceMeters(pin, report) }))
+    .filter(({ distanceMeters }) => distanceMeters <= NEARBY_RADIUS_METERS)
+    .sort((first, second) => first.distanceMeters - second.distanceMeters)
+    .slice(0, MAX_NEARBY_REPORTS)
+    .map(({ report }) => report);
+}
+
+export function buildBoundaryRefusal(councilName: string, contacts: CouncilContact[]): string {
+  const contact = contacts.find(({ after_hours, phone }) => !after_hours && phone) ?? contacts[0];
+  const channels = [contact?.phone, contact?.email].filter(Boolean).join(', ');
+  const contactText = contact && channels ? `${contact.label} (${channels})` : 'the council';
+  return `That spot is outside the area that ${councilName} takes reports for here. Move the pin, or contact ${contactText}.`;
+}
