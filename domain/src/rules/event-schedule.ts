@@ -1,7 +1,16 @@
 import type { CalendarDate } from '../records/common';
 import type { VillageEvent } from '../records/guide';
-import { addDays, getStartOfDay, getToday, toCalendarDate, type VillageTime } from '../time/calendar';
+import {
+  addDays,
+  getIsoWeekday,
+  getStartOfDay,
+  getToday,
+  toCalendarDate,
+  type VillageTime,
+} from '../time/calendar';
 import { formatDate, formatTime } from '../time/format';
+
+const SUNDAY = 7;
 
 type EventTimes = Pick<VillageEvent, 'starts_at' | 'ends_at' | 'all_day'>;
 
@@ -22,11 +31,40 @@ export function getEventDates({ starts_at, ends_at }: EventTimes, timeZone: stri
   };
 }
 
+export function hasEventStarted(event: EventTimes, now: Date): boolean {
+  return event.starts_at <= now.toISOString();
+}
+
 /** Returns the date that the event is listed under: today while it is under way. */
 export function getListingDate(event: EventTimes, time: VillageTime): CalendarDate {
-  return event.starts_at <= time.now.toISOString()
-    ? getToday(time)
-    : toCalendarDate(event.starts_at, time.timeZone);
+  return hasEventStarted(event, time.now) ? getToday(time) : toCalendarDate(event.starts_at, time.timeZone);
+}
+
+interface EventDay<Event> {
+  date: CalendarDate;
+  events: Event[];
+}
+
+/** Groups `events`, which are sorted by start, by their listing date. */
+export function groupEventsByDay<Event extends EventTimes>(
+  events: Event[],
+  today: CalendarDate,
+  timeZone: string,
+) {
+  const startOfToday = { now: new Date(getStartOfDay(today, timeZone)), timeZone };
+  const days: EventDay<Event>[] = [];
+  for (const event of events) {
+    const date = getListingDate(event, startOfToday);
+    const lastDay = days.at(-1);
+    if (lastDay?.date === date) lastDay.events.push(event);
+    else days.push({ date, events: [event] });
+  }
+  return days;
+}
+
+/** "This week" runs from today to Sunday. */
+export function isInThisWeek(date: CalendarDate, today: CalendarDate): boolean {
+  return date <= addDays(today, SUNDAY - getIsoWeekday(today));
 }
 
 /** Returns "9 am – 1 pm" or "All day", with both dates when the event spans several. */
