@@ -1,0 +1,16 @@
+import type { PublicRecords } from '@fingerpost/domain/lists/names';
+import { useEffect, useMemo } from 'react';
+import { SEARCH_FIELDS, type SearchableListName } from '@/lib/search/searchFields';
+import { createSearchIndex } from '@/lib/search/searchIndex';
+import { usePublicList } from './usePublicList';
+
+const NO_RECORDS: never[] = [];
+
+/** Reads a public list with its search index, which is prepared in the background while `isSearching`. */
+export function useSearchableList<Name extends SearchableListName>(listName: Name, isSearching = true) {
+  const query = usePublicList(listName);
+  const records: PublicRecords[Name][] = query.data ?? NO_RECORDS;
+  const index = useMemo(() => createSearchIndex(records, SEARCH_FIELDS[listName]), [records, listName]);
+  useEffect(() => (isSearching ? index.prepareInBackground() : undefined), [index, isSearching]);
+  return { query, records, index };
+}
