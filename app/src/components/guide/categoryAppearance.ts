@@ -36,3 +36,7 @@ export function getCategoryAppearance(
     APPEARANCES.find(([keywords]) => keywords.test(normalizedCategory)) ?? [];
   return { icon, tone };
 }
+
+export function getServiceAppearance(category: string): CategoryAppearance {
+  return getCategoryAppearance(category, 'hand-heart');
+}

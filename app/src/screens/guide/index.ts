@@ -1,1 +1,9 @@
-export {};
+export { BusinessDetailScreen } from './BusinessDetailScreen';
+export { ContactScreen } from './ContactScreen';
+export { DirectoryScreen } from './DirectoryScreen';
+export { EventDetailScreen } from './EventDetailScreen';
+export { EventsScreen } from './EventsScreen';
+export { OffersScreen } from './OffersScreen';
+export { SearchScreen } from './SearchScreen';
+export { ServiceDetailScreen } from './ServiceDetailScreen';
+export { ServicesScreen } from './ServicesScreen';

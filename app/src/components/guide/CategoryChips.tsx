@@ -1,0 +1,60 @@
+import type { CategoryGroup } from '@fingerpost/domain/rules/categories';
+import { useState } from 'react';
+import { Button } from '../base/Button';
+import { Chip, ChipGroup } from '../base/Chip';
+import { OptionDialog } from '../form/OptionDialog';
+
+const MAX_CHIP_COUNT = 12;
+
+interface CategoryChipsProps {
+  categories: CategoryGroup<unknown>[];
+  selectedName: string | null;
+  onSelect(categoryName: string | null): void;
+}
+
+/** A chip for each of the largest categories. An imported directory can have hundreds, so a dialog lists them all. */
+export function CategoryChips({ categories, selectedName, onSelect }: CategoryChipsProps) {
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  if (categories.length < 2) return null;
+
+  const largestCategories = [...categories]
+    .sort((first, second) => second.items.length - first.items.length)
+    .slice(0, MAX_CHIP_COUNT);
+  const chipCategories = categories.filter(
+    (category) => largestCategories.includes(category) || category.name === selectedName,
+  );
+
+  return (
+    <>
+      <ChipGroup label="Category" role="radiogroup" isScrollable>
+        <Chip role="radio" label="All" isSelected={selectedName === null} onPress={() => onSelect(null)} />
+        {chipCategories.map(({ name }) => (
+          <Chip
+            key={name}
+            role="radio"
+            label={name}
+            isSelected={name === selectedName}
+            onPress={() => onSelect(name)}
+          />
+        ))}
+        {categories.length > MAX_CHIP_COUNT && (
+          <Button
+            label="More categories"
+            variant="quiet"
+            size="small"
+            onPress={() => setIsDialogOpen(true)}
+          />
+        )}
+      </ChipGroup>
+      {isDialogOpen && (
+        <OptionDialog
+          title="All categories"
+          options={categories.map(({ name }) => ({ value: name, label: name }))}
+          value={selectedName}
+          onSelect={onSelect}
+          onClose={() => setIsDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { formatCount, formatNumber } from '@fingerpost/domain/text';
+import type { DirectoryState } from '@/hooks/useDirectory';
+import { Chip, ChipGroup } from '../../base/Chip';
+import { Stack } from '../../base/Layout';
+import { NearestFirstChip } from '../../map/NearestFirstChip';
+import { ResultCount } from '../ResultCount';
+
+function describeResults({ filters, results, unknownHoursCount }: DirectoryState): string {
+  if (!filters.isOpenOnly) return formatCount(results.length, 'business', 'businesses');
+  const openCount = `${formatNumber(results.length)} open now`;
+  if (unknownHoursCount === 0) return openCount;
+  return `${openCount} · ${formatCount(unknownHoursCount, 'more has', 'more have')} no hours listed`;
+}
+
+export function DirectoryFilters({ directory }: { directory: DirectoryState }) {
+  const { filters, nearestFirst, updateFilters } = directory;
+  return (
+    <Stack gap="xs">
+      <ChipGroup label="Filters" isScrollable>
+        <Chip
+          label="Open now"
+          icon="clock-outline"
+          isSelected={filters.isOpenOnly}
+          onPress={() => updateFilters({ isOpenOnly: !filters.isOpenOnly })}
+        />
+        <NearestFirstChip nearestFirst={nearestFirst} />
+        <Chip
+          label="Saved"
+          icon="heart-outline"
+          isSelected={filters.isSavedOnly}
+          onPress={() => updateFilters({ isSavedOnly: !filters.isSavedOnly })}
+        />
+      </ChipGroup>
+      <ResultCount text={describeResults(directory)} />
+    </Stack>
+  );
+}

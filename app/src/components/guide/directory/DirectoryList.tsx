@@ -1,0 +1,37 @@
+import type { PublicBusiness } from '@fingerpost/domain/records/guide';
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import type { DirectoryState } from '@/hooks/useDirectory';
+import type { QueryState } from '@/hooks/useRouteQuery';
+import { useScrollReset } from '@/hooks/useScrollReset';
+import { spacing } from '@/styles';
+import { QueryView } from '../../base/QueryView';
+import { getListProps } from '../listProps';
+import { DirectoryFilters } from './DirectoryFilters';
+import { NoBusinesses } from './NoBusinesses';
+
+interface DirectoryListProps {
+  directory: DirectoryState;
+  queries: QueryState<unknown>[];
+  renderBusiness(business: PublicBusiness): ReactElement;
+}
+
+export function DirectoryList({ directory, queries, renderBusiness }: DirectoryListProps) {
+  const { query, filters, results } = directory;
+  const listRef = useScrollReset<PublicBusiness>(filters);
+
+  return (
+    <FlatList
+      ref={listRef}
+      {...getListProps(queries)}
+      data={results}
+      renderItem={({ item }) => renderBusiness(item)}
+      ListHeaderComponent={query.data?.length ? <DirectoryFilters directory={directory} /> : null}
+      ListHeaderComponentStyle={styles.filters}
+      ListEmptyComponent={<QueryView query={query}>{() => <NoBusinesses directory={directory} />}</QueryView>}
+    />
+  );
+}
+
+// The filters continue the toolbar's chips, so they cancel the list's top padding.
+const styles = StyleSheet.create({ filters: { marginTop: -spacing.md } });

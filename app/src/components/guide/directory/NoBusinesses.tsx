@@ -1,0 +1,41 @@
+import type { DirectoryState } from '@/hooks/useDirectory';
+import { useNavigate } from '@/hooks/useNavigate';
+import { Button } from '../../base/Button';
+import { EmptyState } from '../../base/EmptyState';
+
+export function NoBusinesses({ directory: { query, filters, clearFilters } }: { directory: DirectoryState }) {
+  const { navigateTo } = useNavigate();
+  const searchText = filters.searchText.trim();
+
+  if (query.data?.length === 0) {
+    return (
+      <EmptyState
+        icon="storefront-outline"
+        title="No businesses listed yet"
+        message="If you run a local business, ask the council to add it."
+      >
+        <Button label="Contact council" variant="secondary" onPress={() => navigateTo('Contact')} />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      icon="store-search-outline"
+      title="No businesses match"
+      message={
+        filters.isSavedOnly
+          ? 'Tap the heart on a business to keep it here.'
+          : 'Try other words, or fewer filters.'
+      }
+    >
+      <Button label="Show all businesses" variant="secondary" onPress={clearFilters} />
+      {searchText !== '' && (
+        <Button
+          label="Search the whole guide"
+          variant="quiet"
+          onPress={() => navigateTo('Search', { q: searchText })}
+        />
+      )}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,22 @@
+import type { EventFilter, EventSchedule } from '@/hooks/useEventSchedule';
+import { Button } from '../../base/Button';
+import { EmptyState } from '../../base/EmptyState';
+
+const MESSAGES: Record<EventFilter, { title: string; message: string }> = {
+  all: {
+    title: 'No upcoming events',
+    message: 'Check back soon, or subscribe to get new events in your calendar.',
+  },
+  thisWeek: { title: 'No upcoming events this week', message: 'Nothing is listed between now and Sunday.' },
+  saved: { title: 'No saved events', message: 'Tap the heart on an event to keep it here.' },
+};
+
+export function NoEvents({ schedule: { filter, setFilter } }: { schedule: EventSchedule }) {
+  return (
+    <EmptyState icon="calendar-blank-outline" {...MESSAGES[filter]}>
+      {filter !== 'all' && (
+        <Button label="Show all events" variant="secondary" onPress={() => setFilter('all')} />
+      )}
+    </EmptyState>
+  );
+}

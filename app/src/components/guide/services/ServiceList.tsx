@@ -1,0 +1,54 @@
+import type { CommunityService } from '@fingerpost/domain/records/guide';
+import { groupByCategory } from '@fingerpost/domain/rules/categories';
+import { SectionList } from 'react-native';
+import type { QueryState } from '@/hooks/useRouteQuery';
+import { Card } from '../../base/Card';
+import { EmptyState } from '../../base/EmptyState';
+import { Chevron, ListRow } from '../../base/ListRow';
+import { QueryView } from '../../base/QueryView';
+import { Text } from '../../base/Text';
+import { getServiceAppearance } from '../categoryAppearance';
+import { getSectionListProps } from '../listProps';
+import { StickyHeading } from '../StickyHeading';
+
+interface ServiceListProps {
+  services: QueryState<CommunityService[]>;
+  selectedId: string | undefined;
+  onOpen(id: string): void;
+}
+
+export function ServiceList({ services, selectedId, onOpen }: ServiceListProps) {
+  return (
+    <SectionList
+      {...getSectionListProps([services])}
+      sections={groupByCategory(services.data ?? []).map(({ name, items }) => ({
+        key: name,
+        name,
+        data: items,
+      }))}
+      renderSectionHeader={({ section }) => <StickyHeading title={section.name} />}
+      renderItem={({ item: service }) => (
+        <Card onPress={() => onOpen(service.id)} isSelected={service.id === selectedId} testID="service-card">
+          <ListRow title={service.name} {...getServiceAppearance(service.category)} trailing={<Chevron />}>
+            {service.description !== '' && (
+              <Text variant="caption" numberOfLines={2}>
+                {service.description}
+              </Text>
+            )}
+          </ListRow>
+        </Card>
+      )}
+      ListEmptyComponent={
+        <QueryView query={services}>
+          {() => (
+            <EmptyState
+              icon="hand-heart-outline"
+              title="No services listed yet"
+              message="Contact the council to ask what help is available."
+            />
+          )}
+        </QueryView>
+      }
+    />
+  );
+}
