@@ -1,4 +1,4 @@
-import type { BookingRefusal } from '../records/bookings';
+import type { BookingRefusal, CleanupBooking } from '../records/bookings';
 import type { CalendarDate } from '../records/common';
 import { type DatedBooking, isBookingOpen } from './booking-status';
 
@@ -26,4 +26,21 @@ export function checkBookingLimit(otherBookings: DatedBooking[], date: CalendarD
     code: 'booking_limit',
     message: `The yearly limit is ${MAX_OPEN_BOOKINGS} open bookings for each resident in any 12 months. One must be collected or cancelled first.`,
   };
+}
+
+/** Checks the limit of each resident whose booking moves to `date`. `ownerBookings` are all of theirs. */
+export function checkLimitAfterMove(
+  movedBookings: CleanupBooking[],
+  ownerBookings: CleanupBooking[],
+  date: CalendarDate,
+): BookingRefusal | null {
+  const movedIds = new Set(movedBookings.map(({ id }) => id));
+  for (const { id, user_id, reference } of movedBookings) {
+    const otherBookings = ownerBookings
+      .filter((booking) => booking.user_id === user_id && booking.id !== id)
+      .map((booking) => (movedIds.has(booking.id) ? { ...booking, collection_date: date } : booking));
+    const refusal = checkBookingLimit(otherBookings, date);
+    if (refusal) return { ...refusal, message: `${reference} cannot move to that date. ${refusal.message}` };
+  }
+  return null;
 }

@@ -24,9 +24,11 @@ const STREET_TYPES_BY_ABBREVIATION = new Map(
   }),
 );
 const STREET_TYPES = new Set(STREET_TYPES_BY_ABBREVIATION.values());
+// These are also common inside a name, as in "Orange Grove Road".
+const AMBIGUOUS_STREET_TYPES = new Set(['court', 'grove']);
 
 // The last of the leading numbers, as in "Unit 3, 12A" or "3/12-14", and then the street up to a comma.
-const NUMBERED_ADDRESS = /^(.*?\d[a-z]?)[\s,]+(?=[^\d,]{3})([^\d\s,/-][^\d,]*)/i;
+const NUMBERED_ADDRESS = /^(.*?\d[a-z]?)[\s,]+(?![a-z.]+\s*\d)([^\d\s,/-][^\d,]*)/i;
 
 interface StreetAddress {
   /** Any unit number, and then the house number. */
@@ -42,7 +44,9 @@ function parseAddress(address: string): StreetAddress {
   // The first word is never the type, as in "St Johns Road".
   const expandedWords = otherWords.map((word) => STREET_TYPES_BY_ABBREVIATION.get(word) ?? word);
   const typeIndex = expandedWords.findIndex(
-    (word, index) => STREET_TYPES.has(word) && !STREET_TYPES.has(expandedWords[index + 1] ?? ''),
+    (word, index) =>
+      STREET_TYPES.has(word) &&
+      !(AMBIGUOUS_STREET_TYPES.has(word) && STREET_TYPES.has(expandedWords[index + 1] ?? '')),
   );
   const streetWords = [firstWord, ...(typeIndex < 0 ? expandedWords : expandedWords.slice(0, typeIndex + 1))];
   return {

@@ -13,3 +13,7 @@ export async function createBooking(resident, collectionDate, values) {
   if (response.status !== 201) throw new Error(`Booking returned ${response.status}: ${response.text}`);
   return response.body;
 }
+
+export async function getBookedCount(staff, collectionDate) {
+  return (await staff.get(`/api/staff/collection-dates/${collectionDate.id}`)).body.booked;
+}

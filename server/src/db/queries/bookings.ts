@@ -1,4 +1,5 @@
 import type { CleanupBooking } from '@fingerpost/domain/records/bookings';
+import type { CalendarDate } from '@fingerpost/domain/records/common';
 import { Any } from 'typeorm';
 import { bookingEntity, type BookingRow } from '../entities/bookings';
 import type { Executor, Transaction } from '../executor';
@@ -8,6 +9,7 @@ export const BOOKING_COLUMNS = `bookings.id, reference, user_id, address, collec
   date AS collection_date, items, volume_m3, status, cancellation_reason, bookings.created_at`;
 export const BOOKINGS_WITH_DATES =
   'bookings JOIN collection_dates ON collection_dates.id = collection_date_id';
+export const IS_BOOKING_OPEN = `status IN ('requested', 'confirmed')`;
 
 export function findBookingsOfProfiles(
   { manager }: Executor,
@@ -60,10 +62,22 @@ export async function updateBookings(
   await manager.update(bookingEntity, { id: Any(bookings.map(({ id }) => id)) }, values);
 }
 
+/** Marks and returns the open bookings from `from` to `to` that have had no reminder for their date. */
+export async function claimReminders({ manager }: Transaction, from: CalendarDate, to: CalendarDate) {
+  const [bookings] = await manager.query<[(CleanupBooking & Pick<BookingRow, 'caller_phone'>)[]]>(
+    `UPDATE bookings SET reminded_for = date FROM collection_dates
+     WHERE collection_dates.id = collection_date_id AND date BETWEEN $1 AND $2
+       AND ${IS_BOOKING_OPEN} AND reminded_for IS DISTINCT FROM date
+     RETURNING ${BOOKING_COLUMNS}, caller_phone`,
+    [from, to],
+  );
+  return bookings;
+}
+
 /** Returns the collection date id of each deleted booking. */
 export async function deleteOpenBookings({ manager }: Transaction, profileId: string): Promise<string[]> {
   const [rows] = await manager.query<[Pick<BookingRow, 'collection_date_id'>[]]>(
-    `DELETE FROM bookings WHERE user_id = $1 AND status IN ('requested', 'confirmed') RETURNING collection_date_id`,
+    `DELETE FROM bookings WHERE user_id = $1 AND ${IS_BOOKING_OPEN} RETURNING collection_date_id`,
     [profileId],
   );
   return rows.map((row) => row.collection_date_id);

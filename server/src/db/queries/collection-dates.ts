@@ -1,6 +1,7 @@
 import type { CollectionDate, CollectionLoad } from '@fingerpost/domain/records/bookings';
 import type { CalendarDate } from '@fingerpost/domain/records/common';
 import type { Executor, Transaction } from '../executor';
+import { IS_BOOKING_OPEN } from './bookings';
 
 /** Keeps the date from being deleted or given another day, without blocking other bookings for it. */
 export async function lockCollectionDateKey({ manager }: Transaction, id: string) {
@@ -11,7 +12,7 @@ export async function lockCollectionDateKey({ manager }: Transaction, id: string
   return collectionDate;
 }
 
-/** Locks in id order, since two opposite moves would otherwise deadlock. */
+/** Locks in id order, since two transactions with the same dates could otherwise deadlock. */
 export function lockCollectionDates({ manager }: Transaction, ids: string[]): Promise<CollectionDate[]> {
   return manager.query('SELECT * FROM collection_dates WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE', [
     ids,
@@ -62,7 +63,7 @@ export function findCollectionLoads({ manager }: Executor): Promise<CollectionLo
        count(*) FILTER (WHERE status = 'requested') AS requested_count,
        coalesce(sum(volume_m3), 0) AS open_volume_m3
      FROM collection_dates
-     LEFT JOIN bookings ON collection_date_id = collection_dates.id AND status IN ('requested', 'confirmed')
+     LEFT JOIN bookings ON collection_date_id = collection_dates.id AND ${IS_BOOKING_OPEN}
      GROUP BY collection_dates.id ORDER BY date`,
   );
 }
