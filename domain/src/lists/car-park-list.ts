@@ -1,6 +1,7 @@
 import type { CarPark } from '../records/parking';
+import { externalIdSchema, freeSpacesSchema, MAX_CAPACITY } from '../schemas/parking';
 import { createTextSchema } from '../schemas/text';
-import { createIntegerSchema, latitudeSchema, longitudeSchema } from '../schemas/values';
+import { createIntegerSchema, latitudeSchema, longitudeSchema, timestampSchema } from '../schemas/values';
 import { createBooleanField, createNullableField, type ListDescription, nameField } from './field';
 
 export const carParkList: ListDescription<CarPark> = {
@@ -8,7 +9,7 @@ export const carParkList: ListDescription<CarPark> = {
   singular: 'car park',
   fields: {
     name: nameField,
-    capacity: { label: 'Capacity', kind: 'integer', schema: createIntegerSchema(1, 100_000) },
+    capacity: { label: 'Capacity', kind: 'integer', schema: createIntegerSchema(1, MAX_CAPACITY) },
     lat: { label: 'Latitude', kind: 'latitude', schema: latitudeSchema },
     lng: { label: 'Longitude', kind: 'longitude', schema: longitudeSchema },
     note: {
@@ -16,10 +17,12 @@ export const carParkList: ListDescription<CarPark> = {
       hint: 'Entrance, time limit or fee.',
     },
     external_id: {
-      ...createNullableField('Feed ID', 'text', createTextSchema(200)),
+      ...createNullableField('Feed ID', 'text', externalIdSchema),
       hint: 'What the counter or parking feed calls this car park.',
     },
     closed: createBooleanField('Closed', false, 'Stays closed until staff reopen it.'),
+    free_spaces: createNullableField('Free spaces', 'integer', freeSpacesSchema),
+    reported_at: createNullableField('Counted at', 'timestamp', timestampSchema),
   },
   getTitle: (carPark) => carPark.name,
 };

@@ -1,15 +1,24 @@
-import type { Timestamp } from '@fingerpost/domain/records/common';
+import type { ParkingReading } from '@fingerpost/domain/records/parking';
+import { fetchReplyBody } from './http-client';
+import { parseDatexFeed } from './parking-formats/datex';
+import { FEED_SYSTEM_NAME } from './parking-formats/feed-records';
+import { parseParkApiFeed } from './parking-formats/park-api';
 
-/** One site in a feed. A null `free_spaces` or `reported_at` means that the feed gave no usable value. */
-export interface FeedRecord {
-  external_id: string;
-  name: string | null;
-  free_spaces: number | null;
-  reported_at: Timestamp | null;
-  closed: boolean;
-}
+const FEED_PARSERS = { datex2: parseDatexFeed, parkapi: parseParkApiFeed };
 
 export interface ParkingFeedGateway {
-  /** Rejects with a `GatewayError`. A malformed record is skipped. */
-  fetchRecords(): Promise<FeedRecord[]>;
+  /** Rejects with a `GatewayError`. A record without a usable id is skipped. */
+  fetchRecords(): Promise<ParkingReading[]>;
+}
+
+export function createParkingFeedGateway(
+  url: string,
+  format: keyof typeof FEED_PARSERS,
+  timeoutMs?: number,
+): ParkingFeedGateway {
+  return {
+    async fetchRecords() {
+      return FEED_PARSERS[format](await fetchReplyBody(url, { systemName: FEED_SYSTEM_NAME, timeoutMs }));
+    },
+  };
 }

@@ -23,10 +23,29 @@ export class Parking1799366405000 implements MigrationInterface {
       );
       CREATE TRIGGER notify_change AFTER INSERT OR UPDATE OR DELETE OR TRUNCATE ON car_parks
         FOR EACH STATEMENT EXECUTE FUNCTION notify_table_changed();
+
+      CREATE TABLE parking_sources (
+        external_id text PRIMARY KEY,
+        name text,
+        free_spaces integer CHECK (free_spaces >= 0),
+        reported_at timestamptz,
+        closed boolean NOT NULL,
+        last_seen_at timestamptz NOT NULL
+      );
+
+      CREATE TABLE parking_hours (
+        car_park_id uuid NOT NULL REFERENCES car_parks ON DELETE CASCADE,
+        date date NOT NULL,
+        hour integer NOT NULL CHECK (hour BETWEEN 0 AND 23),
+        free_spaces_sum double precision NOT NULL,
+        reading_count integer NOT NULL CHECK (reading_count > 0),
+        last_reported_at timestamptz NOT NULL,
+        PRIMARY KEY (date, car_park_id, hour)
+      );
     `);
   }
 
   async down(queryRunner: QueryRunner): Promise<void> {
-    await queryRunner.query('DROP TABLE car_parks');
+    await queryRunner.query('DROP TABLE parking_hours, parking_sources, car_parks');
   }
 }
