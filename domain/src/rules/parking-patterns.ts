@@ -38,3 +38,7 @@ export function buildParkingPatterns(summaries: HourSummary[], weekday: number):
     .filter(([, hours]) => hours.filter((freeSpaces) => freeSpaces !== null).length >= MIN_HOURS_PER_PATTERN)
     .map(([car_park_id, free_spaces_by_hour]) => ({ car_park_id, weekday, free_spaces_by_hour }));
 }
+
+export function findBusiestHour(freeSpacesByHour: ParkingPattern['free_spaces_by_hour']): number {
+  return freeSpacesByHour.indexOf(Math.min(...freeSpacesByHour.filter((freeSpaces) => freeSpaces !== null)));
+}

@@ -1,1 +1,1 @@
-export {};
+export { ParkingScreen } from './ParkingScreen';

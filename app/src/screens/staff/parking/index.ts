@@ -1,1 +1,1 @@
-export {};
+export { StaffParkingScreen } from './StaffParkingScreen';

@@ -1,0 +1,63 @@
+import type { CarPark } from '@fingerpost/domain/records/parking';
+import type { ParkingStatus } from '@fingerpost/domain/rules/parking';
+import { formatCount, formatNumber } from '@fingerpost/domain/text';
+import { formatAge } from '@fingerpost/domain/time/format';
+import { StyleSheet, View } from 'react-native';
+import { useVillageTime } from '@/hooks/useVillage';
+import { radius, useTheme } from '@/styles';
+import { Badge } from '../base/Badge';
+import { IconText } from '../base/IconText';
+import { Row, Stack } from '../base/Layout';
+import { Text } from '../base/Text';
+import { BAND_TONES, getParkingBadge } from './parkingAppearance';
+
+/** A car park's count, band and age, or the reason that it has no count. */
+export function CarParkCount({ carPark, status }: { carPark: CarPark; status: ParkingStatus }) {
+  const { capacity, reported_at } = carPark;
+  const { now } = useVillageTime();
+  const tone = BAND_TONES[status.band];
+  const { solid, tint, border } = useTheme().colors.tones[tone];
+
+  if (!('freeSpaces' in status)) {
+    return (
+      <Row wrap align="baseline">
+        <Text variant="title" color={tone}>
+          {status.state === 'closed' ? 'Closed' : 'No live count'}
+        </Text>
+        <Text variant="caption">{formatCount(capacity, 'space')} in all</Text>
+      </Row>
+    );
+  }
+
+  const badge = getParkingBadge(status);
+  return (
+    <Stack gap="xs">
+      <Row wrap justify="space-between">
+        <Text color="mutedText">
+          <Text variant="display" color={tone}>
+            {formatNumber(status.freeSpaces)}
+          </Text>
+          {` / ${formatNumber(capacity)} free`}
+        </Text>
+        {badge && <Badge {...badge} />}
+      </Row>
+      <View style={[styles.track, { backgroundColor: tint, borderColor: border }]}>
+        <View
+          testID="parking-band"
+          style={[styles.band, { width: `${(100 * status.freeSpaces) / capacity}%`, backgroundColor: solid }]}
+        />
+      </View>
+      <Row wrap justify="space-between">
+        {reported_at && <Text variant="caption">updated {formatAge(reported_at, now)}</Text>}
+        {status.state === 'stale' && (
+          <IconText icon="clock-alert-outline" text="Data may be out of date" color="warning" />
+        )}
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { height: 12, overflow: 'hidden', borderRadius: radius.pill, borderWidth: 1 },
+  band: { flex: 1, borderRadius: radius.pill },
+});

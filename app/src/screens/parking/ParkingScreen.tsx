@@ -1,0 +1,110 @@
+import type { CarPark } from '@fingerpost/domain/records/parking';
+import { useRef, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { Callout } from '@/components/base/Callout';
+import { EmptyState } from '@/components/base/EmptyState';
+import { Row, Stack } from '@/components/base/Layout';
+import { QueryView } from '@/components/base/QueryView';
+import { Text } from '@/components/base/Text';
+import { NearestFirstChip } from '@/components/map/NearestFirstChip';
+import { VillageMap } from '@/components/map/VillageMap';
+import { CarParkCard } from '@/components/parking/CarParkCard';
+import { buildCarParkPin } from '@/components/parking/parkingAppearance';
+import { getScrollProps, Screen } from '@/components/screen/Screen';
+import { SplitView } from '@/components/screen/SplitView';
+import { useLiveParking } from '@/hooks/useLiveParking';
+import { useNearestFirst } from '@/hooks/useNearestFirst';
+import { useBreakpoints } from '@/styles';
+
+export function ParkingScreen() {
+  const { isDesk } = useBreakpoints();
+  const { query, carParks, isLive, getStatus, getPattern } = useLiveParking();
+  const nearestFirst = useNearestFirst(carParks);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const listRef = useRef<FlatList<CarPark>>(null);
+
+  // The selected card comes first, so that it and the map are on screen together.
+  const orderedCarParks = [
+    ...carParks.filter(({ id }) => id === selectedId),
+    ...nearestFirst.items.filter(({ id }) => id !== selectedId),
+  ];
+
+  function selectCarPark(id: string): void {
+    setSelectedId(id === selectedId ? null : id);
+    listRef.current?.scrollToOffset({ offset: 0 });
+  }
+
+  function toggleNearestFirst(): void {
+    setSelectedId(null);
+    nearestFirst.toggle();
+  }
+
+  const map = (
+    <VillageMap
+      label="Map of car parks"
+      pins={carParks.map((carPark) => buildCarParkPin(carPark, getStatus(carPark)))}
+      selectedPinId={selectedId}
+      onSelectPin={selectCarPark}
+      style={isDesk ? styles.sideMap : styles.topMap}
+    />
+  );
+
+  const header = (
+    <Stack gap="sm">
+      {!isLive && (
+        <Callout
+          tone="neutral"
+          title="Live data unavailable"
+          message="Counts will update when we can reach the council again."
+        />
+      )}
+      {carParks.length > 0 && (
+        <>
+          {!isDesk && map}
+          <Row wrap justify="space-between">
+            <Text variant="heading">Car parks</Text>
+            <NearestFirstChip nearestFirst={{ ...nearestFirst, toggle: toggleNearestFirst }} />
+          </Row>
+        </>
+      )}
+    </Stack>
+  );
+
+  return (
+    <Screen title="Parking" queries={[query]} width="wide" isScrollable={false}>
+      <SplitView
+        detail={map}
+        list={
+          <FlatList
+            {...getScrollProps([query], 'wide')}
+            ref={listRef}
+            data={orderedCarParks}
+            ListHeaderComponent={header}
+            ListEmptyComponent={
+              <QueryView query={query}>
+                {() => (
+                  <EmptyState
+                    icon="parking"
+                    title="No car parks listed"
+                    message="Free spaces will show here once the council adds its car parks."
+                  />
+                )}
+              </QueryView>
+            }
+            renderItem={({ item: carPark }) => (
+              <CarParkCard
+                carPark={carPark}
+                status={getStatus(carPark)}
+                pattern={getPattern(carPark)}
+                distanceLabel={nearestFirst.getDistanceLabel(carPark)}
+                isSelected={carPark.id === selectedId}
+              />
+            )}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ topMap: { height: 280 }, sideMap: { flex: 1 } });

@@ -1,0 +1,33 @@
+import { postReadings } from '../../../server/test/support/parking';
+
+async function showUnusualStates(page, server) {
+  await server.runSql(`
+    UPDATE car_parks SET free_spaces = 0 WHERE external_id = 'wharf';
+    UPDATE car_parks SET closed = true WHERE external_id = 'church';
+    UPDATE car_parks SET free_spaces = NULL, reported_at = NULL WHERE external_id = 'library';
+    UPDATE car_parks SET reported_at = now() - interval '15 minutes' WHERE external_id = 'plaza';
+  `);
+  await page.reload();
+}
+
+async function openFeedIdList(page, server) {
+  await postReadings(server, [
+    { external_id: 'P7', free_spaces: 41 },
+    { external_id: 'P8', free_spaces: 120, closed: true },
+  ]);
+  await page.reload();
+  await page.getByRole('button', { name: 'Feed ID: church' }).click();
+}
+
+export const scenes = [
+  { name: 'parking', path: '/parking' },
+  { name: 'parking-states', path: '/parking', prepare: showUnusualStates },
+  {
+    name: 'parking-selected',
+    path: '/parking',
+    prepare: (page) => page.getByRole('button', { name: 'Ferry wharf' }).click(),
+  },
+  { name: 'parking-empty', path: '/parking', isEmpty: true },
+  { name: 'staff-parking', path: '/staff/parking', role: 'staff', prepare: showUnusualStates },
+  { name: 'staff-parking-feed-ids', path: '/staff/parking', role: 'staff', prepare: openFeedIdList },
+];
