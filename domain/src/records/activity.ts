@@ -11,3 +11,9 @@ export interface ActivityEntry {
   /** A sentence for staff. It must not contain a resident's details. */
   summary: string;
 }
+
+export interface ListedActivityEntry extends ActivityEntry {
+  actor_email: string | null;
+}
+
+export type ActivityFilter = Partial<Record<'actor_id' | 'subject_type' | 'subject_id', string>>;

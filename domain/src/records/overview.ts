@@ -1,3 +1,7 @@
+import type { CollectionDate } from './bookings';
+import type { CalendarDate } from './common';
+import type { ReportCategory } from './reports';
+
 /** The counts of what is waiting for staff. */
 export interface Workload {
   new_reports: number;
@@ -5,4 +9,25 @@ export interface Workload {
   bookings_to_confirm: number;
   phone_calls: number;
   businesses_without_pin: number;
+}
+
+/** Both dates are inclusive. */
+export interface DateRange {
+  from: CalendarDate;
+  to: CalendarDate;
+}
+
+export interface ReportFigures {
+  received: number;
+  resolved: number;
+  median_days_to_resolve: number | null;
+  /** The current count, whatever the period. */
+  overdue: number;
+}
+
+export interface Overview extends DateRange {
+  totals: ReportFigures;
+  categories: (ReportFigures & { category: ReportCategory })[];
+  weeks: (DateRange & Pick<ReportFigures, 'received' | 'resolved'>)[];
+  collection_dates: CollectionDate[];
 }

@@ -8,3 +8,12 @@ export interface PhoneCall {
   message: string;
   created_at: Timestamp;
 }
+
+/** Everything that one caller is still to be told about one report or booking. `id` is its latest `PhoneCall`. */
+export interface PhoneListEntry extends Pick<PhoneCall, 'id' | 'report_id' | 'booking_id'> {
+  reference: string;
+  caller_name: string | null;
+  caller_phone: string;
+  messages: Pick<PhoneCall, 'id' | 'message'>[];
+  waiting_since: Timestamp;
+}

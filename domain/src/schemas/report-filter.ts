@@ -28,6 +28,7 @@ export const reportFilterSchema = v.object({
   received_to: dateParameterSchema,
   resolved_from: dateParameterSchema,
   resolved_to: dateParameterSchema,
+  order: createParameterSchema(v.picklist(['newest', 'oldest'], 'Choose newest or oldest.')),
 });
 
 export type ReportFilter = v.InferOutput<typeof reportFilterSchema>;
