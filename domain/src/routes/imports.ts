@@ -1,5 +1,36 @@
-import type { ListName } from '../lists/names';
-import { defineRoutes, FILE_REPLY, type Route } from './route';
+import * as v from 'valibot';
+import { LIMITS } from '../limits';
+import { LIST_NAMES, type ListName } from '../lists/names';
+import { DATE_ORDERS, IMPORT_LIST_NAMES, type ImportListName, type ImportReply } from '../records/imports';
+import { calendarDateSchema } from '../schemas/values';
+import { describeJsonReply, FILE_REPLY, type Route } from './route';
+
+const spreadsheetOptionsSchema = v.object({
+  sheet: v.optional(v.string()),
+  /** The field key of each column, or null to ignore the column. Replaces the automatic match. */
+  columns: v.optional(v.pipe(v.string(), v.parseJson(), v.array(v.nullable(v.string())))),
+  /** By field key, the text that every row has for a field without a column. */
+  values: v.optional(v.pipe(v.string(), v.parseJson(), v.record(v.string(), v.string()))),
+  date_order: v.optional(v.picklist(DATE_ORDERS)),
+});
+
+export type SpreadsheetOptions = v.InferOutput<typeof spreadsheetOptionsSchema>;
+
+export function getImportRoute(listName: ImportListName) {
+  return {
+    method: 'POST',
+    path: `/staff/imports/${listName}`,
+    access: 'staff',
+    query: v.object({
+      dry_run: v.optional(v.picklist(['true', 'false'])),
+      from: v.optional(calendarDateSchema),
+      to: v.optional(calendarDateSchema),
+    }),
+    body: spreadsheetOptionsSchema,
+    upload: { field: 'file', maxBytes: LIMITS.importBytes },
+    reply: describeJsonReply<ImportReply>(),
+  } as const satisfies Route;
+}
 
 export function getExportRoute(listName: ListName) {
   return {
@@ -10,4 +41,9 @@ export function getExportRoute(listName: ListName) {
   } as const satisfies Route;
 }
 
-export const importRoutes = defineRoutes({});
+export const importRoutes: Record<string, Route> = Object.fromEntries(
+  [...IMPORT_LIST_NAMES.map(getImportRoute), ...LIST_NAMES.map(getExportRoute)].map((route) => [
+    route.path,
+    route,
+  ]),
+);

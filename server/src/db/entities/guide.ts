@@ -71,6 +71,20 @@ export const eventEntity = new EntitySchema<VillageEvent>({
   },
 });
 
+/** Links an event to the calendar occurrence that it was imported from. */
+export interface EventSource {
+  event_id: string;
+  /** A hash of the occurrence's UID and original start. */
+  source_key: string;
+  /** True when the calendar, rather than staff, unpublished the event. */
+  withdrawn: boolean;
+}
+
+export const eventSourceEntity = new EntitySchema<EventSource>({
+  name: 'event_sources',
+  columns: { event_id: primaryUuid, source_key: text, withdrawn: boolean },
+});
+
 export const offerEntity = new EntitySchema<Offer>({
   name: 'offers',
   columns: {

@@ -58,6 +58,12 @@ export class Guide1799366403000 implements MigrationInterface {
       CREATE TRIGGER notify_change AFTER INSERT OR UPDATE OR DELETE OR TRUNCATE ON events
         FOR EACH STATEMENT EXECUTE FUNCTION notify_table_changed();
 
+      CREATE TABLE event_sources (
+        event_id uuid PRIMARY KEY REFERENCES events ON DELETE CASCADE,
+        source_key text NOT NULL UNIQUE,
+        withdrawn boolean NOT NULL
+      );
+
       CREATE TABLE offers (
         id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
         version integer NOT NULL DEFAULT 1,
@@ -112,6 +118,8 @@ export class Guide1799366403000 implements MigrationInterface {
   }
 
   async down(queryRunner: QueryRunner): Promise<void> {
-    await queryRunner.query('DROP TABLE pictures, notices, contacts, offers, events, services, businesses');
+    await queryRunner.query(
+      'DROP TABLE pictures, notices, contacts, offers, event_sources, events, services, businesses',
+    );
   }
 }

@@ -1,0 +1,57 @@
+import { getRowErrorMessage, type ImportCandidate } from '@fingerpost/domain/imports/candidate';
+import { groupItems } from '@fingerpost/domain/imports/grouping';
+import type { DateRange } from '@fingerpost/domain/records/imports';
+import { computeHash } from '../../secrets';
+import { createFileError } from '../file-errors';
+import { type CalendarEvent, decodeCalendar, getText, parseCalendarEvents } from './properties';
+import { createRuleExpander } from './recurrence-limits';
+import { type CalendarContext, expandSeries, type Series } from './series';
+import { createTimeZoneResolver } from './time-zones';
+
+function getSequence(event: CalendarEvent): number {
+  return Number(getText(event, 'SEQUENCE')) || 0;
+}
+
+/** Builds the series of the VEVENTs that share `uid`. A higher SEQUENCE supersedes a lower one. */
+function buildSeries([uid, events]: [string, CalendarEvent[]]): Series[] {
+  const revisions = events.toSorted((first, second) => getSequence(first) - getSequence(second));
+  const overrides = revisions.filter((event) => event['RECURRENCE-ID']);
+  const masters = revisions.filter((event) => !event['RECURRENCE-ID']);
+  const latestSequence = getSequence(masters.at(-1) ?? {});
+  const currentMasters = masters.filter((event) => !uid || getSequence(event) === latestSequence);
+  if (uid && currentMasters.length === 1) return currentMasters.map((master) => ({ uid, master, overrides }));
+  // A UID that several events share identifies none of them, and an override without a master stands alone.
+  return [
+    ...currentMasters.map((master) => ({ uid: '', master, overrides: [] })),
+    ...overrides.map((override) => ({ uid, master: override, overrides: [override] })),
+  ];
+}
+
+function readSeries(series: Series, context: CalendarContext): ImportCandidate[] {
+  const emptyCandidate = { rowNumber: 0, problems: [], notes: [] };
+  try {
+    return [...expandSeries(series, context)].map(([originalStart, occurrence]) => ({
+      ...emptyCandidate,
+      ...occurrence,
+      sourceKey: series.uid ? computeHash(`${series.uid}\n${originalStart}`) : undefined,
+    }));
+  } catch (error) {
+    const values = { title: getText(series.master, 'SUMMARY') };
+    return [{ ...emptyCandidate, values, problems: [getRowErrorMessage(error)] }];
+  }
+}
+
+/** The result is unnumbered and exceeds `range`, so that `linkOccurrences` can find events that moved out of it. */
+export function readCalendar(data: Buffer, range: DateRange, timeZone: string): ImportCandidate[] {
+  const text = decodeCalendar(data);
+  const events = parseCalendarEvents(text);
+  if (events.length === 0) throw createFileError('This calendar has no events.');
+  const context = {
+    range,
+    resolveZone: createTimeZoneResolver(text, timeZone, range.from.slice(0, 4)),
+    expandRule: createRuleExpander(),
+  };
+  return [...groupItems(events, (event) => getText(event, 'UID'))]
+    .flatMap(buildSeries)
+    .flatMap((series) => readSeries(series, context));
+}

@@ -1,0 +1,56 @@
+import { START_OF_DAY } from '@fingerpost/domain/imports/time-text';
+import type { CalendarDate } from '@fingerpost/domain/records/common';
+import type { DateRange } from '@fingerpost/domain/records/imports';
+import { addDays, toCalendarDate, toClockTime } from '@fingerpost/domain/time/calendar';
+import { parseSingleEvent } from './time-zones';
+import { parseZonedTime, toInstant, type ZonedTime } from './times';
+
+const LAST_SECOND = '23:59:59';
+// In UTC, midnight falls after this time of day from New Zealand to Europe, and before it in the Americas.
+const DATE_LINE_TIME = '10:30:00';
+
+/** Returns the date that an UNTIL, EXDATE or RECURRENCE-ID names in the series that begins at `start`. */
+export function getSeriesDate(value: ZonedTime, start: ZonedTime): CalendarDate {
+  if (!value.time) return value.date;
+  if (start.time)
+    return value.timeZone === start.timeZone ? value.date : toCalendarDate(toInstant(value), start.timeZone);
+  if (value.timeZone !== 'UTC') return value.date;
+  // For an all-day series, writers give local midnight or the second before it, in UTC and with no zone.
+  const nearestMidnight = addDays(value.date, value.time > DATE_LINE_TIME ? 1 : 0);
+  return value.time.endsWith(':59') ? addDays(nearestMidnight, -1) : nearestMidnight;
+}
+
+/** Returns UNTIL as a wall-clock time in the zone of `start`. */
+function parseUntil(text: string, start: ZonedTime): string {
+  const until = parseZonedTime(text, '', () => start.timeZone);
+  const time =
+    start.time && until.time
+      ? toClockTime(toInstant(until), start.timeZone) + until.time.slice(5)
+      : LAST_SECOND;
+  return `${getSeriesDate(until, start)}T${time}`;
+}
+
+/** Expands in wall-clock time, presented to node-ical as UTC, so that a series keeps its time across DST. */
+export function expandRule(rule: string, start: ZonedTime, { from, to }: DateRange): ZonedTime[] {
+  const parts = rule.toUpperCase().split(';').filter(Boolean);
+  const untilPart = parts.find((part) => part.startsWith('UNTIL='));
+  const until = untilPart && parseUntil(untilPart.slice('UNTIL='.length), start);
+  const rangeEnd = `${to}T${LAST_SECOND}`;
+  const lastTime = until && until < rangeEnd ? until : rangeEnd;
+  if (lastTime < from || lastTime < start.date) return [];
+
+  // node-ical discards the parts that precede FREQ.
+  const orderedParts = new Set([
+    parts.find((part) => part.startsWith('FREQ=')),
+    ...parts.filter((part) => part !== untilPart),
+  ]);
+  const startText = `${start.date}T${start.time ?? START_OF_DAY}`.replace(/[-:]/g, '');
+  const { rrule } = parseSingleEvent([
+    `DTSTART;TZID=UTC:${startText}`,
+    `RRULE:${[...orderedParts].join(';')}`,
+  ]);
+  return (rrule?.between(new Date(from), new Date(`${lastTime}Z`), true) ?? []).map((occurrence) => {
+    const isoString = occurrence.toISOString();
+    return { ...start, date: isoString.slice(0, 10), time: start.time && isoString.slice(11, 19) };
+  });
+}

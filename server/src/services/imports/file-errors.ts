@@ -1,0 +1,23 @@
+import { LIMITS } from '@fingerpost/domain/limits';
+import { formatNumber } from '@fingerpost/domain/text';
+import { createValidationError, ServiceError } from '../../errors';
+
+export function createFileError(message: string): ServiceError {
+  return createValidationError({ file: message });
+}
+
+export function createLimitError(message: string): ServiceError {
+  return new ServiceError('tooLarge', 'too_large', message, { fields: { file: message } });
+}
+
+export function createRowLimitError(): ServiceError {
+  return createLimitError(
+    `An import can hold at most ${formatNumber(LIMITS.importRows)} rows. Split the file.`,
+  );
+}
+
+export function createOccurrenceLimitError(): ServiceError {
+  return createLimitError(
+    `An import can hold at most ${formatNumber(LIMITS.importRows)} occurrences. Choose fewer dates, or remove the events that repeat most often.`,
+  );
+}
