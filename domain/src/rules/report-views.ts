@@ -32,3 +32,9 @@ export function toReporterView(report: IssueReport): IssueReport {
 export function isFullReport(report: ResidentReport): report is IssueReport {
   return 'description' in report;
 }
+
+/** Drops each followed report that one of the resident's own duplicates already mirrors. */
+export function omitMergedOriginals(reports: ResidentReport[]): ResidentReport[] {
+  const originalIds = new Set(reports.filter(isFullReport).map((report) => report.duplicate_of_id));
+  return reports.filter((report) => isFullReport(report) || !originalIds.has(report.id));
+}

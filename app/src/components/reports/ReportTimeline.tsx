@@ -10,7 +10,7 @@ import { Row, Stack } from '../base/Layout';
 import { Text } from '../base/Text';
 import { REPORT_STATUS_BADGES } from './reportAppearance';
 
-const REPLY_BADGE: BadgeProps = { label: 'Council replied', icon: 'message-text', tone: 'teal' };
+const REPLY_BADGE: BadgeProps = { label: 'Update', icon: 'message-text', tone: 'teal' };
 
 /** A report's status changes and staff's replies, oldest first. */
 export function ReportTimeline({ history }: { history: ReportEvent[] }) {
@@ -33,6 +33,7 @@ export function ReportTimeline({ history }: { history: ReportEvent[] }) {
               <Text variant="caption">{capitalizeText(formatDateTime(event.at, time))}</Text>
               {!!event.note && (
                 <View style={styles.note}>
+                  <Text variant="eyebrow">Council’s reply</Text>
                   <Text selectable>{event.note}</Text>
                 </View>
               )}

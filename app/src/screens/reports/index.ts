@@ -1,1 +1,3 @@
-export {};
+export { MyReportsScreen } from './MyReportsScreen';
+export { NewReportScreen } from './NewReportScreen';
+export { ReportDetailScreen } from './ReportDetailScreen';

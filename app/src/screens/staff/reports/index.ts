@@ -1,1 +1,1 @@
-export {};
+export { StaffLodgeReportScreen } from './StaffLodgeReportScreen';

@@ -1,0 +1,25 @@
+import { callPhone } from '@/device/handoff';
+import { usePublicList } from '@/hooks/usePublicList';
+import { IconButton } from '../../base/Button';
+import { Callout } from '../../base/Callout';
+
+export function AfterHoursNotice() {
+  const { data: contacts } = usePublicList('contacts');
+  const phone = contacts?.find((contact) => contact.after_hours && contact.phone)?.phone;
+  if (!phone) return null;
+  return (
+    <Callout
+      tone="warning"
+      title="Is it dangerous?"
+      message={`Do not wait for a reply here. Phone the after-hours line on ${phone}.`}
+      action={
+        <IconButton
+          label="Call the after-hours line"
+          icon="phone"
+          variant="secondary"
+          onPress={() => callPhone(phone)}
+        />
+      }
+    />
+  );
+}
