@@ -5,6 +5,8 @@ export interface MessageContent {
   path: string;
   /** The text of the email's button. */
   linkLabel: string;
+  /** For a subscription: the screen that ends it, and the API route that mail clients post to. */
+  unsubscribe?: { pagePath: string; routePath: string };
 }
 
 /** The payload of each queued job. A payload names a resident by id only, never by address. */
@@ -12,6 +14,8 @@ export interface JobPayloads {
   send_email: MessageContent & { profileId: string };
   send_team_email: MessageContent & { mailbox: string };
   send_push: { profileId: string; title: string; body: string; path: string };
+  send_ground_alerts: { profileIds: string[]; groundIds: string[] };
+  send_ground_email: { profileId: string; groundIds: string[] };
 }
 
 export type JobName = keyof JobPayloads;

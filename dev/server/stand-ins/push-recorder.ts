@@ -16,6 +16,10 @@ export function createPushRecorder() {
       pushes.push({ token, title, body, path: path ?? null });
       return { isTokenGone: false };
     },
+    async sendBatch(tokens, title, body, path) {
+      pushes.push(...tokens.map((token) => ({ token, title, body, path: path ?? null })));
+      return { goneTokens: [], failedTokens: [] };
+    },
   };
 
   /** Returns each push for `token` once. */

@@ -1,6 +1,5 @@
-import * as v from 'valibot';
-import { type Ground, GROUND_STATUS_LABELS, GROUND_STATUSES } from '../records/grounds';
-import { createTextSchema } from '../schemas/text';
+import { type Ground, GROUND_STATUS_LABELS } from '../records/grounds';
+import { groundNoteSchema, groundStatusSchema } from '../schemas/grounds';
 import { timestampSchema } from '../schemas/values';
 import { createNullableField, type ListDescription, nameField } from './field';
 
@@ -12,11 +11,11 @@ export const groundList = {
     status: {
       label: 'Status',
       kind: 'choice',
-      schema: v.picklist(GROUND_STATUSES, 'Choose a status.'),
+      schema: groundStatusSchema,
       choices: GROUND_STATUS_LABELS,
       defaultValue: 'open',
     },
-    note: createNullableField('Note', 'text', createTextSchema(300)),
+    note: createNullableField('Note', 'text', groundNoteSchema),
     next_inspection_at: createNullableField('Next inspection', 'timestamp', timestampSchema),
   },
   getTitle: (ground) => ground.name,

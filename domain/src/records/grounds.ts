@@ -16,3 +16,5 @@ export interface Ground extends VersionedRecord {
   next_inspection_at: Timestamp | null;
   updated_by: string | null;
 }
+
+export type GroundCondition = Pick<Ground, 'status' | 'note' | 'next_inspection_at'>;

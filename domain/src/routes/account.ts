@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import type { Profile } from '../records/account';
 import { createRequiredTextSchema } from '../schemas/text';
 import { booleanSchema, idSchema } from '../schemas/values';
-import { defineRoutes, describeJsonReply } from './route';
+import { defineRoutes, describeJsonReply, EMPTY_REPLY, FILE_REPLY } from './route';
 
 // The unique index on `push_token` cannot hold an entry much longer than 2,700 bytes.
 const pushTokenSchema = v.pipe(createRequiredTextSchema(1024), v.regex(/^[!-~]+$/));
@@ -28,4 +28,6 @@ export const accountRoutes = defineRoutes({
     body: profileChangesSchema,
     reply: describeJsonReply<Profile>(),
   },
+  delete: { method: 'DELETE', path: '/me', access: 'signedIn', reply: EMPTY_REPLY },
+  exportData: { method: 'GET', path: '/me/export', access: 'signedIn', reply: FILE_REPLY },
 });

@@ -1,7 +1,6 @@
+import { LIMITS } from '@fingerpost/domain/limits';
 import { createTransport } from 'nodemailer';
 import { GatewayError } from './gateway-error';
-
-const SMTP_TIMEOUT_MS = 8_000;
 
 export interface MailMessage {
   to: string;
@@ -46,14 +45,14 @@ function translateSmtpError(cause: SmtpError): GatewayError {
   });
 }
 
-export function createSmtpGateway(url: string, from: string): MailGateway {
+export function createSmtpGateway(url: string, from: string, timeoutMs: number = LIMITS.gatewayTimeoutMs): MailGateway {
   // Not pooled, so that a sign-in email never waits behind queued messages.
   const transport = createTransport(
     {
       url,
-      connectionTimeout: SMTP_TIMEOUT_MS,
-      greetingTimeout: SMTP_TIMEOUT_MS,
-      socketTimeout: SMTP_TIMEOUT_MS,
+      connectionTimeout: timeoutMs,
+      greetingTimeout: timeoutMs,
+      socketTimeout: timeoutMs,
     },
     { from },
   );

@@ -1,5 +1,7 @@
 import type { JobName, JobPayloads } from '../job-payloads';
 import type { ServiceContext } from '../services/context';
+import { deliverGroundEmail } from '../services/grounds/alert-emails';
+import { deliverGroundAlerts } from '../services/grounds/alerts';
 import { deliverEmail, deliverPush, sendQueuedMail } from '../services/messages/delivery';
 
 export const QUEUED_JOBS: {
@@ -8,4 +10,6 @@ export const QUEUED_JOBS: {
   send_email: deliverEmail,
   send_team_email: (context, { mailbox, ...content }) => sendQueuedMail(context, mailbox, content),
   send_push: deliverPush,
+  send_ground_alerts: deliverGroundAlerts,
+  send_ground_email: deliverGroundEmail,
 };

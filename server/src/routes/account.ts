@@ -1,4 +1,6 @@
 import { accountRoutes } from '@fingerpost/domain/routes/account';
+import { exportPersonalData } from '../services/account/data-export';
+import { deleteAccount } from '../services/account/deletion';
 import { saveProfile } from '../services/account/profile';
 import type { ServiceContext } from '../services/context';
 import { bindRoute, type RouteBinding } from './http/binding';
@@ -9,5 +11,11 @@ export function bindAccountRoutes(context: ServiceContext): RouteBinding[] {
     bindRoute(accountRoutes.update, ({ actor, sessionToken, body }) =>
       saveProfile(context, actor, sessionToken, body),
     ),
+    bindRoute(accountRoutes.delete, ({ actor }) => deleteAccount(context, actor)),
+    bindRoute(accountRoutes.exportData, async ({ actor }) => ({
+      contentType: 'application/json',
+      fileName: 'my-data.json',
+      body: await exportPersonalData(context, actor),
+    })),
   ];
 }

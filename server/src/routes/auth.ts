@@ -8,7 +8,7 @@ import { bindRoute, type RouteBinding } from './http/binding';
 export function bindAuthRoutes(context: ServiceContext): RouteBinding[] {
   return [
     bindRoute(authRoutes.requestCode, ({ body, networkAddress }) =>
-      requestSignInCode(context, body.email, networkAddress),
+      requestSignInCode(context, body, networkAddress),
     ),
     bindRoute(authRoutes.createSession, ({ body }) =>
       'link_token' in body

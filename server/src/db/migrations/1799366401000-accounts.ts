@@ -14,11 +14,12 @@ export class Accounts1799366401000 implements MigrationInterface {
         alert_ground_ids uuid[],
         created_at timestamptz NOT NULL
       );
+      CREATE INDEX ON profiles (email) WHERE role = 'staff';
 
       CREATE TABLE sessions (
         token_hash text PRIMARY KEY,
         profile_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,
-        push_token text,
+        push_token text UNIQUE,
         last_used_at timestamptz NOT NULL
       );
       CREATE INDEX ON sessions (profile_id);

@@ -17,10 +17,15 @@ export class Grounds1799366404000 implements MigrationInterface {
       );
       CREATE TRIGGER notify_change AFTER INSERT OR UPDATE OR DELETE OR TRUNCATE ON grounds
         FOR EACH STATEMENT EXECUTE FUNCTION notify_table_changed();
+
+      CREATE TABLE unsubscribe_tokens (
+        profile_id uuid PRIMARY KEY REFERENCES profiles ON DELETE CASCADE,
+        token text NOT NULL UNIQUE
+      );
     `);
   }
 
   async down(queryRunner: QueryRunner): Promise<void> {
-    await queryRunner.query('DROP TABLE grounds');
+    await queryRunner.query('DROP TABLE unsubscribe_tokens, grounds');
   }
 }

@@ -7,6 +7,8 @@ const MAX_JOB_ATTEMPTS = 3_000;
 const MAX_RETRY_DELAY = '2 minutes';
 // Gateway timeouts end every job well before this, so an older lock belongs to a dead process.
 const MAX_JOB_DURATION = '2 minutes';
+// Lower runs first and the default is 0, so a village-wide alert never delays a personal message.
+const JOB_PRIORITIES: Partial<Record<JobName, number>> = { send_ground_alerts: 1, send_ground_email: 2 };
 
 /** Queues one job for each payload. The jobs run only if the transaction commits. */
 export async function enqueueJobs<Name extends JobName>(
@@ -18,6 +20,7 @@ export async function enqueueJobs<Name extends JobName>(
   const specs = payloads.map((payload) => ({
     identifier: name,
     payload,
+    priority: JOB_PRIORITIES[name],
     max_attempts: MAX_JOB_ATTEMPTS,
     // The queue's public view omits payloads, so the key is what `deleteJobsOfProfile` matches.
     job_key: 'profileId' in payload ? `${payload.profileId}:${randomUUID()}` : null,

@@ -29,6 +29,10 @@ export async function updateProfile(
   await manager.update(profileEntity, { id }, values);
 }
 
+export async function deleteProfile({ manager }: Transaction, id: string): Promise<void> {
+  await manager.delete(profileEntity, { id });
+}
+
 export async function removePushTokens({ manager }: Transaction, pushTokens: string[]): Promise<void> {
   await manager.query('UPDATE profiles SET push_token = NULL WHERE push_token = ANY($1)', [pushTokens]);
 }
@@ -39,11 +43,6 @@ export function findStaffMembers({ manager }: Executor): Promise<StaffMember[]> 
     where: { role: 'staff' },
     order: { email: 'ASC' },
   });
-}
-
-/** Serializes the transactions that name the same `key`, where no single row can be locked. */
-export async function acquireTransactionLock({ manager }: Transaction, key: string): Promise<void> {
-  await manager.query('SELECT pg_advisory_xact_lock(hashtext($1))', [key]);
 }
 
 /** Also unassigns the person's open reports, which nobody would otherwise pick up. */

@@ -1,4 +1,4 @@
-import { In, MoreThan } from 'typeorm';
+import { In, LessThanOrEqual, MoreThan } from 'typeorm';
 import { signInCodeEntity, type SignInCodeRow } from '../entities/account';
 import type { Transaction } from '../executor';
 
@@ -21,6 +21,10 @@ export async function incrementWrongGuessCounts({ manager }: Transaction, ids: s
   await manager.increment(signInCodeEntity, { id: In(ids) }, 'wrong_guess_count', 1);
 }
 
-export async function deleteSignInCode({ manager }: Transaction, id: string): Promise<void> {
-  await manager.delete(signInCodeEntity, { id });
+export async function deleteSignInCodes({ manager }: Transaction, filter: { id: string } | { email: string }): Promise<void> {
+  await manager.delete(signInCodeEntity, filter);
+}
+
+export async function deleteExpiredSignInCodes({ manager, now }: Transaction): Promise<void> {
+  await manager.delete(signInCodeEntity, { expires_at: LessThanOrEqual(now) });
 }

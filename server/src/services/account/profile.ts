@@ -1,8 +1,9 @@
 import type { Profile } from '@fingerpost/domain/records/account';
 import type { ProfileChanges } from '@fingerpost/domain/routes/account';
 import type { Transaction } from '../../db/executor';
-import { acquireTransactionLock, removePushTokens, updateProfile } from '../../db/queries/profiles';
-import { updateSession } from '../../db/queries/sessions';
+import { acquireTransactionLock } from '../../db/queries/locks';
+import { removePushTokens, updateProfile } from '../../db/queries/profiles';
+import { assignPushTokenToSession } from '../../db/queries/sessions';
 import type { ServiceContext } from '../context';
 import { computeHash } from '../secrets';
 
@@ -14,7 +15,7 @@ async function claimPushToken(
 ): Promise<void> {
   await acquireTransactionLock(transaction, pushToken);
   await removePushTokens(transaction, [pushToken]);
-  await updateSession(transaction, computeHash(sessionToken), { push_token: pushToken });
+  await assignPushTokenToSession(transaction, computeHash(sessionToken), pushToken);
 }
 
 export function saveProfile(

@@ -3,7 +3,7 @@ import type { Credentials, Profile } from '@fingerpost/domain/records/account';
 import { DAY_MS, HOUR_MS } from '@fingerpost/domain/time/calendar';
 import type { Transaction } from '../../db/executor';
 import { upsertProfile } from '../../db/queries/profiles';
-import { deleteSession, findSessionProfile, insertSession, updateSession } from '../../db/queries/sessions';
+import { deleteSession, findSessionProfile, insertSession, touchSession } from '../../db/queries/sessions';
 import type { ServiceContext } from '../context';
 import { computeHash, generateToken } from '../secrets';
 
@@ -30,7 +30,7 @@ export async function authenticateSession(
   if (idleMs > LIMITS.sessionIdleDays[profile.role] * DAY_MS) return null;
   if (idleMs > LAST_USED_RESOLUTION_MS) {
     await database.runTransaction(null, (transaction) =>
-      updateSession(transaction, tokenHash, { last_used_at: transaction.now }),
+      touchSession(transaction, tokenHash),
     );
   }
   return profile;

@@ -1,7 +1,8 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { LIMITS } from '@fingerpost/domain/limits';
+import type { CodeRequest } from '@fingerpost/domain/routes/auth';
 import { MINUTE_MS } from '@fingerpost/domain/time/calendar';
-import { deleteSignInCode, insertSignInCode } from '../../db/queries/sign-in-codes';
+import { deleteSignInCodes, insertSignInCode } from '../../db/queries/sign-in-codes';
 import { createValidationError, ServiceError } from '../../errors';
 import { GatewayError } from '../../gateways/gateway-error';
 import type { MessageContent } from '../../job-payloads';
@@ -34,19 +35,20 @@ export function computeCodeHash(codeId: string, code: string): string {
   return computeHash(`${codeId}:${code}`);
 }
 
-export function buildSignInMessage(villageName: string, code: string, linkToken: string): MessageContent {
+export function buildSignInMessage(villageName: string, code: string, linkToken: string, returnPath?: string): MessageContent {
+  const query = new URLSearchParams({ token: linkToken, ...(returnPath && { next: returnPath }) });
   return {
     subject: `${code} is your ${villageName} sign-in code`,
     paragraphs: [
       `Enter ${code} in the app, or use the link below. Either works once, for ${signInLifetimeMinutes} minutes.`,
       'If you did not ask to sign in, you can ignore this email.',
     ],
-    path: `/sign-in/link?token=${linkToken}`,
+    path: `/sign-in/link?${query}`,
     linkLabel: 'Sign in',
   };
 }
 
-async function sendSignInEmail(context: ServiceContext, email: string): Promise<void> {
+async function sendSignInEmail(context: ServiceContext, { email, return_path }: CodeRequest): Promise<void> {
   const { database, settings } = context;
   const id = randomUUID();
   const { code, linkToken } = generateSignInSecrets();
@@ -62,9 +64,9 @@ async function sendSignInEmail(context: ServiceContext, email: string): Promise<
   );
   try {
     // Sent directly, not queued, so that the reply can report a failure.
-    await sendMail(context, email, buildSignInMessage(settings.VILLAGE_NAME, code, linkToken));
+    await sendMail(context, email, buildSignInMessage(settings.VILLAGE_NAME, code, linkToken, return_path));
   } catch (error) {
-    await database.runTransaction(null, (transaction) => deleteSignInCode(transaction, id));
+    await database.runTransaction(null, (transaction) => deleteSignInCodes(transaction, { id }));
     if (!(error instanceof GatewayError)) throw error;
     throw error.isPermanent
       ? createValidationError({ email: 'We could not send an email to that address. Check its spelling.' })
@@ -78,13 +80,13 @@ async function sendSignInEmail(context: ServiceContext, email: string): Promise<
 
 export async function requestSignInCode(
   context: ServiceContext,
-  email: string,
+  request: CodeRequest,
   networkAddress: string,
 ): Promise<void> {
   const refunds = [await consumeRateLimit(context, NETWORK_LIMIT, networkAddress)];
   try {
-    refunds.push(await consumeRateLimit(context, ADDRESS_LIMIT, email));
-    await sendSignInEmail(context, email);
+    refunds.push(await consumeRateLimit(context, ADDRESS_LIMIT, request.email));
+    await sendSignInEmail(context, request);
   } catch (error) {
     await Promise.all(refunds.map((refundUse) => refundUse()));
     throw error;

@@ -3,7 +3,7 @@ import type { Credentials } from '@fingerpost/domain/records/account';
 import type { SignInCodeRow } from '../../db/entities/account';
 import type { Transaction } from '../../db/executor';
 import {
-  deleteSignInCode,
+  deleteSignInCodes,
   incrementWrongGuessCounts,
   lockUnexpiredSignInCodes,
 } from '../../db/queries/sign-in-codes';
@@ -36,7 +36,7 @@ export function createExpiredLinkError(): ServiceError {
 }
 
 async function redeemSignInCode(transaction: Transaction, row: SignInCodeRow): Promise<Credentials> {
-  await deleteSignInCode(transaction, row.id);
+  await deleteSignInCodes(transaction, { id: row.id });
   return startSession(transaction, row.email);
 }
 

@@ -1,8 +1,8 @@
 import type { Profile, StaffMember } from '@fingerpost/domain/records/account';
 import type { Transaction } from '../../db/executor';
 import { recordActivity } from '../../db/queries/activity';
+import { acquireTransactionLock } from '../../db/queries/locks';
 import {
-  acquireTransactionLock,
   findStaffMembers,
   lockProfile,
   revokeStaffRole,

@@ -4,8 +4,9 @@ import type { MessageContent } from '../../job-payloads';
 import type { Settings } from '../../settings';
 
 export function composeMail(settings: Settings, to: string, content: MessageContent): MailMessage {
-  const { subject, paragraphs, linkLabel } = content;
+  const { subject, paragraphs, linkLabel, unsubscribe } = content;
   const url = settings.PUBLIC_URL + content.path;
+  const unsubscribeUrl = unsubscribe && settings.PUBLIC_URL + unsubscribe.pagePath;
   const body = html`<!doctype html>
     <html lang="en">
       <body style="margin:0;padding:24px;background:#F5F8F4;color:#1B1B1B;font:16px/24px Arial,sans-serif">
@@ -22,10 +23,15 @@ export function composeMail(settings: Settings, to: string, content: MessageCont
               >${linkLabel}</a
             >
           </p>
-          <p style="margin:24px 0 0;color:#4A4A4A;font-size:13px">${settings.COUNCIL_NAME}</p>
+          <p style="margin:24px 0 0;color:#4A4A4A;font-size:13px">${settings.COUNCIL_NAME} ${unsubscribeUrl && html`· <a href="${unsubscribeUrl}" style="color:inherit">Unsubscribe</a>`}</p>
         </div>
       </body>
     </html>`;
-  const text = [...paragraphs, `${linkLabel}: ${url}`, settings.COUNCIL_NAME].join('\n\n');
-  return { to, subject, text, html: body.source };
+  const textBlocks = [...paragraphs, `${linkLabel}: ${url}`, settings.COUNCIL_NAME];
+  if (unsubscribeUrl) textBlocks.push(`Unsubscribe: ${unsubscribeUrl}`);
+  const headers = unsubscribe && {
+    'List-Unsubscribe': `<${settings.PUBLIC_URL}${unsubscribe.routePath}>`,
+    'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+  };
+  return { to, subject, text: textBlocks.join('\n\n'), html: body.source, headers };
 }
