@@ -28,13 +28,21 @@ export const devicePushGateway: PushGateway = {
   },
 
   onReceive(handler) {
+    function handleResponse({ notification }: Notifications.NotificationResponse): void {
+      // The library retains the response, which a later subscriber would otherwise open again.
+      Notifications.clearLastNotificationResponse();
+      handler(toReceivedPush(notification, true));
+    }
+
+    // A tap that launched the app precedes every listener.
+    const launchResponse = Notifications.getLastNotificationResponse();
+    if (launchResponse) handleResponse(launchResponse);
+
     const subscriptions = [
       Notifications.addNotificationReceivedListener((notification) =>
         handler(toReceivedPush(notification, false)),
       ),
-      Notifications.addNotificationResponseReceivedListener(({ notification }) =>
-        handler(toReceivedPush(notification, true)),
-      ),
+      Notifications.addNotificationResponseReceivedListener(handleResponse),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
   },

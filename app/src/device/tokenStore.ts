@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 
-const TOKEN_KEY = 'session-token';
+export const TOKEN_KEY = 'session-token';
 
 export const tokenStore = {
   readToken: () => SecureStore.getItemAsync(TOKEN_KEY),

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-const TOKEN_KEY = 'session-token';
+export const TOKEN_KEY = 'session-token';
 
 // Browsers have no keychain. The content security policy keeps other scripts away from this storage.
 export const tokenStore = {

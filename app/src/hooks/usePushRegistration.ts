@@ -1,17 +1,18 @@
-import { accountRoutes } from '@fingerpost/domain/routes/account';
+import { saveProfileChanges } from '@/lib/profileRequests';
 import { useAppServices } from './useAppServices';
 
 export function usePushRegistration() {
-  const { api, pushGateway, session } = useAppServices();
+  const services = useAppServices();
 
-  /** Asks for permission if it is undecided, and saves this device's token to the profile. Never rejects. */
-  async function requestPush(): Promise<void> {
+  /** Asks for permission if it is undecided, and resolves with whether this device's token was saved. */
+  async function requestPush(): Promise<boolean> {
     try {
-      const pushToken = await pushGateway.register();
-      if (!pushToken) return;
-      await session.updateProfile(await api.call(accountRoutes.update, { body: { push_token: pushToken } }));
+      const pushToken = await services.pushGateway.register();
+      if (pushToken) await saveProfileChanges(services, { push_token: pushToken });
+      return pushToken !== null;
     } catch {
       // Push is optional: a profile without a token is notified by email.
+      return false;
     }
   }
 

@@ -1,5 +1,6 @@
 import type { Credentials, Profile } from '@fingerpost/domain/records/account';
-import { tokenStore } from '@/device/tokenStore';
+import { watchStoredValues } from '@/device/storageEvents';
+import { TOKEN_KEY, tokenStore } from '@/device/tokenStore';
 import { deletePrivateValues, PRIVATE_KEY_PREFIX, readStoredJson, writeStoredJson } from './storage';
 import { createStore } from './store';
 
@@ -23,17 +24,22 @@ export function createSession(removePrivateQueries: () => void) {
     await deletePrivateValues();
   }
 
+  async function restore(): Promise<void> {
+    const [token, profile] = await Promise.all([
+      tokenStore.readToken(),
+      readStoredJson<Profile>(PROFILE_KEY),
+    ]);
+    if (profile?.id !== store.getState().profile?.id) removePrivateQueries();
+    // The iOS keychain survives a reinstall, so a token without its profile is ignored.
+    store.setState(profile ? { token, profile } : SIGNED_OUT);
+  }
+
   return {
     store,
+    restore,
 
-    async restore(): Promise<void> {
-      const [token, profile] = await Promise.all([
-        tokenStore.readToken(),
-        readStoredJson<Profile>(PROFILE_KEY),
-      ]);
-      // The iOS keychain survives a reinstall, so a token without its profile is ignored.
-      if (profile) store.setState({ token, profile });
-    },
+    /** Follows sign-ins and sign-outs in other browser tabs. Returns the function that stops it. */
+    watchOtherTabs: () => watchStoredValues([TOKEN_KEY, PROFILE_KEY], () => void restore()),
 
     async start({ token, profile }: Credentials): Promise<void> {
       if (store.getState().profile?.id !== profile.id) await clearPrivateData();

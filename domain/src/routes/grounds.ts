@@ -24,7 +24,9 @@ export type GroundStatusChange = v.InferOutput<typeof statusChangeSchema>;
 const unsubscribeEndpoint = {
   path: '/ground-alerts/unsubscribe',
   access: 'public',
-  query: v.object({ token: createRequiredTextSchema(200, 'This link is incomplete. Open it from the email again.') }),
+  query: v.object({
+    token: createRequiredTextSchema(200, 'This link is incomplete. Open it from the email again.'),
+  }),
 } as const;
 
 export const groundRoutes = defineRoutes({

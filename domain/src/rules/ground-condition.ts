@@ -16,7 +16,9 @@ export function formatNextInspection(ground: Ground, time: VillageTime): string 
 /** Returns `status` with the note and inspection time that all of `grounds` already have under that status. */
 export function getSharedCondition(grounds: Ground[], status: GroundStatus, now: Date): GroundCondition {
   function getSharedValue(getValue: (ground: Ground) => string | null): string | null {
-    const [value = null, ...otherValues] = new Set(grounds.map((ground) => (ground.status === status ? getValue(ground) : null)));
+    const [value = null, ...otherValues] = new Set(
+      grounds.map((ground) => (ground.status === status ? getValue(ground) : null)),
+    );
     return otherValues.length === 0 ? value : null;
   }
   return {

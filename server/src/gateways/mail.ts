@@ -45,7 +45,11 @@ function translateSmtpError(cause: SmtpError): GatewayError {
   });
 }
 
-export function createSmtpGateway(url: string, from: string, timeoutMs: number = LIMITS.gatewayTimeoutMs): MailGateway {
+export function createSmtpGateway(
+  url: string,
+  from: string,
+  timeoutMs: number = LIMITS.gatewayTimeoutMs,
+): MailGateway {
   // Not pooled, so that a sign-in email never waits behind queued messages.
   const transport = createTransport(
     {

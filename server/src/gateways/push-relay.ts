@@ -8,11 +8,17 @@ const MAX_MESSAGE_LENGTH = 500;
 
 function truncateMessage(message: string): string {
   const characters = [...message];
-  return characters.length > MAX_MESSAGE_LENGTH ? `${characters.slice(0, MAX_MESSAGE_LENGTH).join('')}…` : message;
+  return characters.length > MAX_MESSAGE_LENGTH
+    ? `${characters.slice(0, MAX_MESSAGE_LENGTH).join('')}…`
+    : message;
 }
 
 /** Sends pushes through a gorush relay. `url` is its base URL, with or without `/api/push`. */
-export function createPushRelayGateway(url: string, appIdentifier: string | undefined, timeoutMs?: number): PushGateway {
+export function createPushRelayGateway(
+  url: string,
+  appIdentifier: string | undefined,
+  timeoutMs?: number,
+): PushGateway {
   const endpoint = url.replace(/(\/api\/push)?\/?$/, '/api/push');
   // `topic` is the bundle identifier on iOS, but on Android it would address a broadcast.
   const platforms = [
@@ -43,7 +49,9 @@ export function createPushRelayGateway(url: string, appIdentifier: string | unde
     // One request for each platform, since the relay drops a disabled platform without naming it.
     const failuresByPlatform = await Promise.all(
       platforms.map(async ({ prefix, fields }) => {
-        const deviceTokens = tokens.filter((token) => token.startsWith(prefix)).map((token) => token.slice(prefix.length));
+        const deviceTokens = tokens
+          .filter((token) => token.startsWith(prefix))
+          .map((token) => token.slice(prefix.length));
         const failures = await postNotification(deviceTokens, { ...fields, ...content });
         return failures.map((failure) => ({ ...failure, token: prefix + failure.token }));
       }),
@@ -51,7 +59,9 @@ export function createPushRelayGateway(url: string, appIdentifier: string | unde
     const failures = failuresByPlatform.flat();
     const transientFailures = failures.filter(({ isTokenGone }) => !isTokenGone);
     const unregisteredTokens = failures.filter(({ isTokenGone }) => isTokenGone).map(({ token }) => token);
-    const unroutableTokens = tokens.filter((token) => !platforms.some(({ prefix }) => token.startsWith(prefix)));
+    const unroutableTokens = tokens.filter(
+      (token) => !platforms.some(({ prefix }) => token.startsWith(prefix)),
+    );
     const result = {
       goneTokens: [...unregisteredTokens, ...unroutableTokens],
       failedTokens: transientFailures.map(({ token }) => token),

@@ -11,7 +11,8 @@ export function bindGroundRoutes(context: ServiceContext): RouteBinding[] {
     bindRoute(groundRoutes.unsubscribe, ({ query }) => unsubscribeFromAlerts(context, query.token)),
     bindRoute(groundRoutes.redirectToUnsubscribePage, ({ query }) => ({
       contentType: 'text/html',
-      body: html`<meta http-equiv="refresh" content="0;url=${buildUnsubscribePagePath(query.token)}" />`.source,
+      body: html`<meta http-equiv="refresh" content="0;url=${buildUnsubscribePagePath(query.token)}" />`
+        .source,
     })),
   ];
 }

@@ -1,18 +1,24 @@
-import { authRoutes } from '@fingerpost/domain/routes/auth';
+import { authRoutes, type CodeRequest } from '@fingerpost/domain/routes/auth';
 import { useAppServices } from '@/hooks/useAppServices';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { Button } from '../base/Button';
 import { FormTextField } from '../form/FormTextField';
 import { SubmitButton } from '../form/SubmitButton';
 
-export function EmailForm({ onCodeSent }: { onCodeSent(email: string): void }) {
-  const { api, session } = useAppServices();
-  const { form, createSubmitHandler } = useSchemaForm(authRoutes.requestCode.body, {
-    email: session.store.getState().profile?.email ?? '',
-  });
-  const submitForm = createSubmitHandler(async (body) => {
+interface EmailFormProps {
+  request: CodeRequest;
+  onContinue(email: string, isCodeSent: boolean): void;
+}
+
+export function EmailForm({ request, onContinue }: EmailFormProps) {
+  const { api } = useAppServices();
+  const { form, createSubmitHandler } = useSchemaForm(authRoutes.requestCode.body, request);
+  const sendCode = createSubmitHandler(async (body) => {
     await api.call(authRoutes.requestCode, { body });
-    onCodeSent(body.email);
+    onContinue(body.email, true);
   });
+  // For when the app restarted while the person read their mail, or the address has reached its limit.
+  const skipSending = createSubmitHandler(async ({ email }) => onContinue(email, false));
 
   return (
     <>
@@ -20,12 +26,14 @@ export function EmailForm({ onCodeSent }: { onCodeSent(email: string): void }) {
         control={form.control}
         name="email"
         label="Email address"
+        hint="No password needed. If you are new here, this sets up your account."
         inputMode="email"
         autoComplete="email"
         enterKeyHint="send"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={sendCode}
       />
-      <SubmitButton control={form.control} label="Send me a code" onPress={submitForm} />
+      <SubmitButton control={form.control} label="Send me a code" onPress={sendCode} />
+      <Button label="I already have one" variant="quiet" size="small" onPress={skipSending} />
     </>
   );
 }

@@ -5,7 +5,7 @@ export const accountScreens = {
   SignInLink: {
     path: 'sign-in/link',
     parent: 'More',
-    params: declareParams<{ token?: string } | undefined>(),
+    params: declareParams<{ token?: string; next?: string } | undefined>(),
   },
   Account: { path: 'account', parent: 'More', access: 'signedIn' },
   About: { path: 'about', parent: 'More' },

@@ -1,1 +1,3 @@
-export {};
+export { GroundsScreen } from './GroundsScreen';
+export { GroundsSubscribeScreen } from './GroundsSubscribeScreen';
+export { GroundsUnsubscribeScreen } from './GroundsUnsubscribeScreen';

@@ -18,7 +18,11 @@ export async function findRecordIdsOfProfile({ manager }: Executor, profileId: s
 }
 
 /** Finds the closed reports and past bookings that are older than the cutoff and not yet erased. */
-export async function findExpiredRecordIds({ manager }: Executor, closedBefore: Timestamp, collectedBefore: CalendarDate) {
+export async function findExpiredRecordIds(
+  { manager }: Executor,
+  closedBefore: Timestamp,
+  collectedBefore: CalendarDate,
+) {
   const [ids] = await manager.query<[RecordIds & { photoCount: number }]>(
     `WITH expired AS (SELECT id, photo_path FROM reports WHERE closed_at < $1 AND description <> $3)
      SELECT ARRAY(SELECT id FROM expired) AS "reportIds",
@@ -31,7 +35,10 @@ export async function findExpiredRecordIds({ manager }: Executor, closedBefore: 
 }
 
 /** Removes owners, callers, photos and street addresses. Counts, categories and statuses remain. */
-export async function erasePersonalDetails({ manager }: Transaction, { reportIds, bookingIds }: RecordIds): Promise<void> {
+export async function erasePersonalDetails(
+  { manager }: Transaction,
+  { reportIds, bookingIds }: RecordIds,
+): Promise<void> {
   const clearOwner = 'user_id = NULL, caller_name = NULL, caller_phone = NULL, request_hash = NULL';
   await manager.query(
     `WITH photos AS (DELETE FROM report_photos WHERE report_id = ANY($1)),

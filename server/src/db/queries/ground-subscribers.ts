@@ -11,11 +11,17 @@ export function findSubscriberContacts(
   { manager }: Executor,
   profileIds: string[],
 ): Promise<Pick<Profile, 'id' | 'email' | 'push_token'>[]> {
-  return manager.query('SELECT id, email, push_token FROM profiles WHERE ground_alerts AND id = ANY($1)', [profileIds]);
+  return manager.query('SELECT id, email, push_token FROM profiles WHERE ground_alerts AND id = ANY($1)', [
+    profileIds,
+  ]);
 }
 
 /** Stores `newToken` unless the profile already has one, and returns the stored token. */
-export async function upsertUnsubscribeToken({ manager }: Transaction, profileId: string, newToken: string): Promise<string> {
+export async function upsertUnsubscribeToken(
+  { manager }: Transaction,
+  profileId: string,
+  newToken: string,
+): Promise<string> {
   const [{ token }] = await manager.query<[{ token: string }]>(
     `INSERT INTO unsubscribe_tokens (profile_id, token) VALUES ($1, $2)
      ON CONFLICT (profile_id) DO UPDATE SET token = unsubscribe_tokens.token
@@ -25,7 +31,13 @@ export async function upsertUnsubscribeToken({ manager }: Transaction, profileId
   return token;
 }
 
-export async function findProfileIdByUnsubscribeToken({ manager }: Executor, token: string): Promise<string | undefined> {
-  const [row] = await manager.query<{ profile_id: string }[]>('SELECT profile_id FROM unsubscribe_tokens WHERE token = $1', [token]);
+export async function findProfileIdByUnsubscribeToken(
+  { manager }: Executor,
+  token: string,
+): Promise<string | undefined> {
+  const [row] = await manager.query<{ profile_id: string }[]>(
+    'SELECT profile_id FROM unsubscribe_tokens WHERE token = $1',
+    [token],
+  );
   return row?.profile_id;
 }

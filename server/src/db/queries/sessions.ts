@@ -25,13 +25,21 @@ export async function touchSession({ manager, now }: Transaction, tokenHash: str
 }
 
 /** Clears it from any earlier session on the same phone, whose expiry would otherwise remove it. */
-export async function assignPushTokenToSession({ manager }: Transaction, tokenHash: string, pushToken: string): Promise<void> {
+export async function assignPushTokenToSession(
+  { manager }: Transaction,
+  tokenHash: string,
+  pushToken: string,
+): Promise<void> {
   await manager.update(sessionEntity, { push_token: pushToken }, { push_token: null });
   await manager.update(sessionEntity, { token_hash: tokenHash }, { push_token: pushToken });
 }
 
 /** Also removes each profile's push token if a deleted session registered it. */
-async function deleteSessionsWhere({ manager }: Transaction, condition: string, parameters: unknown[]): Promise<void> {
+async function deleteSessionsWhere(
+  { manager }: Transaction,
+  condition: string,
+  parameters: unknown[],
+): Promise<void> {
   await manager.query(
     `WITH deleted AS (
        DELETE FROM sessions USING profiles WHERE profiles.id = profile_id AND ${condition}

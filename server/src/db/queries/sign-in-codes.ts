@@ -21,7 +21,10 @@ export async function incrementWrongGuessCounts({ manager }: Transaction, ids: s
   await manager.increment(signInCodeEntity, { id: In(ids) }, 'wrong_guess_count', 1);
 }
 
-export async function deleteSignInCodes({ manager }: Transaction, filter: { id: string } | { email: string }): Promise<void> {
+export async function deleteSignInCodes(
+  { manager }: Transaction,
+  filter: { id: string } | { email: string },
+): Promise<void> {
   await manager.delete(signInCodeEntity, filter);
 }
 

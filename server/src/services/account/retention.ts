@@ -26,7 +26,11 @@ export async function previewRetention(context: ServiceContext, months: number):
   };
 }
 
-export function saveRetentionPeriod(context: ServiceContext, actor: Profile, changes: Partial<CouncilOptions>): Promise<CouncilOptions> {
+export function saveRetentionPeriod(
+  context: ServiceContext,
+  actor: Profile,
+  changes: Partial<CouncilOptions>,
+): Promise<CouncilOptions> {
   const summary = changes.retention_months
     ? `Set the retention period to ${formatRetentionPeriod(changes.retention_months)}`
     : 'Turned the retention period off';

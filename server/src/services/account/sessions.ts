@@ -29,9 +29,7 @@ export async function authenticateSession(
   const idleMs = clock.getTime().getTime() - Date.parse(last_used_at);
   if (idleMs > LIMITS.sessionIdleDays[profile.role] * DAY_MS) return null;
   if (idleMs > LAST_USED_RESOLUTION_MS) {
-    await database.runTransaction(null, (transaction) =>
-      touchSession(transaction, tokenHash),
-    );
+    await database.runTransaction(null, (transaction) => touchSession(transaction, tokenHash));
   }
   return profile;
 }

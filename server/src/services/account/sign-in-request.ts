@@ -35,7 +35,12 @@ export function computeCodeHash(codeId: string, code: string): string {
   return computeHash(`${codeId}:${code}`);
 }
 
-export function buildSignInMessage(villageName: string, code: string, linkToken: string, returnPath?: string): MessageContent {
+export function buildSignInMessage(
+  villageName: string,
+  code: string,
+  linkToken: string,
+  returnPath?: string,
+): MessageContent {
   const query = new URLSearchParams({ token: linkToken, ...(returnPath && { next: returnPath }) });
   return {
     subject: `${code} is your ${villageName} sign-in code`,

@@ -1,7 +1,11 @@
 import { groundRoutes } from '@fingerpost/domain/routes/grounds';
 import { buildRoutePath } from '@fingerpost/domain/routes/route';
 import { GROUNDS_PATH } from '@fingerpost/domain/rules/ground-alerts';
-import { findProfileIdByUnsubscribeToken, findSubscriberContacts, upsertUnsubscribeToken } from '../../db/queries/ground-subscribers';
+import {
+  findProfileIdByUnsubscribeToken,
+  findSubscriberContacts,
+  upsertUnsubscribeToken,
+} from '../../db/queries/ground-subscribers';
 import { updateProfile } from '../../db/queries/profiles';
 import { ServiceError } from '../../errors';
 import type { JobPayloads } from '../../job-payloads';

@@ -1,4 +1,9 @@
-import { buildGroundAlert, type GroundAlert, GROUNDS_PATH, groupSubscribers } from '@fingerpost/domain/rules/ground-alerts';
+import {
+  buildGroundAlert,
+  type GroundAlert,
+  GROUNDS_PATH,
+  groupSubscribers,
+} from '@fingerpost/domain/rules/ground-alerts';
 import type { Transaction } from '../../db/executor';
 import { findSubscriberContacts, findSubscribers } from '../../db/queries/ground-subscribers';
 import { findGrounds } from '../../db/queries/grounds';
@@ -15,7 +20,10 @@ function splitIntoBatches(ids: string[]): string[][] {
   );
 }
 
-function enqueueAlertBatches(transaction: Transaction, audiences: JobPayloads['send_ground_alerts'][]): Promise<void> {
+function enqueueAlertBatches(
+  transaction: Transaction,
+  audiences: JobPayloads['send_ground_alerts'][],
+): Promise<void> {
   const batches = audiences.flatMap(({ groundIds, profileIds }) =>
     splitIntoBatches(profileIds).map((batch) => ({ groundIds, profileIds: batch })),
   );
@@ -27,16 +35,25 @@ export async function queueGroundAlerts(transaction: Transaction, groundIds: str
 }
 
 /** Jobs hold only ids, so that a delayed alert states the current status. Returns null if the grounds were deleted. */
-export async function loadGroundAlert(context: ServiceContext, groundIds: string[]): Promise<GroundAlert | null> {
+export async function loadGroundAlert(
+  context: ServiceContext,
+  groundIds: string[],
+): Promise<GroundAlert | null> {
   const grounds = await findGrounds(context.database, groundIds);
   return grounds.length > 0 ? buildGroundAlert(grounds, getVillageTime(context)) : null;
 }
 
-async function pushAlert(context: ServiceContext, tokens: string[], { title, lines }: GroundAlert): Promise<PushBatchResult> {
+async function pushAlert(
+  context: ServiceContext,
+  tokens: string[],
+  { title, lines }: GroundAlert,
+): Promise<PushBatchResult> {
   const { push } = context.gateways;
   if (!push || tokens.length === 0) return { goneTokens: [], failedTokens: [] };
   try {
-    return await trackConnection(context, 'push', () => push.sendBatch(tokens, title, lines.join('\n'), GROUNDS_PATH));
+    return await trackConnection(context, 'push', () =>
+      push.sendBatch(tokens, title, lines.join('\n'), GROUNDS_PATH),
+    );
   } catch (error) {
     if (error instanceof PushBatchError) return error.result;
     throw error;

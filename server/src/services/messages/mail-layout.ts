@@ -23,7 +23,10 @@ export function composeMail(settings: Settings, to: string, content: MessageCont
               >${linkLabel}</a
             >
           </p>
-          <p style="margin:24px 0 0;color:#4A4A4A;font-size:13px">${settings.COUNCIL_NAME} ${unsubscribeUrl && html`· <a href="${unsubscribeUrl}" style="color:inherit">Unsubscribe</a>`}</p>
+          <p style="margin:24px 0 0;color:#4A4A4A;font-size:13px">
+            ${settings.COUNCIL_NAME}
+            ${unsubscribeUrl && html`· <a href="${unsubscribeUrl}" style="color:inherit">Unsubscribe</a>`}
+          </p>
         </div>
       </body>
     </html>`;

@@ -1,1 +1,2 @@
-export {};
+export { StaffMembersScreen } from './StaffMembersScreen';
+export { StaffRetentionScreen } from './StaffRetentionScreen';

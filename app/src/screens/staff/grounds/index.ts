@@ -1,1 +1,1 @@
-export {};
+export { StaffGroundsScreen } from './StaffGroundsScreen';

@@ -1,0 +1,38 @@
+import { staffMemberRoutes } from '@fingerpost/domain/routes/staff-members';
+import { useRouteMutation } from '@/hooks/useRouteMutation';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { showToast } from '@/lib/toasts';
+import { Card } from '../base/Card';
+import { FormTextField } from '../form/FormTextField';
+import { SubmitButton } from '../form/SubmitButton';
+
+export function AddStaffMemberCard() {
+  const { form, createSubmitHandler } = useSchemaForm(staffMemberRoutes.add.body, { email: '' });
+  const addMember = useRouteMutation(staffMemberRoutes.add, {
+    onSuccess({ email }) {
+      form.reset();
+      showToast(`${email} can now sign in as staff.`);
+    },
+  });
+  const submitForm = createSubmitHandler((body) => addMember.mutateAsync({ body }));
+
+  return (
+    <Card title="Add a colleague">
+      <FormTextField
+        control={form.control}
+        name="email"
+        label="Work email address"
+        hint="Staff can edit the whole guide and see residents’ reports and bookings."
+        inputMode="email"
+        autoComplete="off"
+        onSubmitEditing={submitForm}
+      />
+      <SubmitButton
+        control={form.control}
+        label="Give staff access"
+        icon="account-plus-outline"
+        onPress={submitForm}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,37 @@
+import type { GroundStatus } from '@fingerpost/domain/records/grounds';
+import { StyleSheet } from 'react-native';
+import { Button } from '../base/Button';
+import { Row } from '../base/Layout';
+import { GROUND_STATUS_BADGES } from './groundStatusBadges';
+
+interface GroundSelectionBarProps {
+  /** With none ticked, the buttons apply to every ground. */
+  tickedCount: number;
+  onChooseStatus(status: GroundStatus): void;
+}
+
+export function GroundSelectionBar({ tickedCount, onChooseStatus }: GroundSelectionBarProps) {
+  const target = tickedCount === 0 ? 'all' : `${tickedCount} ticked`;
+  return (
+    <Row wrap>
+      <Button
+        label={`Close ${target}`}
+        icon={GROUND_STATUS_BADGES.closed.icon}
+        variant="danger"
+        size="small"
+        style={styles.button}
+        onPress={() => onChooseStatus('closed')}
+      />
+      <Button
+        label={`Open ${target}`}
+        icon={GROUND_STATUS_BADGES.open.icon}
+        variant="secondary"
+        size="small"
+        style={styles.button}
+        onPress={() => onChooseStatus('open')}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, maxWidth: 320 } });
