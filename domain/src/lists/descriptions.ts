@@ -25,6 +25,15 @@ export function getListFields(listName: ListName): [key: string, field: Field][]
   return Object.entries(LIST_DESCRIPTIONS[listName].fields);
 }
 
+export function getRecordTitle<Name extends ListName>(listName: Name, record: ListRecords[Name]): string {
+  return LIST_DESCRIPTIONS[listName].getTitle(record);
+}
+
+export function hasOnlyReadings(listName: ListName, values: object): boolean {
+  const sentFields = getListFields(listName).filter(([key]) => key in values);
+  return sentFields.length > 0 && sentFields.every(([, field]) => field.isReading);
+}
+
 /** A create that names its own `id` can be retried without adding a second record. */
 export type ListCreate<Name extends ListName> = ListValues<Name> & { id?: string };
 

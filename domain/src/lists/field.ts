@@ -35,6 +35,8 @@ export interface Field<Value = unknown> {
   /** The value when a create omits the field. A field without one is required. */
   defaultValue?: Value;
   hint?: string;
+  /** A live value that scripts may send. It is not in the form, and does not raise `version`. */
+  isReading?: boolean;
   /** For kind `choice`: the label of each value. */
   choices?: Record<string, string>;
 }

@@ -50,6 +50,24 @@ export function selectGroupValues(groups: FieldGroup[], values: object): FieldVa
   return Object.fromEntries(Object.entries(values).filter(([key]) => keys.includes(key)));
 }
 
+/**
+ * Merges two edits of `base`. `values` is `mine` plus their changes to the other groups.
+ * `contestedValues` holds their values for the groups that both changed differently.
+ */
+export function mergeEdits(
+  listName: ListName,
+  { base, mine, theirs }: Record<'base' | 'mine' | 'theirs', object>,
+) {
+  const theirGroups = findChangedGroups(listName, base, theirs).filter(({ keys }) => keys[0] in mine);
+  const myChanges = selectGroupValues(findChangedGroups(listName, base, mine), mine);
+  const contestedGroups = findChangedGroups(listName, theirs, selectGroupValues(theirGroups, myChanges));
+  return {
+    values: { ...mine, ...selectGroupValues(theirGroups, theirs), ...myChanges },
+    contestedValues: selectGroupValues(contestedGroups, theirs),
+    theirGroups,
+  };
+}
+
 /** Returns "phone and pin", for use inside a sentence. */
 export function formatGroupLabels(groups: FieldGroup[]): string {
   return formatList(groups.map(({ label }) => label.charAt(0).toLowerCase() + label.slice(1)));

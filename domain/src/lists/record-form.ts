@@ -1,11 +1,14 @@
 import * as v from 'valibot';
+import { getFirstRepeatDate } from '../rules/event-series';
+import { moveRangeToDate } from '../rules/time-range';
 import { addDays, getToday, toClockTime, toTimestamp, type VillageTime } from '../time/calendar';
 import { getListFields, LIST_DESCRIPTIONS } from './descriptions';
 import type { ListName, ListRecords, ListValues } from './names';
-import type { FieldValues } from './record-changes';
+import type { FieldGroup, FieldValues } from './record-changes';
 
-/** Validates the fields in `keys` as the server will, including the list's cross-field rule. */
-export function buildFormSchema<Name extends ListName>(listName: Name, keys: string[]) {
+/** Validates the fields in `groups` as the server will, including the list's cross-field rule. */
+export function buildFormSchema<Name extends ListName>(listName: Name, groups: FieldGroup[]) {
+  const keys = groups.flatMap((group) => group.keys);
   const fields = getListFields(listName).filter(([key]) => keys.includes(key));
   const schema: v.GenericSchema<FieldValues> = v.object(
     Object.fromEntries(fields.map(([key, field]) => [key, field.schema])),
@@ -35,4 +38,10 @@ export function buildInitialValues(listName: ListName, time: VillageTime): Field
   };
   const defaults = getListFields(listName).map(([key, { defaultValue = null }]) => [key, defaultValue]);
   return { ...Object.fromEntries(defaults), ...suggestions[listName] };
+}
+
+/** Returns what a duplicate starts with. An event moves to the next week that is still ahead. */
+export function buildDuplicateValues(record: ListRecords[ListName], time: VillageTime): object {
+  if (!('all_day' in record)) return record;
+  return { ...record, ...moveRangeToDate(record, getFirstRepeatDate(record, time), time.timeZone) };
 }

@@ -51,3 +51,20 @@ export function getHiddenReason<Name extends ListName>(
 ): HiddenReason | null {
   return HIDDEN_RULES[listName]?.(record, context) ?? null;
 }
+
+function getEndMs(record: ListRecords[ListName]): number {
+  if ('ends_at' in record) return Date.parse(record.ends_at);
+  if ('valid_to' in record) return Date.parse(record.valid_to);
+  return 'date' in record ? Date.parse(record.date) : Infinity;
+}
+
+/** Keeps the order of current and upcoming records, and follows them with ended ones, latest first. */
+export function sortEndedLast<Name extends ListName>(
+  listName: Name,
+  records: ListRecords[Name][],
+  context: ListingContext,
+): ListRecords[Name][] {
+  const hasEnded = (record: ListRecords[Name]) => getHiddenReason(listName, record, context) === 'ended';
+  const endedRecords = records.filter(hasEnded).sort((first, second) => getEndMs(second) - getEndMs(first));
+  return records.filter((record) => !hasEnded(record)).concat(endedRecords);
+}

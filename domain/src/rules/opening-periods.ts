@@ -9,6 +9,8 @@ const REFERENCE_MONDAY = '2024-01-01';
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
+export type DayPeriod = Omit<OpeningPeriod, 'weekday'>;
+
 export function formatWeekday(weekday: number): string {
   return formatDate(addDays(REFERENCE_MONDAY, weekday - 1), 'weekday');
 }
@@ -36,7 +38,7 @@ export function findOverlappingPeriod(periods: OpeningPeriod[]): OpeningPeriod |
 export function replaceDayPeriods(
   periods: OpeningPeriod[],
   weekdays: number[],
-  dayPeriods: Omit<OpeningPeriod, 'weekday'>[],
+  dayPeriods: DayPeriod[],
 ): OpeningPeriod[] {
   return WEEKDAYS.flatMap((weekday) =>
     weekdays.includes(weekday)

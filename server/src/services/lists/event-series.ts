@@ -2,7 +2,8 @@ import { getFieldGroups, selectGroupValues } from '@fingerpost/domain/lists/reco
 import type { Profile } from '@fingerpost/domain/records/account';
 import type { CalendarDate } from '@fingerpost/domain/records/common';
 import type { VillageEvent } from '@fingerpost/domain/records/guide';
-import { moveRangeToDate, planWeeklyRepeats } from '@fingerpost/domain/rules/event-series';
+import { planWeeklyRepeats } from '@fingerpost/domain/rules/event-series';
+import { moveRangeToDate } from '@fingerpost/domain/rules/time-range';
 import { formatCount } from '@fingerpost/domain/text';
 import { recordActivity } from '../../db/queries/activity';
 import { findEventStarts } from '../../db/queries/event-series';

@@ -1,4 +1,4 @@
-import { LIST_DESCRIPTIONS, type ListCreate, type ListUpdate } from '@fingerpost/domain/lists/descriptions';
+import { hasOnlyReadings, LIST_DESCRIPTIONS, type ListCreate, type ListUpdate } from '@fingerpost/domain/lists/descriptions';
 import type { ListName, ListRecords } from '@fingerpost/domain/lists/names';
 import {
   type FieldGroup,
@@ -90,7 +90,7 @@ export function createStaffListService<Name extends ListName>(context: ServiceCo
         const previous = await requireRecord(transaction, id, { lock: true });
         assertCurrentVersion(previous, version);
         const prepared = await prepareRecord(transaction, values, previous);
-        const record = { ...prepared, version: previous.version + 1, updated_at: transaction.now };
+        const record = hasOnlyReadings(listName, values) ? prepared : { ...prepared, version: previous.version + 1, updated_at: transaction.now };
         await updateListRecord(transaction, listName, record);
         await hooks.afterSave?.(context, transaction, record, previous);
         await logChange(transaction, 'Edited', record, findChangedGroups(listName, previous, record));
