@@ -1,5 +1,5 @@
 import type { Settings } from '../settings';
-import type { CatalogueGateway } from './catalogue';
+import { type CatalogueGateway, createSruGateway } from './catalogue';
 import { createSmtpGateway, type MailGateway } from './mail';
 import type { ParkingFeedGateway } from './parking-feed';
 import type { PushGateway } from './push';
@@ -13,10 +13,11 @@ export interface Gateways {
 }
 
 export function createGateways(settings: Settings): Gateways {
+  const { CATALOGUE_SRU_URL: sruUrl, CATALOGUE_ITEM_URL: itemUrl, CATALOGUE_INDEX: index } = settings;
   return {
     mail: createSmtpGateway(settings.SMTP_URL, settings.MAIL_FROM),
     push: null,
-    catalogue: null,
+    catalogue: sruUrl && itemUrl ? createSruGateway({ url: sruUrl, itemUrl, index }) : null,
     parkingFeed: null,
   };
 }

@@ -1,6 +1,11 @@
+import { libraryRoutes } from '@fingerpost/domain/routes/library';
 import type { ServiceContext } from '../services/context';
-import type { RouteBinding } from './http/binding';
+import { createLibrarySearch } from '../services/library';
+import { bindRoute, type RouteBinding } from './http/binding';
 
-export function bindLibraryRoutes(_context: ServiceContext): RouteBinding[] {
-  return [];
+export function bindLibraryRoutes(context: ServiceContext): RouteBinding[] {
+  const searchLibrary = createLibrarySearch(context);
+  return [
+    bindRoute(libraryRoutes.search, ({ query, networkAddress }) => searchLibrary(query.q, networkAddress)),
+  ];
 }

@@ -1,1 +1,1 @@
-export {};
+export { LibraryScreen } from './LibraryScreen';
