@@ -9,3 +9,7 @@ export interface ConnectionState {
   last_error_at: Timestamp | null;
   last_error: string | null;
 }
+
+export interface Connection extends ConnectionState {
+  is_configured: boolean;
+}

@@ -1,6 +1,11 @@
+import { connectionRoutes } from '@fingerpost/domain/routes/connections';
+import { listConnections, loadSetupState } from '../services/connections';
 import type { ServiceContext } from '../services/context';
-import type { RouteBinding } from './http/binding';
+import { bindRoute, type RouteBinding } from './http/binding';
 
-export function bindConnectionRoutes(_context: ServiceContext): RouteBinding[] {
-  return [];
+export function bindConnectionRoutes(context: ServiceContext): RouteBinding[] {
+  return [
+    bindRoute(connectionRoutes.list, () => listConnections(context)),
+    bindRoute(connectionRoutes.getSetup, () => loadSetupState(context)),
+  ];
 }

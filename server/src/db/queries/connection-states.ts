@@ -1,6 +1,10 @@
 import type { ConnectionName, ConnectionState } from '@fingerpost/domain/records/connections';
 import { connectionStateEntity } from '../entities/council';
-import type { Transaction } from '../executor';
+import type { Executor, Transaction } from '../executor';
+
+export function findConnectionStates({ manager }: Executor): Promise<ConnectionState[]> {
+  return manager.find(connectionStateEntity);
+}
 
 export async function updateConnectionState(
   { manager }: Transaction,

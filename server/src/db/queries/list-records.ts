@@ -1,4 +1,4 @@
-import type { ListName, ListRecords } from '@fingerpost/domain/lists/names';
+import { LIST_NAMES, type ListName, type ListRecords } from '@fingerpost/domain/lists/names';
 import type { VersionedRecord } from '@fingerpost/domain/records/common';
 import type { Business, Offer } from '@fingerpost/domain/records/guide';
 import type { EntitySchema } from 'typeorm';
@@ -50,6 +50,14 @@ export function findListRecord<Name extends ListName>(
     .createQueryBuilder<ListRecords[Name]>(LIST_TABLES[listName].entity, 'record')
     .where({ id });
   return (lock ? query.setLock('for_no_key_update') : query).getOne();
+}
+
+export async function findEmptyLists({ manager }: Executor): Promise<ListName[]> {
+  const columns = LIST_NAMES.map(
+    (listName) => `EXISTS (SELECT FROM ${getListTableName(listName)}) AS "${listName}"`,
+  );
+  const [hasRecords] = await manager.query<[Record<ListName, boolean>]>(`SELECT ${columns.join(', ')}`);
+  return LIST_NAMES.filter((listName) => !hasRecords[listName]);
 }
 
 export function findOffersWithBusiness({ manager }: Executor) {

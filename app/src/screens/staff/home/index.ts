@@ -1,1 +1,2 @@
-export {};
+export { StaffConnectionsScreen } from './StaffConnectionsScreen';
+export { StaffScreen } from './StaffScreen';
