@@ -9,7 +9,8 @@ import { createErrorHandler } from './routes/http/error-handler';
 import { createRequestLogger } from './routes/http/request-logger';
 import { buildRouter } from './routes/http/router';
 import { createSecurityHeaders } from './routes/http/security-headers';
-import { createWebRouter } from './routes/web';
+import { createManifestRouter } from './routes/web/app-manifests';
+import { createWebRouter } from './routes/web/web-router';
 import { authenticateSession } from './services/account/sessions';
 import type { ServiceContext } from './services/context';
 import { startPublicCache } from './services/public-cache';
@@ -46,7 +47,8 @@ export async function startApplication({
       sensorKey: settings.PARKING_SENSOR_KEY,
     }),
   );
-  if (webDirectory) app.use(createWebRouter(webDirectory));
+  app.use(createManifestRouter(settings));
+  if (webDirectory) app.use(createWebRouter(settings, publicCache, webDirectory));
   app.use(createErrorHandler(logger));
 
   let jobRunner: Runner | undefined;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ReleaseBanner } from '@/components/shell/ReleaseBanner';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useBreakpoints } from '@/styles';
 import type { TabName } from './screenTable';
@@ -23,6 +24,7 @@ export function AppFrame({ activeTab, children }: { activeTab: TabName | null; c
         {isDesk && <SideRail activeTab={activeTab} />}
         <View role="main" style={styles.fill}>
           {children}
+          <ReleaseBanner />
         </View>
         {!isDesk && !isKeyboardVisible && <TabBar activeTab={activeTab} />}
       </View>

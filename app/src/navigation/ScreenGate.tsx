@@ -2,8 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import type { ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/base/EmptyState';
-import { QueryView } from '@/components/base/QueryView';
+import { Skeleton } from '@/components/base/Skeleton';
 import { Screen } from '@/components/screen/Screen';
+import { BundleError } from '@/components/shell/BundleError';
 import { useAppServices } from '@/hooks/useAppServices';
 import { useStore } from '@/hooks/useStore';
 import { buildBundleQuery } from './screenBundles';
@@ -17,7 +18,7 @@ function BundledScreen({ name, ...screenProps }: GateProps & { name: ScreenName 
   if (Component) return <Component {...screenProps} />;
   return (
     <Screen title={bundle.error ? 'Not available' : 'Loading'}>
-      <QueryView query={bundle}>{() => null}</QueryView>
+      {bundle.error ? <BundleError /> : <Skeleton />}
     </Screen>
   );
 }

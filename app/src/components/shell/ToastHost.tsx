@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useStore } from '@/hooks/useStore';
 import { toastStore } from '@/lib/toasts';
 import { createStyles, radius, spacing } from '@/styles';
@@ -18,11 +19,10 @@ export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useStore(toastStore);
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) return;
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
     const timeout = setTimeout(
       hideToast,
       toast.tone === 'success' && !toast.action ? BRIEF_DURATION_MS : LONG_DURATION_MS,
