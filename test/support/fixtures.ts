@@ -1,6 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { createTemporaryDatabase } from '@fingerpost/dev/database/admin';
+import { startDatabaseBackend } from '@fingerpost/dev/database/backend';
 import { takeSnapshot } from '@fingerpost/dev/database/snapshot';
+import { NO_FAULTS } from '@fingerpost/dev/faults';
 import { seedSampleVillage } from '@fingerpost/dev/sample/seed';
 import { startDevStack } from '@fingerpost/dev/stack';
 import { test as baseTest, expect } from '@playwright/test';
@@ -12,7 +14,7 @@ export const test = baseTest.extend({
   workerStack: [
     async ({}, provide) => {
       const database = await createTemporaryDatabase();
-      const stack = await startDevStack({
+      const stack = await startDevStack(startDatabaseBackend, {
         databaseUrl: database.url,
         webDirectory: fileURLToPath(new URL('../../dev/dist', import.meta.url)),
       });
@@ -27,6 +29,7 @@ export const test = baseTest.extend({
   /** The real server, on a database that is empty at the start of each test. Its jobs run by themselves. */
   server: async ({ workerStack: { stack, restoreEmptyVillage } }, provide) => {
     await restoreEmptyVillage();
+    Object.assign(stack.faults, NO_FAULTS);
     stack.mail.length = 0;
     stack.pushes.length = 0;
     await provide({

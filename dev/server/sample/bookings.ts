@@ -1,4 +1,5 @@
 import type { BookingStatus, CollectionDate } from '@fingerpost/domain/records/bookings';
+import { getAddressKey } from '@fingerpost/domain/rules/street-address';
 import { bookingEntity } from '@fingerpost/server/db/entities/bookings';
 import type { Transaction } from '@fingerpost/server/db/executor';
 import { upsertProfile } from '@fingerpost/server/db/queries/profiles';
@@ -40,6 +41,7 @@ export async function seedBookings(
       collection_date_id: collectionDates[COLLECTION_DAY_OFFSETS.indexOf(dayOffset)]?.id,
       status,
       address,
+      address_key: getAddressKey(address),
       items,
       volume_m3: items.length,
       created_at: now,

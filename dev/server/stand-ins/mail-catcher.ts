@@ -11,7 +11,7 @@ export interface CaughtMail {
 }
 
 /** A loopback SMTP server that keeps every message in memory. */
-export async function startMailCatcher() {
+export async function startMailCatcher(onMail?: (mail: CaughtMail) => void) {
   const messages: CaughtMail[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -19,9 +19,11 @@ export async function startMailCatcher() {
     closeTimeout: 100,
     onData(stream, { envelope }, callback) {
       simpleParser(stream).then(({ subject = '', text = '', html }) => {
-        messages.push(
-          ...envelope.rcptTo.map(({ address }) => ({ to: address, subject, text, html: html || '' })),
-        );
+        for (const { address } of envelope.rcptTo) {
+          const mail = { to: address, subject, text, html: html || '' };
+          messages.push(mail);
+          onMail?.(mail);
+        }
         callback();
       }, callback);
     },

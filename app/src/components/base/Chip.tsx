@@ -11,8 +11,8 @@ interface ChipProps {
   isSelected: boolean;
   onPress(): void;
   icon?: IconName;
-  /** `radio` when only one chip of its group can be selected. */
-  role?: 'checkbox' | 'radio';
+  /** `radio` when only one chip of its group can be selected; `button` when the chip opens a menu. */
+  role?: 'checkbox' | 'radio' | 'button';
 }
 
 export function Chip({ label, isSelected, onPress, icon, role = 'checkbox' }: ChipProps) {
@@ -23,7 +23,7 @@ export function Chip({ label, isSelected, onPress, icon, role = 'checkbox' }: Ch
     <Touchable
       role={role}
       aria-label={label}
-      aria-checked={isSelected}
+      aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
       style={styles.target}
     >
@@ -32,6 +32,7 @@ export function Chip({ label, isSelected, onPress, icon, role = 'checkbox' }: Ch
         <Text variant="label" color={color}>
           {label}
         </Text>
+        {role === 'button' && <Icon name="chevron-down" size={17} color={color} />}
       </Row>
     </Touchable>
   );

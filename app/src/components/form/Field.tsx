@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createStyles, radius, spacing, typography } from '@/styles';
 import { IconText } from '../base/IconText';
 import { Stack } from '../base/Layout';
@@ -28,6 +29,7 @@ export function Field({ label, hint, error, isOptional, children }: FieldProps &
 }
 
 export function FieldError({ message }: { message: string | undefined }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <View role="alert" aria-live="polite">
