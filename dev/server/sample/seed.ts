@@ -6,6 +6,7 @@ import { grantStaffRole } from '@fingerpost/server/services/account/staff-member
 import { getVillageTime, type ServiceContext } from '@fingerpost/server/services/context';
 import { seedBookings } from './bookings';
 import { buildSampleLists } from './lists';
+import { seedParkingHistory } from './parking-history';
 import { renderSamplePictures } from './pictures';
 import { seedReports } from './reports';
 import { TEST_LOGINS } from './village';
@@ -36,4 +37,5 @@ export async function seedSampleVillage(context: ServiceContext): Promise<void> 
         })),
     ]);
   });
+  await seedParkingHistory(context);
 }

@@ -1,7 +1,7 @@
 import type { Settings } from '../settings';
 import { type CatalogueGateway, createSruGateway } from './catalogue';
 import { createSmtpGateway, type MailGateway } from './mail';
-import type { ParkingFeedGateway } from './parking-feed';
+import { createParkingFeedGateway, type ParkingFeedGateway } from './parking-feed';
 import type { PushGateway } from './push';
 
 /** A null gateway is one that the council has not configured. */
@@ -14,10 +14,11 @@ export interface Gateways {
 
 export function createGateways(settings: Settings): Gateways {
   const { CATALOGUE_SRU_URL: sruUrl, CATALOGUE_ITEM_URL: itemUrl, CATALOGUE_INDEX: index } = settings;
+  const { PARKING_FEED_URL: feedUrl, PARKING_FEED_FORMAT: feedFormat } = settings;
   return {
     mail: createSmtpGateway(settings.SMTP_URL, settings.MAIL_FROM),
     push: null,
     catalogue: sruUrl && itemUrl ? createSruGateway({ url: sruUrl, itemUrl, index }) : null,
-    parkingFeed: null,
+    parkingFeed: feedUrl && feedFormat ? createParkingFeedGateway(feedUrl, feedFormat) : null,
   };
 }
