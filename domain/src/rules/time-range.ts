@@ -15,7 +15,10 @@ export type TimeRange = Pick<VillageEvent, 'starts_at' | 'ends_at'>;
 
 /** Returns the wall-clock reading as if it were UTC, where arithmetic meets no DST transition. */
 function toWallClockMs(instant: Timestamp, timeZone: string): number {
-  return Date.parse(`${toCalendarDate(instant, timeZone)}T${toClockTime(instant, timeZone)}Z`);
+  const date = toCalendarDate(instant, timeZone);
+  // Where DST skips midnight, that day starts at 1 am.
+  const time = instant === getStartOfDay(date, timeZone) ? '00:00' : toClockTime(instant, timeZone);
+  return Date.parse(`${date}T${time}Z`);
 }
 
 function shiftRange(range: TimeRange, wallClockDeltaMs: number, timeZone: string): TimeRange {
