@@ -9,12 +9,12 @@ export const staffScreens = {
     access: 'staff',
     params: declareParams<{ list: ListName }>(),
   },
-  /** The id `new` opens an empty form. */
+  /** The id `new` adds a record: a duplicate of the event `copy`, or an offer of `business`, when given. */
   StaffRecord: {
     path: 'staff/lists/:list/:id',
-    parent: 'Staff',
+    parent: 'StaffList',
     access: 'staff',
-    params: declareParams<{ list: ListName; id: string }>(),
+    params: declareParams<{ list: ListName; id: string; copy?: string; business?: string }>(),
   },
   StaffImport: {
     path: 'staff/imports/:list',

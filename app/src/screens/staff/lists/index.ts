@@ -1,1 +1,3 @@
-export {};
+export { StaffListScreen } from './StaffListScreen';
+export { StaffNeedsPinScreen } from './StaffNeedsPinScreen';
+export { StaffRecordScreen } from './StaffRecordScreen';

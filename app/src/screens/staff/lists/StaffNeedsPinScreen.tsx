@@ -1,0 +1,71 @@
+import { formatCount } from '@fingerpost/domain/text';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button } from '@/components/base/Button';
+import { Callout } from '@/components/base/Callout';
+import { EmptyState } from '@/components/base/EmptyState';
+import { QueryView } from '@/components/base/QueryView';
+import { getColumnStyle, Screen } from '@/components/screen/Screen';
+import { SplitView } from '@/components/screen/SplitView';
+import { PendingPinList } from '@/components/staff/lists/pins/PendingPinList';
+import { PinWorkspace } from '@/components/staff/lists/pins/PinWorkspace';
+import { usePinQueue } from '@/components/staff/lists/pins/usePinQueue';
+import { spacing, useBreakpoints } from '@/styles';
+
+export function StaffNeedsPinScreen() {
+  const queue = usePinQueue();
+  const { query, pending, current, lastPinned } = queue;
+  const hasSideList = useBreakpoints().isDesk && current !== undefined;
+
+  const workspace = (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.workspace, !hasSideList && [getColumnStyle('wide'), styles.padded]]}
+    >
+      <QueryView query={query}>
+        {() =>
+          current ? (
+            <PinWorkspace queue={queue} business={current} />
+          ) : (
+            <EmptyState
+              icon="map-marker-check"
+              title="Every business has a pin"
+              message="Any that are added or imported without one will wait here, hidden from the directory."
+            />
+          )
+        }
+      </QueryView>
+      {lastPinned && (
+        <Callout
+          role="status"
+          tone="success"
+          title={`Pinned ${lastPinned.name}`}
+          action={
+            <Button label="Undo" icon="undo" variant="secondary" size="small" onPress={queue.undoPin} />
+          }
+        />
+      )}
+    </ScrollView>
+  );
+
+  return (
+    <Screen
+      title="Needs a pin"
+      subtitle={current && `${formatCount(pending.length, 'business', 'businesses')} to go`}
+      appearance="staff"
+      width="wide"
+      queries={[query]}
+      isScrollable={false}
+    >
+      {hasSideList ? (
+        <SplitView list={<PendingPinList queue={queue} />} detail={workspace} listWidth={360} />
+      ) : (
+        workspace
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  workspace: { flexGrow: 1, gap: spacing.sm },
+  padded: { paddingVertical: spacing.sm },
+});
