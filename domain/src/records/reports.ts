@@ -59,7 +59,7 @@ export interface ManagedReport extends IssueReport, Owner {
 /** All that a resident may know of another person's report. */
 export type RedactedReport = Pick<
   IssueReport,
-  'id' | 'reference' | 'category' | 'status' | 'lat' | 'lng' | 'created_at' | 'updated_at'
+  'id' | 'reference' | 'category' | 'status' | 'lat' | 'lng' | 'created_at'
 >;
 
 /** A resident's own report in full, or a followed one redacted. */

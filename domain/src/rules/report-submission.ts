@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits';
 import type { Coordinates } from '../records/common';
 import type { CouncilContact } from '../records/guide';
-import { getDistanceMeters } from './geography';
+import { getDistanceMeters, sortByDistance } from './geography';
 
 export const NEARBY_RADIUS_METERS = 75;
 const MAX_NEARBY_REPORTS = 5;
@@ -13,12 +13,9 @@ export function selectNearbyReports<Report extends Coordinates>(
   reports: Report[],
   pin: Coordinates,
 ): Report[] {
-  return reports
-    .map((report) => ({ report, distanceMeters: getDistanceMeters(pin, report) }))
-    .filter(({ distanceMeters }) => distanceMeters <= NEARBY_RADIUS_METERS)
-    .sort((first, second) => first.distanceMeters - second.distanceMeters)
+  return sortByDistance(reports, pin)
     .slice(0, MAX_NEARBY_REPORTS)
-    .map(({ report }) => report);
+    .filter((report) => getDistanceMeters(pin, report) <= NEARBY_RADIUS_METERS);
 }
 
 export function buildBoundaryRefusal(councilName: string, contacts: CouncilContact[]): string {

@@ -4,8 +4,8 @@ import type { IssueReport, RedactedReport, ReportEvent, ResidentReport } from '.
 
 /** Omits the landmark too, since the reporter wrote it and it may be their home address. */
 export function redactReport(report: RedactedReport): RedactedReport {
-  const { id, reference, category, status, lat, lng, created_at, updated_at } = report;
-  return { id, reference, category, status, lat, lng, created_at, updated_at };
+  const { id, reference, category, status, lat, lng, created_at } = report;
+  return { id, reference, category, status, lat, lng, created_at };
 }
 
 /** Keeps the status changes, without staff's replies to the reporter. */
@@ -25,6 +25,7 @@ export function toReporterView(report: IssueReport): IssueReport {
     staff_reply: report.staff_reply,
     previous_report_id: report.previous_report_id,
     duplicate_of_id: report.duplicate_of_id,
+    updated_at: report.updated_at,
     closed_at: report.closed_at,
   };
 }

@@ -39,3 +39,9 @@ export function markDuplicate(staff, report, original) {
 export function followReport(resident, report) {
   return postJson(resident, `/api/reports/${report.id}/follow`);
 }
+
+/** Returns the history that `client` sees, with each event as "status" or "status: note". */
+export async function readHistory(client, report) {
+  const { body } = await client.get(`/api/reports/${report.id}`).expect(200);
+  return body.history.map(({ status, note }) => (note ? `${status}: ${note}` : status));
+}

@@ -18,7 +18,7 @@ export const REPORT_STATUS_BADGES: Record<ReportStatus, BadgeProps> = {
 export const REPORT_CATEGORY_APPEARANCES: Record<ReportCategory, { icon: IconName; tone: Tone }> = {
   pothole: { icon: 'road-variant', tone: 'info' },
   graffiti: { icon: 'spray', tone: 'violet' },
-  dumping: { icon: 'delete-variant', tone: 'orange' },
+  dumping: { icon: 'trash-can', tone: 'orange' },
   lighting: { icon: 'lightbulb-on-outline', tone: 'warning' },
   tree: { icon: 'tree', tone: 'success' },
   other: { icon: 'dots-horizontal', tone: 'teal' },

@@ -1,6 +1,6 @@
 import type { Caller } from '@fingerpost/domain/schemas/caller';
 import type { Control, Path } from 'react-hook-form';
-import { Card } from '../base/Card';
+import { Card, Divider } from '../base/Card';
 import { Text } from '../base/Text';
 import { FormTextField } from '../form/FormTextField';
 
@@ -22,7 +22,8 @@ export function CallerFields<Values extends { caller: Partial<Caller> }, Output>
         inputMode="email"
         hint="With an email address it is theirs, as if they had sent it themselves."
       />
-      <Text color="mutedText">No email? Take a name and number, and updates go on the To phone list.</Text>
+      <Divider />
+      <Text variant="caption">No email? Take a name and number, and updates go on the To phone list.</Text>
       <FormTextField {...getFieldProps('name')} label="Caller’s name" autoCapitalize="words" />
       <FormTextField {...getFieldProps('phone')} label="Caller’s phone number" inputMode="tel" />
     </Card>

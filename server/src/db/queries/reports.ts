@@ -1,11 +1,9 @@
 import type { Coordinates, Timestamp } from '@fingerpost/domain/records/common';
 import type { ReportCategory, ReportEvent } from '@fingerpost/domain/records/reports';
+import { addOffset } from '@fingerpost/domain/rules/geography';
 import { categoryPolicyEntity } from '../entities/desk';
 import { reportEntity, reportEventEntity, reportPhotoEntity, type ReportRow } from '../entities/reports';
 import type { Executor, Transaction } from '../executor';
-
-// Slightly under the true length, so that a bounding box always contains its circle.
-const METERS_PER_DEGREE = 110_000;
 
 export function findReport({ manager }: Executor, id: string): Promise<ReportRow | null> {
   return manager.findOneBy(reportEntity, { id });
@@ -26,17 +24,17 @@ export function findReportsOfResident({ manager }: Executor, profileId: string):
 export function findOpenReportsAround(
   { manager }: Executor,
   profileId: string,
-  { category, lat, lng }: Coordinates & { category: ReportCategory },
+  { category, ...pin }: Coordinates & { category: ReportCategory },
   radiusMeters: number,
 ): Promise<(ReportRow & { is_followed: boolean })[]> {
-  const latDelta = radiusMeters / METERS_PER_DEGREE;
-  const lngDelta = latDelta / Math.cos((lat * Math.PI) / 180);
+  const southWest = addOffset(pin, { east: -radiusMeters, north: -radiusMeters });
+  const northEast = addOffset(pin, { east: radiusMeters, north: radiusMeters });
   return manager.query(
     `SELECT *, EXISTS (SELECT FROM report_followers WHERE report_id = id AND profile_id = $1) AS is_followed
      FROM reports
      WHERE closed_at IS NULL AND duplicate_of_id IS NULL
        AND category = $2 AND lat BETWEEN $3 AND $4 AND lng BETWEEN $5 AND $6`,
-    [profileId, category, lat - latDelta, lat + latDelta, lng - lngDelta, lng + lngDelta],
+    [profileId, category, southWest.lat, northEast.lat, southWest.lng, northEast.lng],
   );
 }
 

@@ -3,6 +3,8 @@ import { usePublicList } from '@/hooks/usePublicList';
 import { IconButton } from '../../base/Button';
 import { Callout } from '../../base/Callout';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function AfterHoursNotice() {
   const { data: contacts } = usePublicList('contacts');
   const phone = contacts?.find((contact) => contact.after_hours && contact.phone)?.phone;
@@ -11,7 +13,7 @@ export function AfterHoursNotice() {
     <Callout
       tone="warning"
       title="Is it dangerous?"
-      message={`Do not wait for a reply here. Phone the after-hours line on ${phone}.`}
+      message={`Do not wait for a reply here. Phone the after-hours line on ${phone.replace(/ /g, NO_BREAK_SPACE)}.`}
       action={
         <IconButton
           label="Call the after-hours line"

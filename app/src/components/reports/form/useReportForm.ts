@@ -1,5 +1,6 @@
 import type { ResidentReport } from '@fingerpost/domain/records/reports';
 import { newReportSchema, reportRoutes } from '@fingerpost/domain/routes/reports';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { useDraft } from '@/hooks/useDraft';
 import { useDraftPhoto } from '@/hooks/useDraftPhoto';
@@ -23,6 +24,7 @@ export function useReportForm({
   draft: { query, saveDraft, deleteDraft },
   previousReport,
 }: ReportFormProps) {
+  const navigation = useNavigation();
   const { replaceWith } = useNavigate();
   const { requestPush } = usePushRegistration();
   const [initialValues] = useState(() => query.data ?? createReportValues(previousReport));
@@ -41,7 +43,8 @@ export function useReportForm({
   async function finishForm(message: string): Promise<void> {
     await deleteDraftWithPhoto();
     showToast(message);
-    replaceWith('MyReports');
+    // The person may have moved to another screen during a slow upload.
+    if (navigation.isFocused()) replaceWith('MyReports');
     void requestPush();
   }
 
