@@ -25,6 +25,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: identifier,
+    // Without this file Android cannot issue a device push token.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',

@@ -112,7 +112,7 @@ const settingsSchema = v.object({
   PARKING_FEED_URL: v.optional(httpUrlSchema),
   PARKING_FEED_FORMAT: v.optional(v.picklist(['datex2', 'parkapi'], 'must be datex2 or parkapi')),
   PUSH_RELAY_URL: v.optional(httpUrlSchema),
-  APP_IDENTIFIER: v.optional(v.string()),
+  APP_IDENTIFIER: v.optional(v.string(), 'org.fingerpost.app'),
   APPLE_TEAM_ID: v.optional(v.string()),
   ANDROID_CERT_SHA256: v.optional(v.string()),
 });

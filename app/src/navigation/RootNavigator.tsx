@@ -9,6 +9,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { usePrefetchQuery } from '@tanstack/react-query';
 import { type ComponentType, useMemo, useState } from 'react';
 import { enableScreens } from 'react-native-screens';
+import { AccountSync } from '@/components/account/AccountSync';
 import { useAppServices } from '@/hooks/useAppServices';
 import { useVillage } from '@/hooks/useVillage';
 import { useTheme } from '@/styles';
@@ -74,6 +75,7 @@ export function RootNavigator() {
       onStateChange={updateActiveTab}
     >
       <AppFrame activeTab={activeTab}>{stackNavigator}</AppFrame>
+      <AccountSync />
     </NavigationContainer>
   );
 }

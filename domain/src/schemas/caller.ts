@@ -8,20 +8,20 @@ export const callerSchema = v.pipe(
     name: v.optional(allowBlank(createRequiredTextSchema(120)), null),
     phone: v.optional(allowBlank(phoneSchema), null),
   }),
-  v.forward(
-    v.check(
-      ({ email, name }) => email !== null || name !== null,
-      'Without an email address, enter their name.',
-    ),
-    ['name'],
-  ),
-  v.forward(
-    v.check(
-      ({ email, phone }) => email !== null || phone !== null,
-      'Without an email address, enter their phone number.',
-    ),
-    ['phone'],
-  ),
+  v.rawCheck(({ dataset, addIssue }) => {
+    if (!dataset.typed || dataset.value.email !== null) return;
+    const input = dataset.value;
+    for (const [key, label] of [
+      ['name', 'name'],
+      ['phone', 'phone number'],
+    ] as const) {
+      if (input[key] !== null) continue;
+      addIssue({
+        message: `Without an email address, enter their ${label}.`,
+        path: [{ type: 'object', origin: 'value', input, key, value: null }],
+      });
+    }
+  }),
 );
 
 export type Caller = v.InferOutput<typeof callerSchema>;

@@ -14,7 +14,11 @@ export function Stack({ gap = 'md', align, justify, fill, style, ...props }: Sta
   return (
     <View
       {...props}
-      style={[fill && styles.fill, { gap: spacing[gap], alignItems: align, justifyContent: justify }, style]}
+      style={[
+        fill && styles.fill,
+        { rowGap: spacing[gap], columnGap: spacing[gap], alignItems: align, justifyContent: justify },
+        style,
+      ]}
     />
   );
 }
