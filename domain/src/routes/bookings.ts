@@ -5,12 +5,13 @@ import { idSchema } from '../schemas/values';
 import { defineRoutes, describeJsonReply } from './route';
 
 const MAX_ITEM_CATEGORIES = 40;
+export const MAX_ITEM_NAME_LENGTH = 60;
 const ITEMS_MESSAGE = 'Choose at least one kind of item.';
 
 export const collectionDateIdSchema = v.message(idSchema, 'Choose a collection date.');
 
 export const itemCategoriesSchema = v.pipe(
-  v.array(createRequiredTextSchema(60), ITEMS_MESSAGE),
+  v.array(createRequiredTextSchema(MAX_ITEM_NAME_LENGTH), ITEMS_MESSAGE),
   v.nonEmpty(ITEMS_MESSAGE),
   v.maxLength(MAX_ITEM_CATEGORIES, `Use at most ${MAX_ITEM_CATEGORIES} kinds of item.`),
   v.transform((items) => [...new Set(items)]),

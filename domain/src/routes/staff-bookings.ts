@@ -21,7 +21,7 @@ import {
 import { collectionDateIdSchema, itemCategoriesSchema, newBookingSchema } from './bookings';
 import { defineRoutes, describeJsonReply, FILE_REPLY } from './route';
 
-export const bookingFilterSchema = v.object({
+const bookingFilterSchema = v.object({
   status: v.optional(v.picklist(BOOKING_STATUSES)),
   collection_date_id: v.optional(idSchema),
   /** `from` and `to` bound the collection date, inclusively. */

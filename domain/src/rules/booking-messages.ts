@@ -1,7 +1,7 @@
 import type { CleanupBooking } from '../records/bookings';
 import type { CouncilOptions } from '../records/village';
-import { formatList } from '../text';
 import { formatDate } from '../time/format';
+import { describeItems } from './booking-items';
 
 const HEADLINES = {
   requested: ({ reference, address }, date) => ({
@@ -36,7 +36,7 @@ export type BookingEvent = keyof typeof HEADLINES;
 export function buildBookingMessage(event: BookingEvent, booking: CleanupBooking, options: CouncilOptions) {
   const { subject, summary } = HEADLINES[event](booking, formatDate(booking.collection_date));
   const preparation = [
-    `Booked: ${formatList(booking.items)}, up to ${booking.volume_m3} m³.`,
+    `Booked: ${describeItems(booking)}.`,
     options.cleanup_instructions,
     options.cleanup_exclusions && `We cannot take: ${options.cleanup_exclusions}`,
   ].filter(Boolean);

@@ -1,8 +1,10 @@
-import type { BookingRefusal, CollectionDate } from '../records/bookings';
+import type { BookingRefusal, CollectionDate, CollectionLoad } from '../records/bookings';
 import type { CalendarDate } from '../records/common';
 import { formatCount } from '../text';
 import { addDays } from '../time/calendar';
 import { formatDate } from '../time/format';
+
+export const PAST_DATE_MESSAGE = 'Choose a date after today.';
 
 export const DATE_IN_USE_REFUSAL: BookingRefusal = {
   code: 'date_has_bookings',
@@ -44,7 +46,7 @@ export function checkMoveTarget(
   bookingCount: number,
   today: CalendarDate,
 ): BookingRefusal | null {
-  if (target.date <= today) return { code: 'date_unavailable', message: 'Choose a date after today.' };
+  if (target.date <= today) return { code: 'date_unavailable', message: PAST_DATE_MESSAGE };
   const missingSlotCount = countMissingSlots(target, bookingCount);
   if (missingSlotCount === 0) return null;
   return {
@@ -55,4 +57,8 @@ export function checkMoveTarget(
 
 export function listWeeklyDates(firstDate: CalendarDate, weekCount: number): CalendarDate[] {
   return Array.from({ length: weekCount }, (_, weekIndex) => addDays(firstDate, 7 * weekIndex));
+}
+
+export function isCollectionFinished({ date, open_count }: CollectionLoad, today: CalendarDate): boolean {
+  return date < today && open_count === 0;
 }

@@ -83,3 +83,12 @@ export function groupByStreet<Booking extends { address: string }>(bookings: Boo
   }
   return [...groups.values()];
 }
+
+/** An address is empty after account deletion or retention. */
+export function formatAddress(address: string): string {
+  return address || 'Address removed';
+}
+
+export function getStreetName(address: string): string {
+  return parseAddress(address).street;
+}

@@ -1,1 +1,3 @@
-export {};
+export { BookingDetailScreen } from './BookingDetailScreen';
+export { MyBookingsScreen } from './MyBookingsScreen';
+export { NewBookingScreen } from './NewBookingScreen';

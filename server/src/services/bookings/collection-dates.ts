@@ -1,7 +1,7 @@
 import type { Profile } from '@fingerpost/domain/records/account';
 import type { CollectionDate, CollectionLoad, RunSheet } from '@fingerpost/domain/records/bookings';
 import type { WeeklyRun } from '@fingerpost/domain/routes/staff-bookings';
-import { listWeeklyDates } from '@fingerpost/domain/rules/collection-date-edits';
+import { listWeeklyDates, PAST_DATE_MESSAGE } from '@fingerpost/domain/rules/collection-date-edits';
 import { groupByStreet } from '@fingerpost/domain/rules/street-address';
 import { formatCount } from '@fingerpost/domain/text';
 import { getToday } from '@fingerpost/domain/time/calendar';
@@ -36,8 +36,7 @@ export function addWeeklyRun(
   actor: Profile,
   { date, slots, week_count }: WeeklyRun,
 ): Promise<CollectionDate[]> {
-  if (date <= getToday(getVillageTime(context)))
-    throw createValidationError({ date: 'Choose a date after today.' });
+  if (date <= getToday(getVillageTime(context))) throw createValidationError({ date: PAST_DATE_MESSAGE });
   return context.database.runTransaction(actor, async (transaction) => {
     const addedDates = await insertMissingCollectionDates(
       transaction,

@@ -1,0 +1,63 @@
+import { collectionDateList } from '@fingerpost/domain/lists/collection-date-list';
+import { staffBookingRoutes } from '@fingerpost/domain/routes/staff-bookings';
+import { formatCount } from '@fingerpost/domain/text';
+import { Controller } from 'react-hook-form';
+import { useRouteMutation } from '@/hooks/useRouteMutation';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { showToast } from '@/lib/toasts';
+import { NumberField } from '../../../form/NumberField';
+import { FormDialog } from '../FormDialog';
+import { FutureDateField } from './FutureDateField';
+
+const NUMBER_FIELDS = [
+  { name: 'slots', label: 'Slots', hint: collectionDateList.fields.slots.hint },
+  {
+    name: 'week_count',
+    label: 'Number of weeks',
+    hint: '1 adds a single date. More repeats it on the same day each week.',
+  },
+] as const;
+
+export function AddDatesDialog({ onClose }: { onClose(): void }) {
+  const { form, createSubmitHandler } = useSchemaForm(staffBookingRoutes.addWeeklyRun.body, {
+    date: '',
+    slots: 20,
+    week_count: 1,
+  });
+  const addition = useRouteMutation(staffBookingRoutes.addWeeklyRun);
+
+  const submitForm = createSubmitHandler(async (body) => {
+    const addedDates = await addition.mutateAsync({ body });
+    const skippedCount = body.week_count - addedDates.length;
+    const skippedNote = skippedCount > 0 ? ` ${formatCount(skippedCount, 'was', 'were')} already there.` : '';
+    onClose();
+    showToast(`${formatCount(addedDates.length, 'date')} added.${skippedNote}`);
+  });
+
+  return (
+    <FormDialog
+      title="Add collection dates"
+      control={form.control}
+      submitLabel="Add dates"
+      onSubmit={submitForm}
+      onClose={onClose}
+    >
+      <FutureDateField control={form.control} label="First date" />
+      {NUMBER_FIELDS.map(({ name, ...fieldProps }) => (
+        <Controller
+          key={name}
+          control={form.control}
+          name={name}
+          render={({ field, fieldState }) => (
+            <NumberField
+              {...fieldProps}
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
+      ))}
+    </FormDialog>
+  );
+}

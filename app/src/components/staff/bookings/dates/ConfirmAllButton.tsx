@@ -1,0 +1,39 @@
+import { staffBookingRoutes } from '@fingerpost/domain/routes/staff-bookings';
+import { formatCount } from '@fingerpost/domain/text';
+import { useRouteMutation } from '@/hooks/useRouteMutation';
+import { requestConfirmation } from '@/lib/confirmation';
+import { showErrorToast, showToast } from '@/lib/toasts';
+import { Button } from '../../../base/Button';
+
+export function ConfirmAllButton({
+  collectionDateId,
+  requestedCount,
+}: {
+  collectionDateId: string;
+  requestedCount: number;
+}) {
+  const confirmation = useRouteMutation(staffBookingRoutes.confirmAll, {
+    onSuccess: ({ confirmed_count }) => showToast(`${formatCount(confirmed_count, 'booking')} confirmed.`),
+    onError: showErrorToast,
+  });
+  if (requestedCount === 0) return null;
+
+  async function confirmAllBookings(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Confirm ${formatCount(requestedCount, 'booking')}?`,
+      message: 'This confirms every request for the date, flagged ones too, and tells each resident.',
+      confirmLabel: 'Confirm all',
+    });
+    if (isConfirmed) confirmation.mutate({ id: collectionDateId });
+  }
+
+  return (
+    <Button
+      label="Confirm all"
+      icon="check-all"
+      size="small"
+      isBusy={confirmation.isPending}
+      onPress={confirmAllBookings}
+    />
+  );
+}

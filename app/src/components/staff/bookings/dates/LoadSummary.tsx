@@ -1,0 +1,43 @@
+import type { CollectionLoad } from '@fingerpost/domain/records/bookings';
+import { getToday } from '@fingerpost/domain/time/calendar';
+import { formatRelativeDate } from '@fingerpost/domain/time/format';
+import type { ReactNode } from 'react';
+import { useVillageTime } from '@/hooks/useVillage';
+import { Badge } from '../../../base/Badge';
+import { DateBlock } from '../../../base/DateBlock';
+import { Gauge } from '../../../base/Gauge';
+import { Row, Stack } from '../../../base/Layout';
+import { ListRow } from '../../../base/ListRow';
+
+export function describeLoad({ booked, slots, open_volume_m3 }: CollectionLoad): string {
+  if (slots === 0) return 'Closed to bookings';
+  return `${booked} of ${slots} booked${open_volume_m3 > 0 ? ` · ${open_volume_m3} m³ to collect` : ''}`;
+}
+
+export function LoadSummary({ load, trailing }: { load: CollectionLoad; trailing?: ReactNode }) {
+  const today = getToday(useVillageTime());
+  const { date, slots, booked, open_count, requested_count } = load;
+  const isPast = date < today;
+  const isFull = slots > 0 && booked === slots;
+  return (
+    <Stack gap="sm">
+      <ListRow
+        title={formatRelativeDate(date, today)}
+        subtitle={describeLoad(load)}
+        leading={<DateBlock date={date} />}
+        trailing={trailing}
+      >
+        <Row wrap gap="xs">
+          {isPast && open_count > 0 && (
+            <Badge label={`${open_count} not collected`} icon="alert" tone="danger" />
+          )}
+          {!isPast && requested_count > 0 && (
+            <Badge label={`${requested_count} to confirm`} icon="clock-outline" tone="info" />
+          )}
+          {!isPast && isFull && <Badge label="Full" icon="truck" tone="warning" />}
+        </Row>
+      </ListRow>
+      {slots > 0 && <Gauge fraction={booked / slots} tone={isFull ? 'warning' : 'success'} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,36 @@
+import type { StaffBooking } from '@fingerpost/domain/records/bookings';
+import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import type { PagedQuery } from '@/hooks/usePagedQuery';
+import type { QueryState } from '@/hooks/useRouteQuery';
+import { EmptyState } from '../../../base/EmptyState';
+import { LoadMoreFooter } from '../../../base/LoadMoreFooter';
+import { QueryView } from '../../../base/QueryView';
+import { getScrollProps } from '../../../screen/Screen';
+import { StaffBookingCard } from './StaffBookingCard';
+
+interface BookingListProps {
+  bookings: PagedQuery<StaffBooking>;
+  /** What pull to refresh reloads. */
+  queries: QueryState<unknown>[];
+  isFiltered: boolean;
+  header: ReactElement;
+}
+
+export function BookingList({ bookings, queries, isFiltered, header }: BookingListProps) {
+  const emptyText = isFiltered
+    ? { title: 'No bookings match', message: 'Try another date or status, or clear the search.' }
+    : { title: 'No bookings yet', message: 'Residents can book as soon as there is a collection date.' };
+  return (
+    <FlatList
+      {...getScrollProps(queries, 'wide')}
+      data={bookings.data}
+      renderItem={({ item }) => <StaffBookingCard booking={item} />}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <QueryView query={bookings}>{() => <EmptyState icon="truck-outline" {...emptyText} />}</QueryView>
+      }
+      ListFooterComponent={<LoadMoreFooter query={bookings} />}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import type { StaffBooking } from '@fingerpost/domain/records/bookings';
+import { staffBookingRoutes } from '@fingerpost/domain/routes/staff-bookings';
+import { formatDate } from '@fingerpost/domain/time/format';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { useRouteMutation } from '@/hooks/useRouteMutation';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { showToast } from '@/lib/toasts';
+import { Text } from '../../../base/Text';
+import { Checkbox } from '../../../form/Checkbox';
+import { FieldError } from '../../../form/Field';
+import { describeLoad } from '../dates/LoadSummary';
+import { useMoveTargets } from '../dates/useMoveTargets';
+import { FormDialog } from '../FormDialog';
+
+export function RescheduleDialog({ booking, onClose }: { booking: StaffBooking; onClose(): void }) {
+  const { form, createSubmitHandler } = useSchemaForm(staffBookingRoutes.reschedule.body, {
+    collection_date_id: '',
+  });
+  const { field, fieldState } = useController({ control: form.control, name: 'collection_date_id' });
+  const targets = useMoveTargets(booking.collection_date_id).filter(({ booked, slots }) => booked < slots);
+  const move = useRouteMutation(staffBookingRoutes.reschedule);
+
+  const submitForm = createSubmitHandler(async (body) => {
+    const { reference, collection_date } = await move.mutateAsync({ id: booking.id, body });
+    onClose();
+    showToast(`${reference} moved to ${formatDate(collection_date)}.`);
+  });
+
+  return (
+    <FormDialog
+      title={`Reschedule ${booking.reference}`}
+      control={form.control}
+      submitLabel="Move and tell the resident"
+      onSubmit={submitForm}
+      onClose={onClose}
+    >
+      <Text>
+        It is booked for {formatDate(booking.collection_date)}.{' '}
+        {targets.length > 0
+          ? 'Choose the new date.'
+          : 'No other date has room, so add a date or more slots first.'}
+      </Text>
+      <FieldError message={fieldState.error?.message} />
+      <View role="radiogroup" aria-label="New date">
+        {targets.map((load) => (
+          <Checkbox
+            key={load.id}
+            role="radio"
+            label={formatDate(load.date, 'full')}
+            description={describeLoad(load)}
+            isChecked={load.id === field.value}
+            onChange={() => field.onChange(load.id)}
+          />
+        ))}
+      </View>
+    </FormDialog>
+  );
+}

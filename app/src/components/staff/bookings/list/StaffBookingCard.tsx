@@ -1,0 +1,40 @@
+import type { StaffBooking } from '@fingerpost/domain/records/bookings';
+import { describeBookingFlag } from '@fingerpost/domain/rules/booking-flag';
+import { describeItems } from '@fingerpost/domain/rules/booking-items';
+import { isBookingOpen } from '@fingerpost/domain/rules/booking-status';
+import { formatAddress } from '@fingerpost/domain/rules/street-address';
+import { formatDate } from '@fingerpost/domain/time/format';
+import { Badge } from '../../../base/Badge';
+import { Card } from '../../../base/Card';
+import { IconText } from '../../../base/IconText';
+import { Row, Stack } from '../../../base/Layout';
+import { Text } from '../../../base/Text';
+import { BOOKING_BADGES } from '../../../bookings/bookingBadges';
+import { BookingActions } from './BookingActions';
+
+export function StaffBookingCard({ booking }: { booking: StaffBooking }) {
+  const { email, caller_name, caller_phone, cancellation_reason } = booking;
+  const flag = describeBookingFlag(booking);
+  return (
+    <Card gap="sm">
+      <Stack gap="xs">
+        <Row wrap justify="space-between">
+          <Text variant="label" color="accentText" selectable>
+            {booking.reference}
+          </Text>
+          <Badge {...BOOKING_BADGES[booking.status]} />
+        </Row>
+        <Text variant="subheading" headingLevel={2}>
+          {formatAddress(booking.address)}
+        </Text>
+        <IconText icon="calendar-blank-outline" text={formatDate(booking.collection_date, 'full')} />
+        <IconText icon="sofa-outline" text={describeItems(booking)} />
+        {!!email && <IconText icon="email-outline" text={email} />}
+        {!!caller_phone && <IconText icon="phone-outline" text={`${caller_name} · ${caller_phone}`} />}
+        {!!cancellation_reason && <IconText icon="comment-text-outline" text={cancellation_reason} />}
+        {!!flag && <Badge label={flag} icon="flag" tone="warning" />}
+      </Stack>
+      {isBookingOpen(booking) && <BookingActions booking={booking} />}
+    </Card>
+  );
+}

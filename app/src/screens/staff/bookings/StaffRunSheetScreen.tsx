@@ -1,0 +1,66 @@
+import { staffBookingRoutes } from '@fingerpost/domain/routes/staff-bookings';
+import { MINUTE_MS } from '@fingerpost/domain/time/calendar';
+import { formatDate } from '@fingerpost/domain/time/format';
+import { FlatList } from 'react-native';
+import { Button } from '@/components/base/Button';
+import { EmptyState } from '@/components/base/EmptyState';
+import { QueryView } from '@/components/base/QueryView';
+import { getScrollProps, Screen } from '@/components/screen/Screen';
+import { printRunSheet } from '@/components/staff/bookings/run-sheet/printRunSheet';
+import { RunSummaryCard } from '@/components/staff/bookings/run-sheet/RunSummaryCard';
+import { StreetCard } from '@/components/staff/bookings/run-sheet/StreetCard';
+import { useRouteQuery } from '@/hooks/useRouteQuery';
+import { useVillage } from '@/hooks/useVillage';
+import { showErrorToast } from '@/lib/toasts';
+import type { ScreenProps } from '@/navigation/screenTable';
+
+export function StaffRunSheetScreen({ route }: ScreenProps<'StaffRunSheet'>) {
+  const { council_name } = useVillage();
+  const query = useRouteQuery(
+    staffBookingRoutes.getRunSheet,
+    { id: route.params.id },
+    { refetchInterval: MINUTE_MS },
+  );
+  const runSheet = query.data;
+  const hasStops = runSheet !== undefined && runSheet.streets.length > 0;
+
+  return (
+    <Screen
+      title="Run sheet"
+      subtitle={runSheet && formatDate(runSheet.collection_date.date)}
+      appearance="staff"
+      queries={[query]}
+      isScrollable={false}
+      actions={
+        hasStops && (
+          <Button
+            label="Print"
+            icon="printer-outline"
+            variant="inverse"
+            size="small"
+            onPress={() => printRunSheet(runSheet, council_name).catch(showErrorToast)}
+          />
+        )
+      }
+    >
+      <FlatList
+        {...getScrollProps([query], 'narrow')}
+        data={runSheet?.streets}
+        keyExtractor={(street) => street.name}
+        renderItem={({ item }) => <StreetCard street={item} />}
+        ListHeaderComponent={hasStops ? <RunSummaryCard runSheet={runSheet} /> : null}
+        ListEmptyComponent={
+          <QueryView query={query}>
+            {() => (
+              <EmptyState
+                icon="truck-outline"
+                title="No stops on this day"
+                message="Bookings for this date will be listed here, street by street."
+              />
+            )}
+          </QueryView>
+        }
+      />
+    </Screen>
+  );
+}
