@@ -18,7 +18,7 @@ export function completePhoneCall({ database }: ServiceContext, actor: Profile, 
       {
         subject_type: topic.report_id ? 'reports' : 'bookings',
         subject_id: topic.report_id ?? topic.booking_id,
-        summary: `Phoned the caller about ${topic.report_id ? 'report' : 'booking'} ${topic.reference}`,
+        summary: `Phoned the caller about ${topic.reference}`,
       },
     ]);
   });

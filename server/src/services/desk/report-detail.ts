@@ -72,7 +72,7 @@ export function addReportNote(
       {
         subject_type: 'reports',
         subject_id: reportId,
-        summary: `Added a private note to report ${reference}`,
+        summary: `Added a private note to ${reference}`,
       },
     ]);
     return insertReportNote(transaction, reportId, text);
