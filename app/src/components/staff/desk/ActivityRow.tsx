@@ -1,0 +1,53 @@
+import type { ListedActivityEntry } from '@fingerpost/domain/records/activity';
+import { getToday, toCalendarDate } from '@fingerpost/domain/time/calendar';
+import { formatRelativeDate, formatTime } from '@fingerpost/domain/time/format';
+import { StyleSheet } from 'react-native';
+import { useVillageTime } from '@/hooks/useVillage';
+import { spacing } from '@/styles';
+import { Card } from '../../base/Card';
+import { IconBadge } from '../../base/IconBadge';
+import { Stack } from '../../base/Layout';
+import { Text } from '../../base/Text';
+import { ACTIVITY_SUBJECTS } from './activitySubjects';
+
+/** The first entry of each day also shows the day's heading. */
+export function ActivityRow({
+  entry,
+  previousEntry,
+}: {
+  entry: ListedActivityEntry;
+  previousEntry?: ListedActivityEntry;
+}) {
+  const time = useVillageTime();
+  const date = toCalendarDate(entry.at, time.timeZone);
+  const isFirstOfDay = !previousEntry || toCalendarDate(previousEntry.at, time.timeZone) !== date;
+  const subject = ACTIVITY_SUBJECTS.find(({ value }) => value === entry.subject_type);
+  return (
+    <Stack gap="sm">
+      {isFirstOfDay && (
+        <Text variant="subheading" headingLevel={2} style={previousEntry && styles.laterHeading}>
+          {formatRelativeDate(date, getToday(time))}
+        </Text>
+      )}
+      <Card style={styles.card}>
+        <IconBadge icon={subject?.icon ?? 'pencil-outline'} size={36} />
+        <Stack fill gap="none">
+          <Text>{entry.summary}</Text>
+          <Text variant="caption">
+            {formatTime(entry.at, time.timeZone)} · {entry.actor_email ?? 'A former staff member'}
+          </Text>
+        </Stack>
+      </Card>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  laterHeading: { marginTop: spacing.sm },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm + spacing.xs,
+    padding: spacing.sm + spacing.xs,
+  },
+});

@@ -1,0 +1,92 @@
+import type { DeskReport, ReplyTemplate } from '@fingerpost/domain/records/report-desk';
+import { REPORT_STATUS_LABELS, type ReportStatus } from '@fingerpost/domain/records/reports';
+import { reportActionRoutes, type ReportUpdate } from '@fingerpost/domain/routes/report-actions';
+import { getStaffListRoutes } from '@fingerpost/domain/routes/staff-lists';
+import { insertTemplate, listOfferedStatuses } from '@fingerpost/domain/rules/report-replies';
+import { useWatch } from 'react-hook-form';
+import { useRouteQuery } from '@/hooks/useRouteQuery';
+import { Button } from '../../base/Button';
+import { Chip, ChipGroup } from '../../base/Chip';
+import { Row, Stack } from '../../base/Layout';
+import { FormTextField } from '../../form/FormTextField';
+import { SubmitButton } from '../../form/SubmitButton';
+import { useDraftForm } from './useDraftForm';
+
+const TEMPLATE_LIST_ROUTE = getStaffListRoutes('reply-templates').list;
+
+interface ReplyFormProps {
+  draftName: string;
+  reports: DeskReport[];
+  onSend(update: ReportUpdate): Promise<unknown>;
+}
+
+function getSubmitLabel(status: ReportStatus | undefined, hasReply: boolean): string {
+  if (!status) return 'Send reply';
+  const statusName = REPORT_STATUS_LABELS[status].toLowerCase();
+  return hasReply ? `Send and mark ${statusName}` : `Mark ${statusName}`;
+}
+
+export function ReplyForm({ draftName, reports, onSend }: ReplyFormProps) {
+  const { data: allTemplates = [] } = useRouteQuery(TEMPLATE_LIST_ROUTE, {});
+  const statuses = listOfferedStatuses(reports);
+  // A colleague may have moved a report past the status that a draft holds.
+  const findOfferedStatus = (status?: ReportStatus) => statuses.find((offered) => offered === status);
+  const { form, submitForm } = useDraftForm(
+    draftName,
+    reportActionRoutes.changeStatus.body,
+    { note: '' },
+    ({ status, note }) => onSend({ status: findOfferedStatus(status), note }),
+  );
+  const values = useWatch({ control: form.control });
+  const chosenStatus = findOfferedStatus(values.status);
+  const templates = allTemplates.filter(({ status }) => status === null || statuses.includes(status));
+
+  function applyTemplate(template: ReplyTemplate): void {
+    form.clearErrors();
+    form.setValue('note', insertTemplate(values.note ?? '', template, allTemplates));
+    form.setValue('status', template.status ?? undefined);
+  }
+
+  function toggleStatus(status: ReportStatus): void {
+    form.clearErrors();
+    form.setValue('status', status === chosenStatus ? undefined : status);
+  }
+
+  return (
+    <Stack gap="sm">
+      {templates.length > 0 && (
+        <Row wrap role="group" aria-label="Templates">
+          {templates.map((template) => (
+            <Button
+              key={template.id}
+              label={template.title}
+              icon="text-box-outline"
+              variant="secondary"
+              size="small"
+              onPress={() => applyTemplate(template)}
+            />
+          ))}
+        </Row>
+      )}
+      <FormTextField control={form.control} name="note" label="Reply" multiline />
+      {statuses.length > 0 && (
+        <ChipGroup label="New status">
+          {statuses.map((status) => (
+            <Chip
+              key={status}
+              label={REPORT_STATUS_LABELS[status]}
+              isSelected={status === chosenStatus}
+              onPress={() => toggleStatus(status)}
+            />
+          ))}
+        </ChipGroup>
+      )}
+      <SubmitButton
+        control={form.control}
+        label={getSubmitLabel(chosenStatus, Boolean(values.note))}
+        icon="send"
+        onPress={submitForm}
+      />
+    </Stack>
+  );
+}

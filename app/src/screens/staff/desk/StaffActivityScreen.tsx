@@ -1,0 +1,80 @@
+import { overviewRoutes } from '@fingerpost/domain/routes/overview';
+import { FlatList } from 'react-native';
+import { Chip, ChipGroup } from '@/components/base/Chip';
+import { EmptyState } from '@/components/base/EmptyState';
+import { LoadMoreFooter } from '@/components/base/LoadMoreFooter';
+import { QueryView } from '@/components/base/QueryView';
+import { getScrollProps, Screen } from '@/components/screen/Screen';
+import { ActivityRow } from '@/components/staff/desk/ActivityRow';
+import { ACTIVITY_SUBJECTS } from '@/components/staff/desk/activitySubjects';
+import { FilterMenu } from '@/components/staff/desk/FilterMenu';
+import { useStaffOptions } from '@/components/staff/desk/useStaffOptions';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import type { ScreenProps } from '@/navigation/screenTable';
+
+const SUBJECT_OPTIONS = [{ value: undefined, label: 'Everything' }, ...ACTIVITY_SUBJECTS];
+
+export function StaffActivityScreen({ route, navigation }: ScreenProps<'StaffActivity'>) {
+  const filter = route.params ?? {};
+  const entries = usePagedQuery(overviewRoutes.listActivity, { query: filter });
+  const actorOptions = [{ value: undefined, label: 'Anyone' }, ...useStaffOptions()];
+
+  const toolbar = (
+    <ChipGroup label="Filters">
+      <FilterMenu
+        title="Who"
+        options={actorOptions}
+        value={filter.actor_id}
+        onChange={(actor_id) => navigation.setParams({ actor_id })}
+      />
+      {filter.subject_id ? (
+        <Chip
+          label="This report only"
+          isSelected
+          onPress={() => navigation.setParams({ subject_id: undefined })}
+        />
+      ) : (
+        <FilterMenu
+          title="What"
+          options={SUBJECT_OPTIONS}
+          value={filter.subject_type}
+          onChange={(subject_type) => navigation.setParams({ subject_type })}
+        />
+      )}
+    </ChipGroup>
+  );
+
+  return (
+    <Screen
+      title="Activity"
+      subtitle="Who changed what, and when"
+      appearance="staff"
+      isScrollable={false}
+      queries={[entries]}
+      toolbar={toolbar}
+    >
+      <FlatList
+        {...getScrollProps([entries], 'narrow')}
+        // No row is focusable, so a keyboard user scrolls the list itself.
+        tabIndex={0}
+        data={entries.data}
+        keyExtractor={({ id }) => String(id)}
+        renderItem={({ item, index }) => (
+          <ActivityRow entry={item} previousEntry={entries.data?.[index - 1]} />
+        )}
+        ListEmptyComponent={
+          <QueryView query={entries}>
+            {() => (
+              <EmptyState
+                icon="history"
+                title="No changes to show"
+                message="Changes that staff make are listed here. If a filter is on, try another."
+              />
+            )}
+          </QueryView>
+        }
+        ListFooterComponent={<LoadMoreFooter query={entries} />}
+      />
+    </Screen>
+  );
+}

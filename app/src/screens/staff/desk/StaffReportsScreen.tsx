@@ -1,0 +1,90 @@
+import { reportDeskRoutes } from '@fingerpost/domain/routes/report-desk';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { Button } from '@/components/base/Button';
+import { DownloadButton } from '@/components/files/DownloadButton';
+import { Screen } from '@/components/screen/Screen';
+import { DeskPanes } from '@/components/staff/desk/DeskPanes';
+import { DESK_POLLING } from '@/components/staff/desk/deskPolling';
+import { QueueToolbar } from '@/components/staff/desk/queue/QueueToolbar';
+import { ReportQueue } from '@/components/staff/desk/queue/ReportQueue';
+import { useQueueFilter } from '@/components/staff/desk/queue/useQueueFilter';
+import { useNavigate } from '@/hooks/useNavigate';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import type { ScreenProps } from '@/navigation/screenTable';
+import { useBreakpoints } from '@/styles';
+
+export function StaffReportsScreen({ route, navigation }: ScreenProps<'StaffReports'>) {
+  const { isDesk } = useBreakpoints();
+  const isFocused = useIsFocused();
+  const { navigateTo } = useNavigate();
+  const filterState = useQueueFilter({ route, navigation });
+  const reports = usePagedQuery(reportDeskRoutes.list, { query: filterState.filter }, DESK_POLLING);
+  const openReportId = route.params?.report;
+  const [closedReportId, setClosedReportId] = useState<string>();
+  const openReport = useCallback((id: string) => navigation.setParams({ report: id }), [navigation]);
+
+  function closeReport(): void {
+    setClosedReportId(openReportId);
+    navigation.setParams({ report: undefined });
+  }
+
+  // Below desk width the open report gets its own screen, so that Back returns to the queue.
+  useEffect(() => {
+    if (isDesk || !isFocused || !openReportId) return;
+    navigation.setParams({ report: undefined });
+    navigateTo('StaffReport', { id: openReportId });
+  }, [isDesk, isFocused, openReportId, navigation, navigateTo]);
+
+  const queue = (
+    <ReportQueue
+      query={reports}
+      filterState={filterState}
+      openReportId={openReportId}
+      focusedReportId={openReportId ? undefined : closedReportId}
+      onOpenReport={openReport}
+    />
+  );
+
+  return (
+    <Screen
+      title="Reports"
+      appearance="staff"
+      width="wide"
+      isScrollable={false}
+      queries={[reports]}
+      toolbar={<QueueToolbar {...filterState} />}
+      actions={
+        <>
+          <Button
+            label="Lodge for a caller"
+            icon="phone-plus"
+            variant="inverse"
+            size="small"
+            onPress={() => navigateTo('StaffLodgeReport')}
+          />
+          <DownloadButton
+            label="Export"
+            variant="inverse"
+            size="small"
+            route={reportDeskRoutes.exportCsv}
+            input={{ query: filterState.filter }}
+          />
+        </>
+      }
+    >
+      {isDesk ? (
+        <DeskPanes
+          queue={queue}
+          reports={reports.data}
+          order={filterState.filter.order}
+          openReportId={openReportId}
+          onOpenReport={openReport}
+          onCloseReport={closeReport}
+        />
+      ) : (
+        queue
+      )}
+    </Screen>
+  );
+}
