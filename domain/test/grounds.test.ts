@@ -5,7 +5,13 @@ import { getSharedCondition } from '../src/rules/ground-condition';
 
 const TIME = { now: new Date('2027-03-10T06:00:00+11:00'), timeZone: 'Australia/Sydney' };
 
-const buildGround = (values) => ({ name: 'Top Oval', status: 'closed', note: null, next_inspection_at: null, ...values });
+const buildGround = (values) => ({
+  name: 'Top Oval',
+  status: 'closed',
+  note: null,
+  next_inspection_at: null,
+  ...values,
+});
 
 test('an alert gives the note and the next inspection in the village’s time', () => {
   const ground = buildGround({ note: 'Flooded!', next_inspection_at: '2027-03-10T22:00:00.000Z' });
@@ -21,7 +27,9 @@ test('an alert omits an inspection that has passed', () => {
 });
 
 test('an alert about different statuses has a line for each', () => {
-  expect(buildGroundAlert([buildGround(), buildGround({ name: 'Creek Field', status: 'open' })], TIME)).toEqual({
+  expect(
+    buildGroundAlert([buildGround(), buildGround({ name: 'Creek Field', status: 'open' })], TIME),
+  ).toEqual({
     title: 'Update on 2 grounds',
     lines: ['Top Oval is closed.', 'Creek Field is open.'],
   });
@@ -34,8 +42,12 @@ test('each subscriber gets at most one message, about exactly the changed ground
       const subscribers = choices.map((alert_ground_ids, index) => ({ id: String(index), alert_ground_ids }));
       const groups = groupSubscribers(subscribers, changedIds);
       for (const { id, alert_ground_ids } of subscribers) {
-        const expectedIds = (alert_ground_ids ?? changedIds).filter((groundId) => changedIds.includes(groundId));
-        const messages = groups.filter(({ profileIds }) => profileIds.includes(id)).map((group) => group.groundIds);
+        const expectedIds = (alert_ground_ids ?? changedIds).filter((groundId) =>
+          changedIds.includes(groundId),
+        );
+        const messages = groups
+          .filter(({ profileIds }) => profileIds.includes(id))
+          .map((group) => group.groundIds);
         expect(messages).toEqual(expectedIds.length > 0 ? [expectedIds] : []);
       }
     }),

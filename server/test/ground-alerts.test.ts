@@ -15,12 +15,17 @@ beforeEach(async () => {
 
 async function createSubscriber(name, values = {}) {
   const resident = await server.signInResident(`${name}@village.example`);
-  await resident.patch('/api/me').send({ ground_alerts: true, push_token: `ios:${name}`, ...values }).expect(200);
+  await resident
+    .patch('/api/me')
+    .send({ ground_alerts: true, push_token: `ios:${name}`, ...values })
+    .expect(200);
   return resident;
 }
 
 function setStatus(grounds, status, values = {}) {
-  return staff.post('/api/staff/grounds/status').send({ grounds: grounds.map(({ id }) => ({ id })), status, ...values });
+  return staff
+    .post('/api/staff/grounds/status')
+    .send({ grounds: grounds.map(({ id }) => ({ id })), status, ...values });
 }
 
 async function closeOvalAndDeliver() {
@@ -35,7 +40,9 @@ async function connectMockRelay(errors) {
 }
 
 async function runDelayedJobs() {
-  await server.runSql('SELECT graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), run_at := now())');
+  await server.runSql(
+    'SELECT graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), run_at := now())',
+  );
   await server.runJobs();
 }
 
@@ -45,7 +52,12 @@ describe('changing status', () => {
     await setStatus([oval, creek], 'closed', { note: 'Waterlogged' });
     await server.runJobs();
     expect(server.pushes).toEqual([
-      { token: 'ios:ann', title: '2 grounds are closed', body: 'Creek Field and Top Oval are closed. Waterlogged.', path: '/grounds' },
+      {
+        token: 'ios:ann',
+        title: '2 grounds are closed',
+        body: 'Creek Field and Top Oval are closed. Waterlogged.',
+        path: '/grounds',
+      },
     ]);
     expect(server.mail).toEqual([]);
   });
@@ -73,7 +85,10 @@ describe('changing status', () => {
   test('one outdated ground refuses the whole change', async () => {
     await setStatus([oval], 'partial');
     await setStatus([], 'closed', { grounds: [oval, creek] }).expect(409);
-    expect((await server.visitor.get('/api/grounds')).body.map(({ status }) => status)).toEqual(['open', 'partial']);
+    expect((await server.visitor.get('/api/grounds')).body.map(({ status }) => status)).toEqual([
+      'open',
+      'partial',
+    ]);
   });
 });
 
@@ -160,7 +175,9 @@ describe('through the relay', () => {
     const { profile } = await createSubscriber('ann');
     await setStatus([oval], 'closed');
     await server.context.database.runTransaction(null, (transaction) =>
-      enqueueJobs(transaction, 'send_push', [{ profileId: profile.id, title: 'Personal', body: '', path: '/' }]),
+      enqueueJobs(transaction, 'send_push', [
+        { profileId: profile.id, title: 'Personal', body: '', path: '/' },
+      ]),
     );
     await server.runJobs();
     expect(server.pushes.map(({ title }) => title)).toEqual(['Personal', 'Top Oval is closed']);
@@ -174,7 +191,9 @@ describe('by email', () => {
     resident = await createSubscriber('ann', { push_token: null });
     await setStatus([oval], 'closed', { note: '<b>Flooded</b>' });
     await server.runJobs();
-    unsubscribePath = /^<https:\/\/guide\.village\.example(.+)>$/.exec(server.mail[0].headers['List-Unsubscribe'])[1];
+    unsubscribePath = /^<https:\/\/guide\.village\.example(.+)>$/.exec(
+      server.mail[0].headers['List-Unsubscribe'],
+    )[1];
   });
 
   test('markup in a note stays text', () => {

@@ -40,7 +40,12 @@ test('a message arrives with its sender, recipient and text', async () => {
   const { url, messages } = await startSmtpServer();
   await sendMessage(url);
   expect(messages).toMatchObject([
-    { from: { value: [{ address: 'guide@village.example' }] }, to: { text: MESSAGE.to }, subject: 'Café closed', text: 'Sorry.' },
+    {
+      from: { value: [{ address: 'guide@village.example' }] },
+      to: { text: MESSAGE.to },
+      subject: 'Café closed',
+      text: 'Sorry.',
+    },
   ]);
 });
 
@@ -70,7 +75,13 @@ test.each([
   [550, '5.1.1 <ann@village.example> does not exist', true],
   [550, '5.7.1 Relaying to <ann@village.example> denied', false],
   [451, '4.7.1 Try <ann@village.example> later', false],
-])('the reply %i %s has isPermanent %s and is reported without the address', async (code, text, isPermanent) => {
-  const { url } = await startSmtpServer({ onRcptTo: createRefusal(code, text) });
-  await expect(sendMessage(url)).rejects.toMatchObject({ isPermanent, message: expect.not.stringContaining('@') });
-});
+])(
+  'the reply %i %s has isPermanent %s and is reported without the address',
+  async (code, text, isPermanent) => {
+    const { url } = await startSmtpServer({ onRcptTo: createRefusal(code, text) });
+    await expect(sendMessage(url)).rejects.toMatchObject({
+      isPermanent,
+      message: expect.not.stringContaining('@'),
+    });
+  },
+);

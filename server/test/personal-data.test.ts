@@ -6,11 +6,19 @@ import { applyRetentionPeriod } from '../src/services/account/retention';
 import { createBooking } from './support/bookings';
 import { findTablesContaining } from './support/database-search';
 import { createRecord } from './support/records';
-import { changeReportStatus, createReport, followReport, lodgeReport, postReportWithPhoto } from './support/reports';
+import {
+  changeReportStatus,
+  createReport,
+  followReport,
+  lodgeReport,
+  postReportWithPhoto,
+} from './support/reports';
 import { setUpTestServer } from './support/test-server';
 
 const EMAIL = 'ann+guide@village.example';
-const PHOTO = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'grey' } }).jpeg().toBuffer();
+const PHOTO = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'grey' } })
+  .jpeg()
+  .toBuffer();
 
 const server = await setUpTestServer();
 let staff, resident;
@@ -20,13 +28,17 @@ beforeEach(async () => {
 });
 
 const countRows = async (tableName) => (await server.runSql(`SELECT count(*) FROM ${tableName}`))[0].count;
-const addNote = (report, text) => staff.post(`/api/staff/reports/${report.id}/notes`).send({ text }).expect(201);
+const addNote = (report, text) =>
+  staff.post(`/api/staff/reports/${report.id}/notes`).send({ text }).expect(201);
 
 describe('account deletion', () => {
   test('the address is in no table afterwards, in any letter case', async () => {
     await createReport(await server.signInResident(), { description: `My neighbour is ${EMAIL}, ask her` });
     await server.runJobs();
-    const report = await createReport(resident, { description: `Write to ${EMAIL.toUpperCase()}.`, landmark: `(${EMAIL})` });
+    const report = await createReport(resident, {
+      description: `Write to ${EMAIL.toUpperCase()}.`,
+      landmark: `(${EMAIL})`,
+    });
     await changeReportStatus(staff, report, 'acknowledged', `We wrote to Ann+Guide@Village.Example`);
     await addNote(report, `mailto:${EMAIL}`);
     await createRecord(staff, 'services', { email: EMAIL, description: `Ask ${EMAIL}` });
@@ -71,7 +83,9 @@ describe('account deletion', () => {
 
     await resident.delete('/api/me');
 
-    expect(await server.runSql('SELECT id, user_id FROM bookings')).toEqual([{ id: collected.id, user_id: null }]);
+    expect(await server.runSql('SELECT id, user_id FROM bookings')).toEqual([
+      { id: collected.id, user_id: null },
+    ]);
     expect(await server.runSql('SELECT booked FROM collection_dates')).toEqual([{ booked: 1 }]);
     expect(await findTablesContaining(server, 'Wattle')).toEqual([]);
   });
@@ -97,7 +111,10 @@ describe('Download my data', () => {
 
   test('it omits private notes and the text of a followed report', async () => {
     await addNote(await createReport(resident), 'Confidential note');
-    await followReport(resident, await createReport(await server.signInResident(), { description: 'Confidential words' }));
+    await followReport(
+      resident,
+      await createReport(await server.signInResident(), { description: 'Confidential words' }),
+    );
     const { body, text } = await resident.get('/api/me/export');
     expect(body.followed_reports).toHaveLength(1);
     expect(text).not.toContain('Confidential');
@@ -105,14 +122,24 @@ describe('Download my data', () => {
 });
 
 describe('retention period', () => {
-  const getPreview = async () => (await (await server.signInStaff()).get('/api/staff/retention/preview?months=12')).body;
+  const getPreview = async () =>
+    (await (await server.signInStaff()).get('/api/staff/retention/preview?months=12')).body;
 
   async function createRecordsWithDetails() {
-    const { body: report } = await postReportWithPhoto(resident, PHOTO, { description: 'Personal description', landmark: 'Personal' });
+    const { body: report } = await postReportWithPhoto(resident, PHOTO, {
+      description: 'Personal description',
+      landmark: 'Personal',
+    });
     await addNote(report, 'Personal note');
     await changeReportStatus(staff, report, 'resolved', 'Personal reply');
-    await changeReportStatus(staff, await lodgeReport(staff, { name: 'Personal', phone: '02 5550 0101' }), 'resolved');
-    await createBooking(resident, await createRecord(staff, 'collection-dates'), { address: '1 Personal Street' });
+    await changeReportStatus(
+      staff,
+      await lodgeReport(staff, { name: 'Personal', phone: '02 5550 0101' }),
+      'resolved',
+    );
+    await createBooking(resident, await createRecord(staff, 'collection-dates'), {
+      address: '1 Personal Street',
+    });
     await server.runJobs();
   }
 
@@ -125,14 +152,21 @@ describe('retention period', () => {
   test('without a period nothing is erased, and the preview counts what one would erase', async () => {
     await createRecordsWithDetails();
     await applyPeriodAt('2028-04-01T00:00:00+11:00', null);
-    expect(await getPreview()).toEqual({ cutoff_date: '2027-04-01', report_count: 2, photo_count: 1, booking_count: 1 });
+    expect(await getPreview()).toEqual({
+      cutoff_date: '2027-04-01',
+      report_count: 2,
+      photo_count: 1,
+      booking_count: 1,
+    });
   });
 
   test('records past the period remain without their personal details', async () => {
     await createRecordsWithDetails();
     await applyPeriodAt('2028-04-01T00:00:00+11:00', 12);
     expect(await findTablesContaining(server, 'Personal')).toEqual([]);
-    expect(await server.runSql('SELECT user_id FROM reports UNION ALL SELECT user_id FROM bookings')).toEqual(Array(3).fill({ user_id: null }));
+    expect(await server.runSql('SELECT user_id FROM reports UNION ALL SELECT user_id FROM bookings')).toEqual(
+      Array(3).fill({ user_id: null }),
+    );
     expect(await countRows('report_photos')).toBe(0);
     expect(await getPreview()).toMatchObject({ report_count: 0, booking_count: 0 });
   });
@@ -154,18 +188,23 @@ describe('retention period', () => {
 
 describe('daily cleanup', () => {
   const requestCode = (email) => server.visitor.post('/api/auth/codes').send({ email });
-  const uploadPicture = async () => (await staff.post('/api/staff/pictures').attach('file', PHOTO, 'photo.jpg')).body.url;
+  const uploadPicture = async () =>
+    (await staff.post('/api/staff/pictures').attach('file', PHOTO, 'photo.jpg')).body.url;
 
   test('only expired codes are deleted', async () => {
     await requestCode('old@village.example');
     server.clock.advanceTime(DAY_MS);
     await requestCode('new@village.example');
     await deleteExpiredData(server.context);
-    expect(await server.runSql('SELECT email FROM sign_in_codes')).toEqual([{ email: 'new@village.example' }]);
+    expect(await server.runSql('SELECT email FROM sign_in_codes')).toEqual([
+      { email: 'new@village.example' },
+    ]);
   });
 
   test('only expired rate limits are deleted', async () => {
-    await server.runSql(`INSERT INTO rate_limits VALUES ('old', 1, 0), ('new', 1, $1)`, [Date.now() + DAY_MS]);
+    await server.runSql(`INSERT INTO rate_limits VALUES ('old', 1, 0), ('new', 1, $1)`, [
+      Date.now() + DAY_MS,
+    ]);
     await deleteExpiredData(server.context);
     expect(await server.runSql('SELECT key FROM rate_limits')).toEqual([{ key: 'new' }]);
   });
@@ -174,7 +213,9 @@ describe('daily cleanup', () => {
     await staff.patch('/api/me').send({ push_token: 'ios:phone' });
     server.clock.advanceTime(15 * DAY_MS);
     await deleteExpiredData(server.context);
-    expect(await server.runSql('SELECT profile_id FROM sessions')).toEqual([{ profile_id: resident.profile.id }]);
+    expect(await server.runSql('SELECT profile_id FROM sessions')).toEqual([
+      { profile_id: resident.profile.id },
+    ]);
     expect(await findTablesContaining(server, 'ios:phone')).toEqual([]);
   });
 
@@ -188,7 +229,11 @@ describe('daily cleanup', () => {
   });
 
   test('a picture is deleted once it is a day old and no listing uses it', async () => {
-    const [businessUrl, eventUrl, unusedUrl] = [await uploadPicture(), await uploadPicture(), await uploadPicture()];
+    const [businessUrl, eventUrl, unusedUrl] = [
+      await uploadPicture(),
+      await uploadPicture(),
+      await uploadPicture(),
+    ];
     await createRecord(staff, 'businesses', { photo_url: businessUrl });
     await createRecord(staff, 'events', { image_url: eventUrl });
     server.clock.advanceTime(2 * DAY_MS);

@@ -4,7 +4,8 @@ import { setUpTestServer } from './support/test-server';
 const server = await setUpTestServer();
 
 const getProfile = async (client) => (await client.get('/api/me')).body;
-const registerPhone = (client, pushToken) => client.patch('/api/me').send({ push_token: pushToken }).expect(200);
+const registerPhone = (client, pushToken) =>
+  client.patch('/api/me').send({ push_token: pushToken }).expect(200);
 
 test('a resident cannot set their own role or address', async () => {
   const resident = await server.signInResident();
@@ -17,11 +18,16 @@ describe('push tokens', () => {
     const [ann, bob] = [await server.signInResident(), await server.signInResident('bob@village.example')];
     await registerPhone(ann, 'ios:shared');
     await registerPhone(bob, 'ios:shared');
-    expect([await getProfile(ann), await getProfile(bob)]).toMatchObject([{ push_token: null }, { push_token: 'ios:shared' }]);
+    expect([await getProfile(ann), await getProfile(bob)]).toMatchObject([
+      { push_token: null },
+      { push_token: 'ios:shared' },
+    ]);
   });
 
   test('concurrent registrations of one token leave one owner', async () => {
-    const residents = await Promise.all(['a', 'b', 'c', 'd'].map((name) => server.signInResident(`${name}@village.example`)));
+    const residents = await Promise.all(
+      ['a', 'b', 'c', 'd'].map((name) => server.signInResident(`${name}@village.example`)),
+    );
     await Promise.all(residents.map((resident) => registerPhone(resident, 'ios:shared')));
     expect(await server.runSql('SELECT id FROM profiles WHERE push_token IS NOT NULL')).toHaveLength(1);
   });
@@ -42,7 +48,10 @@ describe('staff members', () => {
   test('an address added before its first sign-in is listed', async () => {
     const staff = await server.signInStaff();
     await staff.post('/api/staff/members').send({ email: 'New@Village.Example' }).expect(201);
-    expect((await staff.get('/api/staff/members')).body.map(({ email }) => email)).toEqual(['new@village.example', 'staff@village.example']);
+    expect((await staff.get('/api/staff/members')).body.map(({ email }) => email)).toEqual([
+      'new@village.example',
+      'staff@village.example',
+    ]);
   });
 
   test('adding someone twice is refused on the email field', async () => {
@@ -70,9 +79,13 @@ describe('staff members', () => {
   });
 
   test('one staff member remains when all leave at once', async () => {
-    const members = await Promise.all([...'abcdef'].map((name) => server.signInStaff(`${name}@village.example`)));
+    const members = await Promise.all(
+      [...'abcdef'].map((name) => server.signInStaff(`${name}@village.example`)),
+    );
     const responses = await Promise.all(
-      members.map((member, index) => member.delete(index % 2 ? '/api/me' : `/api/staff/members/${member.profile.id}`)),
+      members.map((member, index) =>
+        member.delete(index % 2 ? '/api/me' : `/api/staff/members/${member.profile.id}`),
+      ),
     );
     expect(responses.map(({ status }) => status).sort()).toEqual([204, 204, 204, 204, 204, 409]);
     expect(await server.runSql(`SELECT id FROM profiles WHERE role = 'staff'`)).toHaveLength(1);

@@ -19,7 +19,14 @@ test('an iOS push names the app and carries its path where expo-notifications re
   const { gateway, notifications } = await startMockPushRelay();
   await gateway.send('ios:a1', 'Title', 'Body', '/grounds');
   expect(notifications).toMatchObject([
-    { tokens: ['a1'], platform: 1, topic: 'example.village.guide', title: 'Title', message: 'Body', data: { body: { path: '/grounds' } } },
+    {
+      tokens: ['a1'],
+      platform: 1,
+      topic: 'example.village.guide',
+      title: 'Title',
+      message: 'Body',
+      data: { body: { path: '/grounds' } },
+    },
   ]);
 });
 
@@ -36,10 +43,13 @@ test('a long message is truncated to fit the 4 KB payload limit', async () => {
   expect(Buffer.byteLength(requests[0].body)).toBeLessThan(4096);
 });
 
-test.each(['Unregistered', 'NotRegistered', 'Requested entity was not found.'])('"%s" means that the token is gone', async (error) => {
-  const { gateway } = await startMockPushRelay({ a1: error });
-  expect(await gateway.send('ios:a1', 'Title', 'Body')).toEqual({ isTokenGone: true });
-});
+test.each(['Unregistered', 'NotRegistered', 'Requested entity was not found.'])(
+  '"%s" means that the token is gone',
+  async (error) => {
+    const { gateway } = await startMockPushRelay({ a1: error });
+    expect(await gateway.send('ios:a1', 'Title', 'Body')).toEqual({ isTokenGone: true });
+  },
+);
 
 test('a token of no known platform is gone', async () => {
   const { gateway } = await startMockPushRelay();
@@ -59,7 +69,10 @@ test('an error that quotes the token is not repeated', async () => {
 test('failures are matched to tokens that the relay has masked', async () => {
   const [delivered, gone, failed] = ['a', 'b', 'c'].map((letter) => `0123456789${letter}9876543210`);
   const maskToken = (token) => `**********${token.slice(10, -10)}**********`;
-  const { gateway } = await startMockPushRelay({ [gone]: 'Unregistered', [failed]: 'ServiceUnavailable' }, maskToken);
+  const { gateway } = await startMockPushRelay(
+    { [gone]: 'Unregistered', [failed]: 'ServiceUnavailable' },
+    maskToken,
+  );
   const tokens = [delivered, gone, failed].map((token) => `ios:${token}`);
   await expect(gateway.sendBatch(tokens, 'Title', 'Body')).rejects.toMatchObject({
     result: { goneTokens: [`ios:${gone}`], failedTokens: [`ios:${failed}`] },
@@ -68,7 +81,9 @@ test('failures are matched to tokens that the relay has masked', async () => {
 
 test('a failure without a token fails every token of its platform', async () => {
   const { gateway } = await startMockPushRelay({ a1: 'fcm service send message error: timeout' }, () => '');
-  await expect(gateway.sendBatch(['android:a1', 'android:a2', 'ios:b1'], 'Title', 'Body')).rejects.toMatchObject({
+  await expect(
+    gateway.sendBatch(['android:a1', 'android:a2', 'ios:b1'], 'Title', 'Body'),
+  ).rejects.toMatchObject({
     result: { goneTokens: [], failedTokens: ['android:a1', 'android:a2'] },
   });
 });

@@ -54,7 +54,12 @@ describe('codes and links', () => {
 
   test('one email starts one session, even when used concurrently', async () => {
     const { code, linkToken } = await requestSignInEmail();
-    const responses = await Promise.all([postCode(code), postCode(code), postLink(linkToken), postLink(linkToken)]);
+    const responses = await Promise.all([
+      postCode(code),
+      postCode(code),
+      postLink(linkToken),
+      postLink(linkToken),
+    ]);
     expect(responses.map(({ status }) => status).sort()).toEqual([201, 401, 401, 401]);
   });
 
@@ -78,14 +83,18 @@ describe('codes and links', () => {
   test('the replies do not tell whether an account exists', async () => {
     await server.signInResident(EMAIL);
     const getReplies = async (email) =>
-      [await postCode('123456', email), await postCodeRequest({ email })].map(({ status, text }) => ({ status, text }));
+      [await postCode('123456', email), await postCodeRequest({ email })].map(({ status, text }) => ({
+        status,
+        text,
+      }));
     expect(await getReplies('stranger@village.example')).toEqual(await getReplies(EMAIL));
   });
 
   test('codes and tokens are not stored in clear text', async () => {
     const { token } = await server.signInResident();
     const { code, linkToken } = await requestSignInEmail();
-    for (const secret of [`"${code}"`, linkToken, token]) expect(await findTablesContaining(server, secret)).toEqual([]);
+    for (const secret of [`"${code}"`, linkToken, token])
+      expect(await findTablesContaining(server, secret)).toEqual([]);
   });
 
   test.each([

@@ -1,13 +1,11 @@
+import { format } from 'date-fns/format';
+import { subMonths } from 'date-fns/subMonths';
 import type { CalendarDate } from '../records/common';
 import { formatCount } from '../text';
 
-/** Records dated before the result have passed the period. A day that its month lacks becomes the month's last. */
+/** Records dated before the result have passed the period. */
 export function getRetentionCutoff(today: CalendarDate, months: number): CalendarDate {
-  const cutoff = new Date(today);
-  const dayOfMonth = cutoff.getUTCDate();
-  cutoff.setUTCMonth(cutoff.getUTCMonth() - months);
-  if (cutoff.getUTCDate() !== dayOfMonth) cutoff.setUTCDate(0);
-  return cutoff.toISOString().slice(0, 10);
+  return format(subMonths(`${today}T12:00:00`, months), 'yyyy-MM-dd');
 }
 
 export function formatRetentionPeriod(months: number): string {

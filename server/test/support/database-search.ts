@@ -5,7 +5,8 @@ export async function findTablesContaining(server, text) {
      WHERE schemaname IN ('public', 'graphile_worker')`,
   );
   const searches = tables.map(
-    ({ name }) => `SELECT '${name}' AS name FROM ${name} AS record WHERE strpos(lower(to_json(record)::text), lower($1)) > 0`,
+    ({ name }) =>
+      `SELECT '${name}' AS name FROM ${name} AS record WHERE strpos(lower(to_json(record)::text), lower($1)) > 0`,
   );
   return (await server.runSql(searches.join(' UNION '), [text])).map(({ name }) => name);
 }

@@ -12,5 +12,10 @@ export async function startMockPushRelay(errors = {}, formatLoggedToken = (token
       .map((token) => ({ type: 'failed-push', token: formatLoggedToken(token), error: errors[token] }));
     response.end(JSON.stringify({ success: 'ok', counts: notification.tokens.length, logs }));
   });
-  return { ...httpServer, errors, notifications, gateway: createPushRelayGateway(httpServer.url, 'example.village.guide') };
+  return {
+    ...httpServer,
+    errors,
+    notifications,
+    gateway: createPushRelayGateway(httpServer.url, 'example.village.guide'),
+  };
 }

@@ -1,0 +1,58 @@
+import { requestSignInEmail } from '../../support/sign-in';
+
+const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+
+async function turnOnAlerts(page) {
+  const alertsSwitch = page.getByRole('switch', { name: 'Ground alerts' });
+  if (!(await alertsSwitch.isChecked())) await alertsSwitch.click();
+  await page.getByRole('button', { name: 'Choose grounds' }).waitFor();
+}
+
+export const scenes = [
+  { name: 'sign-in', path: '/reports/new', isEmpty: true },
+  {
+    name: 'sign-in-code',
+    path: '/sign-in',
+    isEmpty: true,
+    prepare: (page, server) => requestSignInEmail(page, server, 'ann@wattlecove.example'),
+  },
+  { name: 'sign-in-link', path: '/sign-in/link?token=sample', isEmpty: true },
+  { name: 'account', path: '/account', role: 'resident', prepare: turnOnAlerts },
+  { name: 'about', path: '/about', isEmpty: true },
+  { name: 'grounds', path: '/grounds' },
+  {
+    name: 'grounds-choose',
+    path: '/grounds',
+    role: 'resident',
+    async prepare(page) {
+      await turnOnAlerts(page);
+      await pressButton(page, 'Choose grounds');
+      await page.getByRole('radio', { name: 'Only some' }).click();
+      await page.getByRole('checkbox').first().click();
+    },
+  },
+  { name: 'grounds-unsubscribe', path: '/grounds/unsubscribe?token=sample', isEmpty: true },
+  {
+    name: 'staff-grounds',
+    path: '/staff/grounds',
+    role: 'staff',
+    prepare: (page) => page.getByRole('checkbox').first().click(),
+  },
+  {
+    name: 'staff-grounds-close',
+    path: '/staff/grounds',
+    role: 'staff',
+    prepare: (page) => pressButton(page, 'Close all'),
+  },
+  {
+    name: 'staff-members',
+    path: '/staff/members',
+    role: 'staff',
+  },
+  {
+    name: 'staff-retention',
+    path: '/staff/retention',
+    role: 'staff',
+    prepare: (page) => page.getByRole('radio', { name: '3 months' }).click(),
+  },
+];
