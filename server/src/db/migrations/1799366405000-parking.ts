@@ -37,7 +37,7 @@ export class Parking1799366405000 implements MigrationInterface {
         car_park_id uuid NOT NULL REFERENCES car_parks ON DELETE CASCADE,
         date date NOT NULL,
         hour integer NOT NULL CHECK (hour BETWEEN 0 AND 23),
-        free_spaces_sum double precision NOT NULL,
+        free_spaces_sum double precision NOT NULL CHECK (free_spaces_sum >= 0),
         reading_count integer NOT NULL CHECK (reading_count > 0),
         last_reported_at timestamptz NOT NULL,
         PRIMARY KEY (date, car_park_id, hour)
