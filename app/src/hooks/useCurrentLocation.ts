@@ -1,8 +1,8 @@
 import type { Coordinates } from '@fingerpost/domain/records/common';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Linking } from 'react-native';
 import { getCurrentLocation } from '@/device/location';
-import type { LocationFailure } from '@/device/locationResult';
+import type { LocationFailure, LocationResult } from '@/device/locationResult';
 import type { Toast } from '@/lib/toasts';
 
 export type LocationProblem = Pick<Toast, 'message' | 'action'>;
@@ -23,23 +23,28 @@ interface LocationCallbacks {
 
 export function useCurrentLocation({ onFound, onProblem }: LocationCallbacks) {
   const [isLocating, setIsLocating] = useState(false);
-  const latestRequestId = useRef(0);
 
-  async function requestLocation(): Promise<void> {
-    const requestId = ++latestRequestId.current;
-    setIsLocating(true);
-    const result = await getCurrentLocation();
-    if (requestId !== latestRequestId.current) return;
+  const handleResult = useEffectEvent((result: LocationResult) => {
     setIsLocating(false);
     if (result.status === 'found') onFound(result.coordinates);
     else onProblem(PROBLEMS[result.status]);
-  }
+  });
 
-  /** Discards the pending result, so that a slow fix cannot override a later choice. */
-  function cancelRequest(): void {
-    latestRequestId.current += 1;
-    setIsLocating(false);
-  }
+  useEffect(() => {
+    if (!isLocating) return;
+    let isCanceled = false;
+    void getCurrentLocation().then((result) => {
+      if (!isCanceled) handleResult(result);
+    });
+    return () => {
+      isCanceled = true;
+    };
+  }, [isLocating]);
 
-  return { isLocating, requestLocation, cancelRequest };
+  return {
+    isLocating,
+    requestLocation: () => setIsLocating(true),
+    /** Discards the pending result, so that a slow fix cannot override a later choice. */
+    cancelRequest: () => setIsLocating(false),
+  };
 }

@@ -21,8 +21,8 @@ export const carParkList: ListDescription<CarPark> = {
       hint: 'What the counter or parking feed calls this car park.',
     },
     closed: createBooleanField('Closed', false, 'Stays closed until staff reopen it.'),
-    free_spaces: createNullableField('Free spaces', 'integer', freeSpacesSchema),
-    reported_at: createNullableField('Counted at', 'timestamp', timestampSchema),
+    free_spaces: { ...createNullableField('Free spaces', 'integer', freeSpacesSchema), isReading: true },
+    reported_at: { ...createNullableField('Counted at', 'timestamp', timestampSchema), isReading: true },
   },
   getTitle: (carPark) => carPark.name,
 };

@@ -24,7 +24,7 @@ export function ClusteredMap({
     () => buildPinIndex(pins.filter((pin) => pin.id !== selectedPinId)),
     [pins, selectedPinId],
   );
-  const { cameraRef, homeBounds, viewport, setViewport } = useMapCamera(pins, centre, selectedPin);
+  const { cameraRef, homeBounds, viewport, setViewport } = useMapCamera({ pins, centre, selectedPin, size });
   // Pins in one building never separate, so their cluster opens a list.
   const [coincidentPins, setCoincidentPins] = useState<MapPin[] | null>(null);
 

@@ -1,6 +1,6 @@
-import { useImperativeHandle, useMemo, useRef } from 'react';
+import { useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { type MapPressEvent, Polygon } from 'react-native-maps';
+import MapView, { type MapPressEvent, Polygon, type Region } from 'react-native-maps';
 import { useVillage } from '@/hooks/useVillage';
 import { useTheme } from '@/styles';
 import { buildBoundaryMask } from './boundaryMask';
@@ -26,7 +26,8 @@ export function MapSurface({
   const village = useVillage();
   const { colors, isDark } = useTheme();
   const mapRef = useRef<MapView>(null);
-  const initialRegion = buildRegionForBounds(initialBounds);
+  const [reportedRegion, setReportedRegion] = useState<Region | null>(null);
+  const region = reportedRegion ?? buildRegionForBounds(initialBounds);
   const colorScheme = isDark ? 'dark' : 'light';
   const mask = useMemo(
     () => buildBoundaryMask(village).map((rings) => rings.map((ring) => ring.map(toLatLng))),
@@ -37,6 +38,11 @@ export function MapSurface({
     fitBounds: (bounds) => mapRef.current?.animateToRegion(buildRegionForBounds(bounds)),
     setView: (center, zoom) => mapRef.current?.animateToRegion(buildRegionForZoom(center, zoom, size)),
   }));
+
+  function handleRegionChange(nextRegion: Region): void {
+    setReportedRegion(nextRegion);
+    onChangeViewport(toViewport(nextRegion, size));
+  }
 
   function handlePress({ nativeEvent }: MapPressEvent): void {
     if (nativeEvent.action !== 'marker-press') onPress?.(toCoordinates(nativeEvent.coordinate));
@@ -49,7 +55,7 @@ export function MapSurface({
       ref={mapRef}
       accessibilityLabel={label}
       userInterfaceStyle={colorScheme}
-      initialRegion={initialRegion}
+      initialRegion={region}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={false}
@@ -58,8 +64,8 @@ export function MapSurface({
       moveOnMarkerPress={false}
       poiClickEnabled={false}
       showsPointsOfInterests={false}
-      onMapReady={() => onChangeViewport(toViewport(initialRegion, size))}
-      onRegionChangeComplete={(region) => onChangeViewport(toViewport(region, size))}
+      onMapReady={() => onChangeViewport(toViewport(region, size))}
+      onRegionChangeComplete={handleRegionChange}
       onPress={handlePress}
       style={StyleSheet.absoluteFill}
     >

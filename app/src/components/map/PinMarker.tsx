@@ -19,7 +19,12 @@ export function PinMarker({ pin, isNameShown, ...markerProps }: PinMarkerProps) 
   const contentColor = isSelected ? 'surface' : tone;
   const outlineColor = isSelected ? text : solid;
   return (
-    <MapMarker {...markerProps} position={pin} accessibleName={label ? `${name}: ${label}` : name}>
+    <MapMarker
+      {...markerProps}
+      position={pin}
+      contentKey={[name, label, icon, outlineColor].join()}
+      accessibleName={label ? `${name}: ${label}` : name}
+    >
       <View style={styles.pin}>
         {isNameShown && (
           <Text variant="smallLabel" numberOfLines={1} allowFontScaling={false} style={styles.name}>

@@ -1,8 +1,9 @@
 import type { Coordinates } from '@fingerpost/domain/records/common';
-import { addOffset, describePosition, sortByDistance } from '@fingerpost/domain/rules/geography';
+import { addOffset, describePosition, type Place, sortByDistance } from '@fingerpost/domain/rules/geography';
 import { useState } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { isMapAvailable } from '@/device/mapAvailability';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { type LocationProblem, useCurrentLocation } from '@/hooks/useCurrentLocation';
 import { useVillage } from '@/hooks/useVillage';
 import { Button } from '../base/Button';
@@ -22,6 +23,14 @@ interface PinPickerProps {
   error?: string;
 }
 
+function describePin(position: Coordinates | null, landmarks: Place[]): string {
+  const landmark = position && sortByDistance(landmarks, position)[0];
+  if (landmark) return `Pin placed ${describePosition(position, landmark)}.`;
+  return isMapAvailable()
+    ? 'Not placed yet. Tap the map, or use the arrows.'
+    : 'Not placed yet. The arrows start from the village centre.';
+}
+
 export function PinPicker({ value, onChange, error }: PinPickerProps) {
   const villageCenter = useVillage().centre;
   const places = usePlaces();
@@ -35,23 +44,16 @@ export function PinPicker({ value, onChange, error }: PinPickerProps) {
   });
   const pin: MapPin = { id: 'pin', name: 'Your pin', lat, lng, tone: value ? 'success' : 'neutral' };
 
-  function describePin(position: Coordinates): string {
-    const [landmark = { ...villageCenter, name: 'the village centre' }] = sortByDistance(places, position);
-    return `Pin placed ${describePosition(position, landmark)}.`;
-  }
+  const statusText = describePin(value, [...places, { ...villageCenter, name: 'the village centre' }]);
+  useAnnouncement(statusText);
 
   function placePin(position: Coordinates): void {
     cancelRequest();
     setProblem(null);
     // Six decimal places are about 10 cm.
     onChange({ lat: Number(position.lat.toFixed(6)), lng: Number(position.lng.toFixed(6)) });
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(describePin(position));
   }
 
-  const hint = isMapAvailable()
-    ? 'Not placed yet. Tap the map, or use the arrows.'
-    : 'Not placed yet. The arrows start from the village centre.';
   const buttonProps = { variant: 'secondary', size: 'small', style: styles.button } as const;
   return (
     <Stack gap="sm">
@@ -89,7 +91,7 @@ export function PinPicker({ value, onChange, error }: PinPickerProps) {
           <IconText
             icon={value ? 'check-circle' : 'map-marker-question-outline'}
             color={value ? 'success' : 'mutedText'}
-            text={value ? describePin(value) : hint}
+            text={statusText}
           />
         </View>
         {!value && (

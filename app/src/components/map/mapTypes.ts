@@ -61,6 +61,8 @@ export interface MapSurfaceProps {
 export interface MapMarkerProps {
   position: Coordinates;
   accessibleName: string;
+  /** Must change whenever the appearance of `children` does. */
+  contentKey: string;
   isSelected?: boolean;
   onPress?(): void;
   onDragEnd?(coordinates: Coordinates): void;

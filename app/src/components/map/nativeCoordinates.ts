@@ -33,17 +33,24 @@ export function buildRegionForZoom(center: Coordinates, zoom: number, size: MapS
   };
 }
 
-export function toViewport(
-  { latitude, longitude, latitudeDelta, longitudeDelta }: Region,
-  size: MapSize,
-): Viewport {
+/** A map widens `region` along one axis to match its own aspect ratio. */
+export function toViewport(region: Region, size: MapSize): Viewport {
+  const { lat, lng } = toCoordinates(region);
+  const widestRegion = buildRegionForZoom({ lat, lng }, 0, size);
+  const zoom = Math.log2(
+    Math.min(
+      widestRegion.latitudeDelta / region.latitudeDelta,
+      widestRegion.longitudeDelta / region.longitudeDelta,
+    ),
+  );
+  const { latitudeDelta, longitudeDelta } = buildRegionForZoom({ lat, lng }, zoom, size);
   return {
     bounds: [
-      longitude - longitudeDelta / 2,
-      latitude - latitudeDelta / 2,
-      longitude + longitudeDelta / 2,
-      latitude + latitudeDelta / 2,
+      lng - longitudeDelta / 2,
+      lat - latitudeDelta / 2,
+      lng + longitudeDelta / 2,
+      lat + latitudeDelta / 2,
     ],
-    zoom: Math.log2((getLongitudeDegreesPerPixel(0) * size.width) / longitudeDelta),
+    zoom,
   };
 }

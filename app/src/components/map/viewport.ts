@@ -1,11 +1,14 @@
 import type { Coordinates } from '@fingerpost/domain/records/common';
 import { addOffset } from '@fingerpost/domain/rules/geography';
-import type { Bounds } from './mapTypes';
+import type { Bounds, MapSize } from './mapTypes';
 
 export const MIN_ZOOM = 10;
 export const MAX_ZOOM = 19;
 
 const TILE_SIZE = 256;
+
+// In pixels. A marker extends upward from its position, and the controls are on the right.
+const MARKER_INSETS = { top: 60, right: 70, bottom: 12, left: 30 };
 
 export function getLongitudeDegreesPerPixel(zoom: number): number {
   return 360 / (TILE_SIZE * 2 ** zoom);
@@ -30,11 +33,14 @@ export function getBounds(points: readonly Coordinates[], marginMeters: number):
   return [southWest.lng, southWest.lat, northEast.lng, northEast.lat];
 }
 
-/** Returns false for a point outside `bounds`, or so near an edge that its marker may be cut off. */
-export function isInView({ lat, lng }: Coordinates, bounds: Bounds): boolean {
-  const [west, south, east, north] = bounds;
-  const center = getCenter(bounds);
-  return (
-    Math.abs(lng - center.lng) < (east - west) * 0.35 && Math.abs(lat - center.lat) < (north - south) * 0.3
-  );
+/** Returns whether a marker at the position would be wholly visible. */
+export function isInView(
+  { lat, lng }: Coordinates,
+  [west, south, east, north]: Bounds,
+  { width, height }: MapSize,
+): boolean {
+  const x = (width * (lng - west)) / (east - west);
+  const y = (height * (north - lat)) / (north - south);
+  const { top, right, bottom, left } = MARKER_INSETS;
+  return x > left && x < width - right && y > top && y < height - bottom;
 }

@@ -25,7 +25,7 @@ export function CarParkCard({ carPark, status, pattern, distanceLabel, isSelecte
     <Card testID="car-park" gap="sm" isSelected={isSelected}>
       <Stack gap="none">
         <Row wrap justify="space-between">
-          <Text variant="subheading" headingLevel={2}>
+          <Text variant="subheading" headingLevel={3}>
             {carPark.name}
           </Text>
           {!!distanceLabel && <IconText icon="near-me" text={distanceLabel} color="accentText" />}

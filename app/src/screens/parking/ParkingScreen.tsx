@@ -62,7 +62,9 @@ export function ParkingScreen() {
         <>
           {!isDesk && map}
           <Row wrap justify="space-between">
-            <Text variant="heading">Car parks</Text>
+            <Text variant="heading" headingLevel={2}>
+              Car parks
+            </Text>
             <NearestFirstChip nearestFirst={{ ...nearestFirst, toggle: toggleNearestFirst }} />
           </Row>
         </>
@@ -78,6 +80,8 @@ export function ParkingScreen() {
           <FlatList
             {...getScrollProps([query], 'wide')}
             ref={listRef}
+            // Clipping would detach the Android map, which then reloads when it scrolls back.
+            removeClippedSubviews={false}
             data={orderedCarParks}
             ListHeaderComponent={header}
             ListEmptyComponent={
