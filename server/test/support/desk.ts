@@ -5,7 +5,7 @@ export function insertReports(server, reportCount, description = REPORT_DEFAULTS
   return server.runSql(
     `INSERT INTO reports (category, description, lat, lng, created_at, updated_at)
      SELECT 'other', $2, 0, 0, $3, $3 FROM generate_series(1, $1)`,
-    [reportCount, description, server.clock.getTime()],
+    [reportCount, description, server.context.clock.getTime()],
   );
 }
 

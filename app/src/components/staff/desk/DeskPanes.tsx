@@ -77,6 +77,8 @@ export function DeskPanes({
       {hasMapPane && (
         <Stack gap="sm" style={[styles.mapPane, hasOpenReport ? styles.narrowMapPane : styles.fill]}>
           <ReportMap
+            // Remounts when its pane changes width, so that it frames its pins at the new size.
+            key={String(hasOpenReport)}
             reports={reports}
             openReport={openReport}
             onOpenReport={onOpenReport}

@@ -3,13 +3,17 @@ import { REPORT_STATUS_LABELS, type ReportStatus } from '@fingerpost/domain/reco
 import { reportActionRoutes, type ReportUpdate } from '@fingerpost/domain/routes/report-actions';
 import { getStaffListRoutes } from '@fingerpost/domain/routes/staff-lists';
 import { insertTemplate, listOfferedStatuses } from '@fingerpost/domain/rules/report-replies';
+import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { moveFocusTo } from '@/device/focus';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
-import { Button } from '../../base/Button';
 import { Chip, ChipGroup } from '../../base/Chip';
-import { Row, Stack } from '../../base/Layout';
+import { Stack } from '../../base/Layout';
+import { Field } from '../../form/Field';
 import { FormTextField } from '../../form/FormTextField';
 import { SubmitButton } from '../../form/SubmitButton';
+import { TemplateButtons } from './TemplateButtons';
 import { useDraftForm } from './useDraftForm';
 
 const TEMPLATE_LIST_ROUTE = getStaffListRoutes('reply-templates').list;
@@ -27,7 +31,7 @@ function getSubmitLabel(status: ReportStatus | undefined, hasReply: boolean): st
 }
 
 export function ReplyForm({ draftName, reports, onSend }: ReplyFormProps) {
-  const { data: allTemplates = [] } = useRouteQuery(TEMPLATE_LIST_ROUTE, {});
+  const { data: templates = [] } = useRouteQuery(TEMPLATE_LIST_ROUTE, {});
   const statuses = listOfferedStatuses(reports);
   // A colleague may have moved a report past the status that a draft holds.
   const findOfferedStatus = (status?: ReportStatus) => statuses.find((offered) => offered === status);
@@ -37,14 +41,16 @@ export function ReplyForm({ draftName, reports, onSend }: ReplyFormProps) {
     { note: '' },
     ({ status, note }) => onSend({ status: findOfferedStatus(status), note }),
   );
+  const submitAreaRef = useRef<View>(null);
   const values = useWatch({ control: form.control });
   const chosenStatus = findOfferedStatus(values.status);
-  const templates = allTemplates.filter(({ status }) => status === null || statuses.includes(status));
 
   function applyTemplate(template: ReplyTemplate): void {
     form.clearErrors();
-    form.setValue('note', insertTemplate(values.note ?? '', template, allTemplates));
+    form.setValue('note', insertTemplate(values.note ?? '', template, templates));
     form.setValue('status', template.status ?? undefined);
+    // Scrolls the button into view and makes it the next tab stop, without letting a second Enter send.
+    if (submitAreaRef.current) moveFocusTo(submitAreaRef.current);
   }
 
   function toggleStatus(status: ReportStatus): void {
@@ -54,39 +60,30 @@ export function ReplyForm({ draftName, reports, onSend }: ReplyFormProps) {
 
   return (
     <Stack gap="sm">
-      {templates.length > 0 && (
-        <Row wrap role="group" aria-label="Templates">
-          {templates.map((template) => (
-            <Button
-              key={template.id}
-              label={template.title}
-              icon="text-box-outline"
-              variant="secondary"
-              size="small"
-              onPress={() => applyTemplate(template)}
-            />
-          ))}
-        </Row>
-      )}
+      <TemplateButtons templates={templates} statuses={statuses} onSelect={applyTemplate} />
       <FormTextField control={form.control} name="note" label="Reply" multiline />
       {statuses.length > 0 && (
-        <ChipGroup label="New status">
-          {statuses.map((status) => (
-            <Chip
-              key={status}
-              label={REPORT_STATUS_LABELS[status]}
-              isSelected={status === chosenStatus}
-              onPress={() => toggleStatus(status)}
-            />
-          ))}
-        </ChipGroup>
+        <Field label="New status" isOptional>
+          <ChipGroup label="New status">
+            {statuses.map((status) => (
+              <Chip
+                key={status}
+                label={REPORT_STATUS_LABELS[status]}
+                isSelected={status === chosenStatus}
+                onPress={() => toggleStatus(status)}
+              />
+            ))}
+          </ChipGroup>
+        </Field>
       )}
-      <SubmitButton
-        control={form.control}
-        label={getSubmitLabel(chosenStatus, Boolean(values.note))}
-        icon="send"
-        onPress={submitForm}
-      />
+      <View ref={submitAreaRef} tabIndex={-1}>
+        <SubmitButton
+          control={form.control}
+          label={getSubmitLabel(chosenStatus, Boolean(values.note))}
+          icon="send"
+          onPress={submitForm}
+        />
+      </View>
     </Stack>
   );
 }

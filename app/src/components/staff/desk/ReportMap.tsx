@@ -15,11 +15,11 @@ interface ReportMapProps {
 }
 
 function buildPin(report: DeskReport): MapPin {
-  const { label, tone } = REPORT_STATUS_BADGES[report.status];
+  const { tone } = REPORT_STATUS_BADGES[report.status];
   const { icon } = REPORT_CATEGORY_APPEARANCES[report.category];
   return {
     id: report.id,
-    name: `${formatReportTitle(report)}, ${label}`,
+    name: formatReportTitle(report),
     lat: report.lat,
     lng: report.lng,
     tone,

@@ -1,7 +1,7 @@
 import { reportDeskRoutes } from '@fingerpost/domain/routes/report-desk';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { Button } from '@/components/base/Button';
+import { Button, IconButton } from '@/components/base/Button';
 import { DownloadButton } from '@/components/files/DownloadButton';
 import { Screen } from '@/components/screen/Screen';
 import { DeskPanes } from '@/components/staff/desk/DeskPanes';
@@ -15,7 +15,7 @@ import type { ScreenProps } from '@/navigation/screenTable';
 import { useBreakpoints } from '@/styles';
 
 export function StaffReportsScreen({ route, navigation }: ScreenProps<'StaffReports'>) {
-  const { isDesk } = useBreakpoints();
+  const { isPhone, isDesk } = useBreakpoints();
   const isFocused = useIsFocused();
   const { navigateTo } = useNavigate();
   const filterState = useQueueFilter({ route, navigation });
@@ -36,6 +36,7 @@ export function StaffReportsScreen({ route, navigation }: ScreenProps<'StaffRepo
     navigateTo('StaffReport', { id: openReportId });
   }, [isDesk, isFocused, openReportId, navigation, navigateTo]);
 
+  const LodgeButton = isPhone ? IconButton : Button;
   const queue = (
     <ReportQueue
       query={reports}
@@ -56,7 +57,7 @@ export function StaffReportsScreen({ route, navigation }: ScreenProps<'StaffRepo
       toolbar={<QueueToolbar {...filterState} />}
       actions={
         <>
-          <Button
+          <LodgeButton
             label="Lodge for a caller"
             icon="phone-plus"
             variant="inverse"

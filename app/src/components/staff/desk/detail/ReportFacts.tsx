@@ -15,7 +15,6 @@ function describeReporter({ reporter_email, caller_name, caller_phone }: DeskRep
 
 export function ReportFacts({ report }: { report: DeskReport }) {
   const time = useVillageTime();
-  const dueText = report.due_at ? ` · due ${formatDateTime(report.due_at, time)}` : '';
   return (
     <>
       <Row wrap gap="xs">
@@ -24,10 +23,10 @@ export function ReportFacts({ report }: { report: DeskReport }) {
       <Text selectable>{report.description}</Text>
       <Stack gap="xs">
         {!!report.landmark && <IconText icon="map-marker-outline" text={report.landmark} />}
-        <IconText
-          icon="clock-outline"
-          text={`Received ${formatDateTime(report.created_at, time)}${dueText}`}
-        />
+        <IconText icon="clock-outline" text={`Received ${formatDateTime(report.created_at, time)}`} />
+        {report.due_at !== null && (
+          <IconText icon="flag-outline" text={`Due ${formatDateTime(report.due_at, time)}`} />
+        )}
         <IconText
           icon={report.caller_phone ? 'phone-outline' : 'email-outline'}
           text={describeReporter(report)}

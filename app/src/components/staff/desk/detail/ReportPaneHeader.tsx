@@ -1,6 +1,6 @@
 import type { DeskReport } from '@fingerpost/domain/records/report-desk';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '@/components/base/Button';
+import { Button, IconButton } from '@/components/base/Button';
 import { IconBadge } from '@/components/base/IconBadge';
 import { Row } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
@@ -28,7 +28,14 @@ export function ReportPaneHeader({ report, nextReport, onOpenReport, onClose }: 
         </Text>
       </View>
       {nextReport && (
-        <IconButton label="Next report" icon="arrow-down" onPress={() => onOpenReport(nextReport.id)} />
+        <Button
+          label="Next"
+          accessibleName="Next report"
+          variant="quiet"
+          size="small"
+          icon="arrow-down"
+          onPress={() => onOpenReport(nextReport.id)}
+        />
       )}
       <IconButton label="Back to the queue" icon="close" onPress={onClose} />
     </Row>

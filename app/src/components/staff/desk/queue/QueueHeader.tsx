@@ -6,6 +6,7 @@ import { Button } from '@/components/base/Button';
 import { Row } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
 import { Checkbox } from '@/components/form/Checkbox';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { spacing } from '@/styles';
 import { DESK_POLLING } from '../deskPolling';
@@ -29,6 +30,8 @@ export function QueueHeader({
   );
   const hasSelection = selectedReports.length > 0;
   const isOldestFirst = filter.order === 'oldest';
+  const countText = total ? formatCount(total.count, 'report') : '';
+  useAnnouncement(countText);
 
   return (
     <Row wrap gap="none" justify="space-between" style={styles.header}>
@@ -40,7 +43,7 @@ export function QueueHeader({
           onChange={hasSelection ? clearSelection : selectAll}
         />
         <Text variant="label" aria-live="polite">
-          {hasSelection ? `${selectedReports.length} selected` : total && formatCount(total.count, 'report')}
+          {hasSelection ? `${selectedReports.length} selected` : countText}
         </Text>
       </Row>
       {hasSelection ? (
