@@ -59,6 +59,13 @@ test.each([
   expect(getStartOfDay(date, timeZone)).toBe(expected);
 });
 
+test.each([
+  ['repeated', '2027-04-04', '2027-04-03T15:30:00.000Z'],
+  ['skipped', '2027-10-03', '2027-10-02T16:30:00.000Z'],
+])('a %s time takes the offset from before the transition', (_description, date, expected) => {
+  expect(toTimestamp(date, '02:30', 'Australia/Sydney')).toBe(expected);
+});
+
 test.each(['2027-02-29', '2027-13-01', '10/03/2027', ''])('%j is not a calendar date', (text) => {
   expect(isCalendarDate(text)).toBe(false);
 });

@@ -1,4 +1,3 @@
-import { TZDateMini } from '@date-fns/tz/date/mini';
 import { tzOffset } from '@date-fns/tz/tzOffset';
 import type { CalendarDate, ClockTime, Timestamp } from '../records/common';
 
@@ -25,10 +24,18 @@ export function toClockTime(instant: Date | Timestamp, timeZone: string): ClockT
   return toLocalIsoString(instant, timeZone).slice(11, 16);
 }
 
+/**
+ * As in RFC 5545, a repeated or skipped time takes the offset from before the DST transition.
+ * `TZDate` is not used because it resolves a repeated time by the process's time zone.
+ */
 export function toTimestamp(date: CalendarDate, time: ClockTime, timeZone: string): Timestamp {
-  const [year = NaN, month = NaN, day = NaN] = date.split('-').map(Number);
-  const [hour = NaN, minute = NaN] = time.split(':').map(Number);
-  return new Date(new TZDateMini(year, month - 1, day, hour, minute, timeZone).getTime()).toISOString();
+  const wallClockMs = Date.parse(`${date}T${time}Z`);
+  const getOffsetMs = (instantMs: number) => tzOffset(timeZone, new Date(instantMs)) * MINUTE_MS;
+  const isInEffect = (offsetMs: number) => getOffsetMs(wallClockMs - offsetMs) === offsetMs;
+  const earlierOffsetMs = getOffsetMs(wallClockMs - DAY_MS);
+  const laterOffsetMs = getOffsetMs(wallClockMs + DAY_MS);
+  const offsetMs = [earlierOffsetMs, laterOffsetMs].find(isInEffect) ?? earlierOffsetMs;
+  return new Date(wallClockMs - offsetMs).toISOString();
 }
 
 export function getToday({ now, timeZone }: VillageTime): CalendarDate {
