@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
-import { ensureDatabase } from './database/admin';
+import { buildDatabaseUrl, ensureDatabase } from './database/admin';
 import { startSeededDatabaseBackend } from './database/backend';
+import { startMemoryBackend } from './memory/backend';
 import { createMetroProxy, startMetro } from './metro';
 import { TEST_LOGINS } from './sample/village';
 import { type Backend, startDevStack } from './stack';
@@ -23,8 +24,8 @@ const { values: flags } = parseArgs({
 const port = Number(process.env.PORT ?? 4000);
 const metroPort = port + 1;
 
-const stack = await startDevStack<Backend>(startSeededDatabaseBackend, {
-  databaseUrl: await ensureDatabase(DATABASE_NAME),
+const stack = await startDevStack<Backend>(flags.memory ? startMemoryBackend : startSeededDatabaseBackend, {
+  databaseUrl: flags.memory ? buildDatabaseUrl(DATABASE_NAME) : await ensureDatabase(DATABASE_NAME),
   port,
   lanAddress: flags.lan ? findLanAddress() : undefined,
   webProxy: createMetroProxy(metroPort),

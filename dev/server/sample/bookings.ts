@@ -1,8 +1,10 @@
 import type { BookingStatus, CollectionDate } from '@fingerpost/domain/records/bookings';
+import { newBookingSchema } from '@fingerpost/domain/routes/bookings';
 import { getAddressKey } from '@fingerpost/domain/rules/street-address';
 import { bookingEntity } from '@fingerpost/server/db/entities/bookings';
 import type { Transaction } from '@fingerpost/server/db/executor';
 import { upsertProfile } from '@fingerpost/server/db/queries/profiles';
+import { parse } from 'valibot';
 import { COLLECTION_DAY_OFFSETS } from './lists';
 import { TEST_LOGINS } from './village';
 
@@ -30,20 +32,34 @@ const BOOKING_SAMPLES: BookingSample[] = [
   [TEST_LOGINS.resident, 11, 'cancelled', '37 Banksia Avenue', ['Scrap metal']],
 ];
 
+export function buildSampleBookings(collectionDates: CollectionDate[]) {
+  return collectionDates.flatMap((collectionDate, dateIndex) =>
+    BOOKING_SAMPLES.filter(([, dayOffset]) => dayOffset === COLLECTION_DAY_OFFSETS[dateIndex]).map(
+      ([email, , status, address, items]) => ({
+        ...parse(newBookingSchema, {
+          collection_date_id: collectionDate.id,
+          address,
+          items,
+          volume_m3: items.length,
+        }),
+        email,
+        status,
+      }),
+    ),
+  );
+}
+
 export async function seedBookings(
   transaction: Transaction,
   collectionDates: CollectionDate[],
 ): Promise<void> {
   const { manager, now } = transaction;
-  for (const [email, dayOffset, status, address, items] of BOOKING_SAMPLES) {
+  for (const { email, ...booking } of buildSampleBookings(collectionDates)) {
+    const owner = await upsertProfile(transaction, email);
     await manager.insert(bookingEntity, {
-      user_id: (await upsertProfile(transaction, email)).id,
-      collection_date_id: collectionDates[COLLECTION_DAY_OFFSETS.indexOf(dayOffset)]?.id,
-      status,
-      address,
-      address_key: getAddressKey(address),
-      items,
-      volume_m3: items.length,
+      ...booking,
+      user_id: owner.id,
+      address_key: getAddressKey(booking.address),
       created_at: now,
     });
   }

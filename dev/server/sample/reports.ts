@@ -150,6 +150,7 @@ function buildReport(
   return {
     reporter,
     history: statuses.map((step, index) => ({
+      id: randomUUID(),
       report_id: id,
       status: step,
       note: findReply(step),
@@ -172,6 +173,14 @@ function buildReport(
   };
 }
 
+export function buildSampleReports(now: string) {
+  return REPORT_SAMPLES.map((sample) => buildReport(sample, now));
+}
+
+export function renderSamplePhoto(): Promise<Buffer> {
+  return sharp(Buffer.from(POTHOLE_DRAWING)).jpeg().toBuffer();
+}
+
 export async function seedReports(transaction: Transaction, officer: Profile): Promise<void> {
   const { manager, now } = transaction;
   const userIds = {
@@ -179,14 +188,14 @@ export async function seedReports(transaction: Transaction, officer: Profile): P
     neighbor: (await upsertProfile(transaction, TEST_LOGINS.neighbor)).id,
     caller: null,
   };
-  const reports = REPORT_SAMPLES.map((sample) => buildReport(sample, now));
+  const reports = buildSampleReports(now);
   const rows = reports.map(({ row, reporter }) => ({
     ...row,
     user_id: userIds[reporter],
     assignee_id: row.status === 'submitted' ? null : officer.id,
   }));
   const rowsInProgress = rows.filter((row) => row.status === 'in_progress');
-  const photo = await sharp(Buffer.from(POTHOLE_DRAWING)).jpeg().toBuffer();
+  const photo = await renderSamplePhoto();
 
   await manager.insert(reportEntity, rows);
   await manager.insert(

@@ -13,10 +13,13 @@ export interface CaughtMail {
 /** A loopback SMTP server that keeps every message in memory. */
 export async function startMailCatcher(onMail?: (mail: CaughtMail) => void) {
   const messages: CaughtMail[] = [];
+  let isAvailable = true;
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onConnect: (_session, callback) =>
+      callback(isAvailable ? null : Object.assign(new Error('Unavailable'), { responseCode: 421 })),
     onData(stream, { envelope }, callback) {
       simpleParser(stream).then(({ subject = '', text = '', html }) => {
         for (const { address } of envelope.rcptTo) {
@@ -36,6 +39,7 @@ export async function startMailCatcher(onMail?: (mail: CaughtMail) => void) {
   return {
     messages,
     url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    setIsAvailable: (value: boolean) => (isAvailable = value),
     stop: () => new Promise<void>((resolve) => smtpServer.close(resolve)),
   };
 }
