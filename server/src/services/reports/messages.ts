@@ -43,7 +43,7 @@ export function buildTeamMessage(report: RedactedReport): MessageContent {
     paragraphs: [
       `A new report at ${report.lat.toFixed(5)}, ${report.lng.toFixed(5)} is waiting on the desk.`,
     ],
-    path: `/staff/reports?report=${report.id}`,
+    path: `/staff/reports/${report.id}`,
     linkLabel: 'Open it on the desk',
   };
 }

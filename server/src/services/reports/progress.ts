@@ -26,7 +26,7 @@ export async function recordProgress(
   );
   await queueNotifications(
     transaction,
-    changedReports.map((report) => buildProgressNotification(report, report, note)),
+    changedReports.map((report) => buildProgressNotification(report, redactReport(report), note)),
   );
   return changedReports;
 }

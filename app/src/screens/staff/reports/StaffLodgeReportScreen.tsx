@@ -26,7 +26,7 @@ export function StaffLodgeReportScreen() {
   const submission = useRouteMutation(reportActionRoutes.lodge);
 
   function openLodgedReport(): void {
-    leaveWithoutAsking(() => replaceWith('StaffReports', { report: form.getValues('id') ?? undefined }));
+    leaveWithoutAsking(() => replaceWith('StaffReport', { id: form.getValues('id') ?? '' }));
   }
 
   const submitForm = createSubmitHandler(async (body) => {
