@@ -3,6 +3,7 @@ import { getToday } from '@fingerpost/domain/time/calendar';
 import { formatRelativeDate } from '@fingerpost/domain/time/format';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useVillageTime } from '@/hooks/useVillage';
+import { spacing } from '@/styles';
 import { Badge } from '../base/Badge';
 import { Card } from '../base/Card';
 import { DateBlock } from '../base/DateBlock';
@@ -22,7 +23,7 @@ export function BookingCard({ booking }: { booking: CleanupBooking }) {
         leading={<DateBlock date={booking.collection_date} />}
         onPress={() => navigateTo('BookingDetail', { id: booking.id })}
       >
-        <Row wrap>
+        <Row wrap style={{ marginTop: spacing.xs }}>
           <Badge {...BOOKING_BADGES[booking.status]} />
           <Text variant="caption">{booking.reference}</Text>
         </Row>

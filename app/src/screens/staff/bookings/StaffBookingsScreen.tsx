@@ -43,11 +43,11 @@ export function StaffBookingsScreen({ navigation, route }: ScreenProps<'StaffBoo
       queries={queries}
       isFiltered={Object.values(query).some(Boolean)}
       header={
-        <Stack gap="xs">
+        <>
           <BookingFilters filter={filter} onChange={navigation.setParams} />
           {!isDesk && <DateFilterChips {...dateFilterProps} />}
           {selectedLoad && <CollectionDayCard load={selectedLoad} />}
-        </Stack>
+        </>
       }
     />
   );

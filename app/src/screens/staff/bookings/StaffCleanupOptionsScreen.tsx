@@ -8,7 +8,7 @@ export function StaffCleanupOptionsScreen() {
   const query = useRouteQuery(publicRoutes.getVillage, {}, { staleTime: 0 });
   return (
     <Screen
-      title="Cleanup options"
+      title="Cleanup rules"
       subtitle="What residents see when they book"
       appearance="staff"
       queries={[query]}

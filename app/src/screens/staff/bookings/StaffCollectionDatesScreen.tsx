@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { Button } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
+import { Grid } from '@/components/base/Layout';
 import { QueryView } from '@/components/base/QueryView';
 import { SegmentedControl } from '@/components/base/SegmentedControl';
 import { getScrollProps, Screen } from '@/components/screen/Screen';
@@ -12,6 +13,7 @@ import { AddDatesDialog } from '@/components/staff/bookings/dates/AddDatesDialog
 import { CollectionDayCard } from '@/components/staff/bookings/dates/CollectionDayCard';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { useVillageTime } from '@/hooks/useVillage';
+import { useBreakpoints } from '@/styles';
 
 const VIEWS = [
   { value: false, label: 'To do' },
@@ -24,6 +26,11 @@ export function StaffCollectionDatesScreen() {
   const [isShowingFinished, setIsShowingFinished] = useState(false);
   const [isAdding, setIsAdding] = useState(false);
   const loads = (query.data ?? []).filter((load) => isCollectionFinished(load, today) === isShowingFinished);
+  if (isShowingFinished) loads.reverse();
+  const columnCount = useBreakpoints().isDesk ? 2 : 1;
+  const rows = loads.flatMap((_, index) =>
+    index % columnCount === 0 ? [loads.slice(index, index + columnCount)] : [],
+  );
   const emptyText = isShowingFinished
     ? {
         title: 'Nothing finished yet',
@@ -35,11 +42,13 @@ export function StaffCollectionDatesScreen() {
     <Screen
       title="Collection dates"
       appearance="staff"
+      width="wide"
       queries={[query]}
       isScrollable={false}
       actions={
         <Button
-          label="Add dates"
+          label="Add"
+          accessibleName="Add dates"
           icon="plus"
           variant="inverse"
           size="small"
@@ -56,9 +65,15 @@ export function StaffCollectionDatesScreen() {
       }
     >
       <FlatList
-        {...getScrollProps([query], 'narrow')}
-        data={isShowingFinished ? loads.reverse() : loads}
-        renderItem={({ item }) => <CollectionDayCard load={item} />}
+        {...getScrollProps([query], 'wide')}
+        data={rows}
+        renderItem={({ item: row }) => (
+          <Grid columns={columnCount}>
+            {row.map((load) => (
+              <CollectionDayCard key={load.id} load={load} />
+            ))}
+          </Grid>
+        )}
         ListEmptyComponent={
           <QueryView query={query}>
             {() => <EmptyState icon="calendar-blank-outline" {...emptyText} />}

@@ -1,10 +1,12 @@
 import type { CollectionLoad } from '@fingerpost/domain/records/bookings';
 import { formatDate } from '@fingerpost/domain/time/format';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useNavigate } from '@/hooks/useNavigate';
 import { Button, IconButton } from '../../../base/Button';
 import { Card } from '../../../base/Card';
 import { Row } from '../../../base/Layout';
+import { Touchable } from '../../../base/Touchable';
 import { ConfirmAllButton } from './ConfirmAllButton';
 import { LoadSummary } from './LoadSummary';
 import { MoveCollectionDialog } from './MoveCollectionDialog';
@@ -15,17 +17,21 @@ export function CollectionDayCard({ load }: { load: CollectionLoad }) {
   const [isMoving, setIsMoving] = useState(false);
   const { id } = load;
   return (
-    <Card>
-      <LoadSummary
-        load={load}
-        trailing={
-          <IconButton
-            label={`Edit ${formatDate(load.date)}`}
-            icon="pencil-outline"
-            onPress={() => navigateTo('StaffRecord', { list: 'collection-dates', id })}
-          />
-        }
-      />
+    <Card style={styles.card}>
+      <Row align="flex-start">
+        <Touchable
+          accessibilityHint="Shows this date’s bookings"
+          onPress={() => navigateTo('StaffBookings', { collection_date_id: id })}
+          style={styles.summary}
+        >
+          <LoadSummary load={load} />
+        </Touchable>
+        <IconButton
+          label={`Edit ${formatDate(load.date)}`}
+          icon="pencil-outline"
+          onPress={() => navigateTo('StaffRecord', { list: 'collection-dates', id })}
+        />
+      </Row>
       {load.booked > 0 && (
         <Row wrap>
           <ConfirmAllButton collectionDateId={id} requestedCount={load.requested_count} />
@@ -44,3 +50,5 @@ export function CollectionDayCard({ load }: { load: CollectionLoad }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { flexGrow: 1 }, summary: { flex: 1 } });

@@ -28,12 +28,6 @@ export function ConfirmAllButton({
   }
 
   return (
-    <Button
-      label="Confirm all"
-      icon="check-all"
-      size="small"
-      isBusy={confirmation.isPending}
-      onPress={confirmAllBookings}
-    />
+    <Button label="Confirm all" size="small" isBusy={confirmation.isPending} onPress={confirmAllBookings} />
   );
 }

@@ -1,8 +1,8 @@
 import type { CollectionLoad } from '@fingerpost/domain/records/bookings';
 import { getToday } from '@fingerpost/domain/time/calendar';
 import { formatRelativeDate } from '@fingerpost/domain/time/format';
-import type { ReactNode } from 'react';
 import { useVillageTime } from '@/hooks/useVillage';
+import { spacing } from '@/styles';
 import { Badge } from '../../../base/Badge';
 import { DateBlock } from '../../../base/DateBlock';
 import { Gauge } from '../../../base/Gauge';
@@ -14,7 +14,7 @@ export function describeLoad({ booked, slots, open_volume_m3 }: CollectionLoad):
   return `${booked} of ${slots} booked${open_volume_m3 > 0 ? ` · ${open_volume_m3} m³ to collect` : ''}`;
 }
 
-export function LoadSummary({ load, trailing }: { load: CollectionLoad; trailing?: ReactNode }) {
+export function LoadSummary({ load }: { load: CollectionLoad }) {
   const today = getToday(useVillageTime());
   const { date, slots, booked, open_count, requested_count } = load;
   const isPast = date < today;
@@ -25,9 +25,8 @@ export function LoadSummary({ load, trailing }: { load: CollectionLoad; trailing
         title={formatRelativeDate(date, today)}
         subtitle={describeLoad(load)}
         leading={<DateBlock date={date} />}
-        trailing={trailing}
       >
-        <Row wrap gap="xs">
+        <Row wrap gap="xs" style={{ marginTop: spacing.xs }}>
           {isPast && open_count > 0 && (
             <Badge label={`${open_count} not collected`} icon="alert" tone="danger" />
           )}

@@ -23,7 +23,7 @@ export function BookingActions({ booking }: { booking: StaffBooking }) {
   const dialogProps = { booking, onClose: () => setOpenDialog(null) };
 
   return (
-    <Row wrap>
+    <Row wrap style={{ flexShrink: 1 }}>
       {status === 'requested' && (
         <Button
           {...getButtonProps('Confirm')}

@@ -1,11 +1,14 @@
 import type { StaffBooking } from '@fingerpost/domain/records/bookings';
+import { formatCount } from '@fingerpost/domain/text';
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import type { QueryState } from '@/hooks/useRouteQuery';
 import { EmptyState } from '../../../base/EmptyState';
+import { Stack } from '../../../base/Layout';
 import { LoadMoreFooter } from '../../../base/LoadMoreFooter';
 import { QueryView } from '../../../base/QueryView';
+import { StatusText } from '../../../base/StatusText';
 import { getScrollProps } from '../../../screen/Screen';
 import { StaffBookingCard } from './StaffBookingCard';
 
@@ -21,12 +24,20 @@ export function BookingList({ bookings, queries, isFiltered, header }: BookingLi
   const emptyText = isFiltered
     ? { title: 'No bookings match', message: 'Try another date or status, or clear the search.' }
     : { title: 'No bookings yet', message: 'Residents can book as soon as there is a collection date.' };
+  const countText = bookings.data?.length
+    ? `Showing ${formatCount(bookings.data.length, 'booking')}, newest first`
+    : '';
   return (
     <FlatList
       {...getScrollProps(queries, 'wide')}
       data={bookings.data}
       renderItem={({ item }) => <StaffBookingCard booking={item} />}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <Stack gap="xs">
+          {header}
+          <StatusText text={countText} />
+        </Stack>
+      }
       ListEmptyComponent={
         <QueryView query={bookings}>{() => <EmptyState icon="truck-outline" {...emptyText} />}</QueryView>
       }

@@ -4,6 +4,7 @@ import { describeItems } from '@fingerpost/domain/rules/booking-items';
 import { isBookingOpen } from '@fingerpost/domain/rules/booking-status';
 import { formatAddress } from '@fingerpost/domain/rules/street-address';
 import { formatDate } from '@fingerpost/domain/time/format';
+import { StyleSheet } from 'react-native';
 import { Badge } from '../../../base/Badge';
 import { Card } from '../../../base/Card';
 import { IconText } from '../../../base/IconText';
@@ -16,9 +17,9 @@ export function StaffBookingCard({ booking }: { booking: StaffBooking }) {
   const { email, caller_name, caller_phone, cancellation_reason } = booking;
   const flag = describeBookingFlag(booking);
   return (
-    <Card gap="sm">
-      <Stack gap="xs">
-        <Row wrap justify="space-between">
+    <Card style={styles.card}>
+      <Stack gap="xs" style={styles.details}>
+        <Row wrap>
           <Text variant="label" color="accentText" selectable>
             {booking.reference}
           </Text>
@@ -38,3 +39,9 @@ export function StaffBookingCard({ booking }: { booking: StaffBooking }) {
     </Card>
   );
 }
+
+// The actions sit beside the details where there is room, and wrap below them otherwise.
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  details: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
+});
