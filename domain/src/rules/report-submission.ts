@@ -21,6 +21,6 @@ export function selectNearbyReports<Report extends Coordinates>(
 export function buildBoundaryRefusal(councilName: string, contacts: CouncilContact[]): string {
   const contact = contacts.find(({ after_hours, phone }) => !after_hours && phone) ?? contacts[0];
   const channels = [contact?.phone, contact?.email].filter(Boolean).join(', ');
-  const contactText = contact && channels ? `${contact.label} (${channels})` : 'the council';
-  return `That spot is outside the area that ${councilName} takes reports for here. Move the pin, or contact ${contactText}.`;
+  const contactText = contact && channels ? `: ${contact.label} (${channels})` : '';
+  return `That spot is outside the village. Move the pin, or contact ${councilName}${contactText}.`;
 }

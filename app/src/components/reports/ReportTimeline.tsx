@@ -23,7 +23,7 @@ export function ReportTimeline({ history }: { history: ReportEvent[] }) {
         const { label, icon, tone } = isReply ? REPLY_BADGE : REPORT_STATUS_BADGES[event.status];
         const isLast = index === history.length - 1;
         return (
-          <Row key={event.id} role="listitem" align="stretch" style={styles.event}>
+          <Row key={event.id} role="listitem" align="stretch" gap="md">
             <Stack gap="none" align="center">
               <IconBadge icon={icon} tone={tone} size={36} />
               {!isLast && <View style={styles.connector} />}
@@ -46,7 +46,6 @@ export function ReportTimeline({ history }: { history: ReportEvent[] }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  event: { gap: spacing.sm + spacing.xs },
   connector: { flex: 1, width: 2, marginVertical: 2, backgroundColor: colors.border },
   spaced: { paddingBottom: spacing.md + spacing.xs },
   note: {

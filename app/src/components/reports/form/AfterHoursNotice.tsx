@@ -13,7 +13,7 @@ export function AfterHoursNotice() {
     <Callout
       tone="warning"
       title="Is it dangerous?"
-      message={`Do not wait for a reply here. Phone the after-hours line on ${phone.replace(/ /g, NO_BREAK_SPACE)}.`}
+      message={`Phone the after-hours line now on ${phone.replace(/ /g, NO_BREAK_SPACE)}.`}
       action={
         <IconButton
           label="Call the after-hours line"

@@ -2,11 +2,10 @@ import { REPORT_CATEGORIES, REPORT_CATEGORY_LABELS } from '@fingerpost/domain/re
 import type { NewReportInput } from '@fingerpost/domain/routes/reports';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { createStyles, radius, spacing, useBreakpoints } from '@/styles';
+import { createStyles, radius, spacing } from '@/styles';
 import { Card } from '../../base/Card';
 import { Icon } from '../../base/Icon';
 import { IconBadge } from '../../base/IconBadge';
-import { Grid } from '../../base/Layout';
 import { Text } from '../../base/Text';
 import { SpringTouchable } from '../../base/Touchable';
 import { FieldError } from '../../form/Field';
@@ -14,7 +13,6 @@ import { REPORT_CATEGORY_APPEARANCES } from '../reportAppearance';
 
 export function CategoryCard() {
   const styles = useStyles();
-  const { isCompact } = useBreakpoints();
   const {
     field: { ref, value, onChange },
     fieldState,
@@ -22,31 +20,30 @@ export function CategoryCard() {
 
   return (
     <Card title="What kind of issue?">
-      <View role="radiogroup" aria-label="Category">
-        <Grid columns={isCompact ? 2 : 3}>
-          {REPORT_CATEGORIES.map((category, index) => (
-            <SpringTouchable
-              key={category}
-              // The form focuses the first tile when no category is chosen.
-              ref={index === 0 ? ref : undefined}
-              role="radio"
-              aria-label={REPORT_CATEGORY_LABELS[category]}
-              aria-checked={category === value}
-              onPress={() => onChange(category)}
-              style={[styles.tile, category === value && styles.selectedTile]}
-            >
-              <IconBadge {...REPORT_CATEGORY_APPEARANCES[category]} />
-              <Text variant="label" align="center" color={category === value ? 'onAction' : 'text'}>
-                {REPORT_CATEGORY_LABELS[category]}
-              </Text>
-              {category === value && (
-                <View style={styles.checkMark}>
-                  <Icon name="check-circle" size={18} color="onAction" />
-                </View>
-              )}
-            </SpringTouchable>
-          ))}
-        </Grid>
+      <View role="radiogroup" aria-label="Category" style={styles.grid}>
+        {REPORT_CATEGORIES.map((category, index) => (
+          <SpringTouchable
+            key={category}
+            // The form focuses the first tile when no category is chosen.
+            ref={index === 0 ? ref : undefined}
+            role="radio"
+            aria-label={REPORT_CATEGORY_LABELS[category]}
+            aria-checked={category === value}
+            onPress={() => onChange(category)}
+            containerStyle={styles.cell}
+            style={[styles.tile, category === value && styles.selectedTile]}
+          >
+            <IconBadge {...REPORT_CATEGORY_APPEARANCES[category]} />
+            <Text variant="label" align="center" color={category === value ? 'onAction' : 'text'}>
+              {REPORT_CATEGORY_LABELS[category]}
+            </Text>
+            {category === value && (
+              <View style={styles.checkMark}>
+                <Icon name="check-circle" size={18} color="onAction" />
+              </View>
+            )}
+          </SpringTouchable>
+        ))}
       </View>
       <FieldError message={fieldState.error?.message} />
     </Card>
@@ -54,9 +51,13 @@ export function CategoryCard() {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', margin: -spacing.xs },
+  // Three to a row, unless large text needs a wider tile.
+  cell: { minWidth: '33.3%', padding: spacing.xs },
   tile: {
     alignItems: 'center',
     gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm + spacing.xs,
     borderRadius: radius.card,
     borderWidth: 1,

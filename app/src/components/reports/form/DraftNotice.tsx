@@ -19,7 +19,6 @@ export function DraftNotice({ onDiscard }: { onDiscard(): void }) {
       tone="info"
       icon="pencil-outline"
       title="We kept your draft"
-      message="Carry on where you left off."
       action={<Button label="Start again" variant="quiet" size="small" onPress={confirmDiscard} />}
     />
   );
