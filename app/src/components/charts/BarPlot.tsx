@@ -1,6 +1,6 @@
 import { formatNumber } from '@fingerpost/domain/text';
 import Svg, { G, Line, Rect, Text as SvgText } from 'react-native-svg';
-import { typography, useTheme } from '@/styles';
+import { typography, useBreakpoints, useTheme } from '@/styles';
 import type { ChartData } from './chartData';
 
 const LABEL_HEIGHT = 20;
@@ -12,13 +12,15 @@ export interface BarPlotProps extends Pick<ChartData, 'series' | 'groups'> {
   height?: number;
   /** The value of a full-height bar. Defaults to the largest value. */
   maxValue?: number;
-  /** When false, only a highlighted group shows its values. */
+  /** When false, only a highlighted group or else the top of the scale is labeled. */
   hasValueLabels?: boolean;
 }
 
 /** Horizontal positions are percentages, so the plot needs no layout measurement. */
 export function BarPlot({ series, groups, height = 160, maxValue = 1, hasValueLabels = true }: BarPlotProps) {
   const { colors } = useTheme();
+  const fontSize = useBreakpoints().isCompact ? 9.5 : 11;
+  const labelProps = { fill: colors.mutedText, fontFamily: typography.caption.fontFamily, fontSize };
   const baseline = height - LABEL_HEIGHT;
   const scaleMax = Math.max(
     maxValue,
@@ -32,11 +34,25 @@ export function BarPlot({ series, groups, height = 160, maxValue = 1, hasValueLa
   return (
     <Svg width="100%" height={height}>
       <Line x1="0" x2="100%" y1={baseline} y2={baseline} stroke={colors.border} />
+      {!hasValueLabels && !hasHighlight && (
+        <>
+          <Line
+            x1="0"
+            x2="100%"
+            y1={LABEL_HEIGHT}
+            y2={LABEL_HEIGHT}
+            stroke={colors.border}
+            strokeDasharray="4"
+          />
+          <SvgText {...labelProps} y={LABEL_HEIGHT - 5}>
+            {formatNumber(scaleMax)}
+          </SvgText>
+        </>
+      )}
       {groups.map(({ label, axisLabel = label, values, isHighlighted }, groupIndex) => {
         const textProps = {
-          fill: isHighlighted ? colors.text : colors.mutedText,
-          fontFamily: typography[isHighlighted ? 'label' : 'caption'].fontFamily,
-          fontSize: 11,
+          ...labelProps,
+          ...(isHighlighted && { fill: colors.text, fontFamily: typography.label.fontFamily }),
           textAnchor: 'middle',
         } as const;
         return (

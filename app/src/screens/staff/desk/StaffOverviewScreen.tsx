@@ -9,9 +9,8 @@ import { QueryView } from '@/components/base/QueryView';
 import { SegmentedControl } from '@/components/base/SegmentedControl';
 import { Screen } from '@/components/screen/Screen';
 import { formatDateRange } from '@/components/staff/desk/deskLabels';
-import { CleanupChart } from '@/components/staff/desk/overview/CleanupChart';
+import { OverviewCharts } from '@/components/staff/desk/overview/OverviewCharts';
 import { OverviewTiles } from '@/components/staff/desk/overview/OverviewTiles';
-import { ReportCharts } from '@/components/staff/desk/overview/ReportCharts';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import type { ScreenProps } from '@/navigation/screenTable';
 import { useBreakpoints } from '@/styles';
@@ -47,8 +46,7 @@ export function StaffOverviewScreen({ route, navigation }: ScreenProps<'StaffOve
         {(overview) => (
           <>
             <OverviewTiles overview={overview} />
-            <ReportCharts overview={overview} />
-            <CleanupChart collectionDates={overview.collection_dates} />
+            <OverviewCharts overview={overview} />
           </>
         )}
       </QueryView>

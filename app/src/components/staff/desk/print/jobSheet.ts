@@ -6,7 +6,7 @@ import type { Village } from '@fingerpost/domain/records/village';
 import { describePosition, type Place } from '@fingerpost/domain/rules/geography';
 import { toCalendarDate } from '@fingerpost/domain/time/calendar';
 import { formatDate } from '@fingerpost/domain/time/format';
-import { formatReportTitle } from '../deskLabels';
+import { formatReportTitle, formatStaffName } from '../deskLabels';
 import { buildPrintMap } from './printMap';
 
 interface JobSheetContent {
@@ -26,7 +26,7 @@ export function buildJobSheet({ report, village, photoUrl, nearestPlace }: JobSh
     Status: REPORT_STATUS_LABELS[report.status],
     Received: formatDay(report.created_at),
     Due: report.due_at && formatDay(report.due_at),
-    'Assigned to': report.assignee_email,
+    'Assigned to': report.assignee_email && formatStaffName(report.assignee_email),
   });
   const factRows = facts.map(
     ([name, value]) =>

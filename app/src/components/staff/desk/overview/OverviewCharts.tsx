@@ -7,6 +7,7 @@ import type { ChartData, ChartGroup } from '@/components/charts/chartData';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useBreakpoints } from '@/styles';
 import { ChartCard } from './ChartCard';
+import { CleanupChart } from './CleanupChart';
 import { buildReceivedFilter, buildResolvedFilter, roundDays } from './reportFigures';
 
 const VOLUME_SERIES: ChartData['series'] = [
@@ -18,7 +19,7 @@ function buildVolumeFilter(range: DateRange, seriesIndex: number): ReportFilter 
   return seriesIndex === 0 ? buildReceivedFilter(range) : buildResolvedFilter(range);
 }
 
-export function ReportCharts({ overview }: { overview: Overview }) {
+export function OverviewCharts({ overview }: { overview: Overview }) {
   const { navigateTo } = useNavigate();
   const { isDesk } = useBreakpoints();
   const { weeks, categories, totals } = overview;
@@ -55,17 +56,18 @@ export function ReportCharts({ overview }: { overview: Overview }) {
         }))}
         onSelect={openWeek}
       />
-      <ChartCard
-        label="Reports by category"
-        emptyMessage={noVolumeMessage}
-        groupHeading="Category"
-        series={VOLUME_SERIES}
-        groups={buildCategoryGroups(({ received, resolved }) => [received, resolved])}
-        onSelect={(categoryIndex, seriesIndex) =>
-          openCategory(categoryIndex, buildVolumeFilter(overview, seriesIndex))
-        }
-      />
       <Grid columns={isDesk ? 2 : 1} gap="md">
+        <ChartCard
+          label="Reports by category"
+          emptyMessage={noVolumeMessage}
+          groupHeading="Category"
+          series={VOLUME_SERIES}
+          groups={buildCategoryGroups(({ received, resolved }) => [received, resolved])}
+          onSelect={(categoryIndex, seriesIndex) =>
+            openCategory(categoryIndex, buildVolumeFilter(overview, seriesIndex))
+          }
+        />
+        <CleanupChart collectionDates={overview.collection_dates} />
         <ChartCard
           label="Median days by category"
           emptyMessage={totals.resolved === 0 && 'No report was resolved in this period.'}
