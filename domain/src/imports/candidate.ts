@@ -4,8 +4,8 @@ import { validateInput } from '../schemas/validate';
 
 const MAX_QUOTED_LENGTH = 40;
 
-// U+FFFD, and the usual results of decoding another code page, or UTF-8, as Windows-1252.
-const MISDECODED_TEXT = /\ufffd|[a-z][Žˆ‚]|Ã[©¨«]|â€|[¡-ÿ]{4}|(ƒ.){2}/;
+// U+FFFD, ESC, and the usual results of decoding another code page, or UTF-8, as Windows-1252.
+const MISDECODED_TEXT = /[\ufffd\x1b]|[a-z][Žˆ‚]|Ã[©¨«]|â€|[¡-ÿ]{4}|(ƒ.){2}/;
 
 /** One spreadsheet row or calendar occurrence, before it is compared with the stored records. */
 export interface ImportCandidate {
@@ -25,6 +25,8 @@ export class RowError extends Error {}
 
 export function getRowErrorMessage(error: unknown): string {
   if (error instanceof RowError) return error.message;
+  // Date arithmetic throws this past the year 9999.
+  if (error instanceof RangeError) return 'A date is too far in the future.';
   throw error;
 }
 

@@ -47,6 +47,8 @@ function selectPatterns(text: string, dateOrder: DateOrder | undefined): string[
 
 export function parseDate(text: string, dateOrder: DateOrder | undefined): CalendarDate {
   if (isCalendarDate(text)) return text;
+  if (/^\d{5}([.,]\d+)?$/.test(text))
+    throw new RowError(`${quoteText(text)} is a spreadsheet’s day number. Format the column as a date.`);
   const normalizedText = normalizeDateText(text);
   const [date, otherDate = date] = selectPatterns(normalizedText, dateOrder)
     .map((pattern) => parse(normalizedText, pattern, 0))

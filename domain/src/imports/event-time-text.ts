@@ -88,10 +88,11 @@ export function readEventEnd(
   { timeZone, dateOrder }: DateSettings,
 ): ImportRecord {
   const rangeEndTime = values.ends_at && `${toClockTime(values.ends_at, timeZone)}:00`;
-  const { instant, date, time = rangeEndTime ?? END_OF_DAY } = parseCells(texts, dateOrder);
+  const { instant, date, time = rangeEndTime } = parseCells(texts, dateOrder);
   if (instant) return { ends_at: instant };
-  if (date) return { ends_at: combineDateAndTime(date, time, timeZone) };
-  return values.starts_at ? { ends_at: resolveEndTime(values.starts_at, time, timeZone, notes) } : {};
+  if (!time && !values.all_day) notes.push('It has no end time, so it runs to the end of its last day.');
+  if (date) return { ends_at: combineDateAndTime(date, time ?? END_OF_DAY, timeZone) };
+  return values.starts_at && time ? { ends_at: resolveEndTime(values.starts_at, time, timeZone, notes) } : {};
 }
 
 /** Uses village time, or UTC when that would lose seconds or name the repeated hour of a DST change. */

@@ -1,6 +1,7 @@
 import { getListFields, LIST_DESCRIPTIONS } from '../lists/descriptions';
 import type { ListDescription } from '../lists/field';
 import type { ImportListName, ImportRecord, ImportRow } from '../records/imports';
+import { formatList } from '../text';
 import type { ImportCandidate } from './candidate';
 import { type ImportSettings, LIST_IMPORT_RULES } from './list-rules';
 import { formatWeeklyHoursCell } from './weekly-hours-text';
@@ -23,7 +24,8 @@ function findRecordProblems(listName: ImportListName, record: ImportRecord): str
   const missingFields = getListFields(listName).filter(
     ([key]) => record[key as keyof ImportRecord] === undefined,
   );
-  if (missingFields.length > 0) return missingFields.map(([, { label }]) => `${label} is missing.`);
+  if (missingFields.length > 0)
+    return [`It has no value for ${formatList(missingFields.map(([, { label }]) => label))}.`];
   const { checkRecord } = LIST_DESCRIPTIONS[listName] as ListDescription<ImportRecord>;
   return Object.values(checkRecord?.(record) ?? {});
 }

@@ -34,7 +34,7 @@ export async function readImportFile(
     const range = resolveDateRange(options, time);
     if (range.to < range.from)
       throw createValidationError({ to: 'The last day cannot be before the first.' });
-    return { listName, calendar: range, candidates: readCalendar(data, range, time.timeZone) };
+    return { listName, calendar: range, candidates: await readCalendar(data, range, time.timeZone) };
   }
 
   const isExcel = sample.startsWith(ZIP_SIGNATURE);

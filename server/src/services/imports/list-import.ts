@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { planImport } from '@fingerpost/domain/imports/plan';
-import { countActions, isWritten } from '@fingerpost/domain/imports/summary';
+import { describeOutcome, isWritten } from '@fingerpost/domain/imports/summary';
 import type { Profile } from '@fingerpost/domain/records/account';
 import type { Timestamp } from '@fingerpost/domain/records/common';
 import type { ImportRow } from '@fingerpost/domain/records/imports';
-import { formatNumber } from '@fingerpost/domain/text';
 import type { Executor } from '../../db/executor';
 import { recordActivity } from '../../db/queries/activity';
 import { findEventSources, lockList, upsertEventSources, upsertListRecords } from '../../db/queries/imports';
@@ -52,8 +51,7 @@ export function applyImport(context: ServiceContext, actor: Profile, file: Impor
     );
     if (file.calendar) await upsertEventSources(transaction, buildEventSources(plan.candidates, rows));
 
-    const { create, update, skip } = countActions(rows);
-    const summary = `Imported ${listName}: ${formatNumber(create)} added, ${formatNumber(update)} updated, ${formatNumber(skip)} skipped`;
+    const summary = `Imported ${listName}: ${describeOutcome(rows)}`;
     await recordActivity(transaction, [{ subject_type: listName, subject_id: null, summary }]);
     return rows;
   });

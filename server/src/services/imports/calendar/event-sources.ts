@@ -1,9 +1,7 @@
 import type { ImportCandidate } from '@fingerpost/domain/imports/candidate';
 import { createRangeFilter } from '@fingerpost/domain/imports/date-range';
-import { LIMITS } from '@fingerpost/domain/limits';
 import type { DateRange, ImportRecord, ImportRow } from '@fingerpost/domain/records/imports';
 import type { EventSource } from '../../../db/entities/guide';
-import { createOccurrenceLimitError } from '../file-errors';
 
 /**
  * Gives each occurrence the id of the event that it was imported as. Keeps, in order of start, those that
@@ -33,7 +31,6 @@ export function linkOccurrences(
     .filter(
       ({ values, problems }) => problems.length > 0 || isInRange(values) || storedIdsInRange.has(values.id),
     );
-  if (linkedCandidates.length > LIMITS.importRows) throw createOccurrenceLimitError();
 
   const getStart = ({ values }: ImportCandidate) => values.starts_at ?? '';
   return linkedCandidates

@@ -1,8 +1,11 @@
+import { setImmediate } from 'node:timers/promises';
 import { getRowErrorMessage, type ImportCandidate } from '@fingerpost/domain/imports/candidate';
+import { createRangeFilter } from '@fingerpost/domain/imports/date-range';
 import { groupItems } from '@fingerpost/domain/imports/grouping';
+import { LIMITS } from '@fingerpost/domain/limits';
 import type { DateRange } from '@fingerpost/domain/records/imports';
 import { computeHash } from '../../secrets';
-import { createFileError } from '../file-errors';
+import { createFileError, createOccurrenceLimitError } from '../file-errors';
 import { type CalendarEvent, decodeCalendar, getText, parseCalendarEvents } from './properties';
 import { createRuleExpander } from './recurrence-limits';
 import { type CalendarContext, expandSeries, type Series } from './series';
@@ -42,7 +45,11 @@ function readSeries(series: Series, context: CalendarContext): ImportCandidate[]
 }
 
 /** The result is unnumbered and exceeds `range`, so that `linkOccurrences` can find events that moved out of it. */
-export function readCalendar(data: Buffer, range: DateRange, timeZone: string): ImportCandidate[] {
+export async function readCalendar(
+  data: Buffer,
+  range: DateRange,
+  timeZone: string,
+): Promise<ImportCandidate[]> {
   const text = decodeCalendar(data);
   const events = parseCalendarEvents(text);
   if (events.length === 0) throw createFileError('This calendar has no events.');
@@ -51,7 +58,18 @@ export function readCalendar(data: Buffer, range: DateRange, timeZone: string): 
     resolveZone: createTimeZoneResolver(text, timeZone, range.from.slice(0, 4)),
     expandRule: createRuleExpander(),
   };
-  return [...groupItems(events, (event) => getText(event, 'UID'))]
-    .flatMap(buildSeries)
-    .flatMap((series) => readSeries(series, context));
+  const isInRange = createRangeFilter(range, timeZone);
+  const candidateLists: ImportCandidate[][] = [];
+  let inRangeCount = 0;
+  for (const series of [...groupItems(events, (event) => getText(event, 'UID'))].flatMap(buildSeries)) {
+    const candidates = readSeries(series, context);
+    candidateLists.push(candidates);
+    inRangeCount += candidates.filter(
+      ({ values, problems }) => problems.length > 0 || isInRange(values),
+    ).length;
+    if (inRangeCount > LIMITS.importRows) throw createOccurrenceLimitError();
+    // Lets other requests run while a large calendar is expanded.
+    await setImmediate();
+  }
+  return candidateLists.flat();
 }

@@ -7,7 +7,9 @@ import type { ZonedTime } from './times';
 
 export type RuleExpander = typeof expandRule;
 
-const EXPANSION_TIMEOUT_MS = 3000;
+const RULE_TIMEOUT_MS = 2000;
+// CPU time, so that a busy server does not refuse a valid file.
+const MAX_FILE_CPU_MICROSECONDS = 4_000_000;
 const MAX_DAILY_TIME_COUNT = 96;
 // Rules are expanded slightly past the date range, so the exact row limit is checked after filtering.
 const MAX_EXPANDED_COUNT = 2 * LIMITS.importRows;
@@ -22,28 +24,28 @@ export function countDailyTimes(rule: string): number {
 /** Returns an expander whose calls share one file's time and occurrence limits. */
 export function createRuleExpander(): RuleExpander {
   const sandbox = createContext();
-  let remainingMs = EXPANSION_TIMEOUT_MS;
+  let cpuMicroseconds = 0;
   let occurrenceCount = 0;
 
   return (rule, start, range) => {
     if (
       countDailyTimes(rule) > MAX_DAILY_TIME_COUNT ||
       occurrenceCount > MAX_EXPANDED_COUNT ||
-      remainingMs <= 0
+      cpuMicroseconds > MAX_FILE_CPU_MICROSECONDS
     )
       throw createOccurrenceLimitError();
-    const startMs = performance.now();
+    const initialUsage = process.cpuUsage();
     try {
       // Only a script's timeout can interrupt synchronous code.
       sandbox.runTask = () => expandRule(rule, start, range);
-      const starts: ZonedTime[] = TASK_SCRIPT.runInContext(sandbox, { timeout: Math.ceil(remainingMs) });
+      const starts: ZonedTime[] = TASK_SCRIPT.runInContext(sandbox, { timeout: RULE_TIMEOUT_MS });
       occurrenceCount += starts.length;
       return starts;
     } catch (error) {
       if (/timed out|Maximum iterations/.test(String(error))) throw createOccurrenceLimitError();
       throw new RowError(`The repeat rule ${quoteText(rule)} cannot be read.`);
     } finally {
-      remainingMs -= performance.now() - startMs;
+      cpuMicroseconds += process.cpuUsage(initialUsage).user;
     }
   };
 }

@@ -30,6 +30,20 @@ function parseUntil(text: string, start: ZonedTime): string {
   return `${getSeriesDate(until, start)}T${time}`;
 }
 
+/** Removes UNTIL, which `expandRule` applies itself, and avoids two node-ical defects. */
+function rewriteRule(parts: string[], start: ZonedTime): string {
+  const findPart = (pattern: RegExp) => parts.find((part) => pattern.test(part));
+  // It discards the parts that precede FREQ.
+  const rewrittenParts = new Set([findPart(/^FREQ=/), ...parts.filter((part) => !part.startsWith('UNTIL='))]);
+  // Unless the rule names its day, a series on the 31st drifts to the last day of a shorter month.
+  if (findPart(/^FREQ=(MONTH|YEAR)LY/) && !findPart(/^BY(\w*DAY|WEEKNO)=/)) {
+    const [, month, day] = start.date.split('-').map(Number);
+    rewrittenParts.add(`BYMONTHDAY=${day}`);
+    if (findPart(/^FREQ=YEARLY/) && !findPart(/^BYMONTH=/)) rewrittenParts.add(`BYMONTH=${month}`);
+  }
+  return [...rewrittenParts].join(';');
+}
+
 /** Expands in wall-clock time, presented to node-ical as UTC, so that a series keeps its time across DST. */
 export function expandRule(rule: string, start: ZonedTime, { from, to }: DateRange): ZonedTime[] {
   const parts = rule.toUpperCase().split(';').filter(Boolean);
@@ -39,16 +53,8 @@ export function expandRule(rule: string, start: ZonedTime, { from, to }: DateRan
   const lastTime = until && until < rangeEnd ? until : rangeEnd;
   if (lastTime < from || lastTime < start.date) return [];
 
-  // node-ical discards the parts that precede FREQ.
-  const orderedParts = new Set([
-    parts.find((part) => part.startsWith('FREQ=')),
-    ...parts.filter((part) => part !== untilPart),
-  ]);
   const startText = `${start.date}T${start.time ?? START_OF_DAY}`.replace(/[-:]/g, '');
-  const { rrule } = parseSingleEvent([
-    `DTSTART;TZID=UTC:${startText}`,
-    `RRULE:${[...orderedParts].join(';')}`,
-  ]);
+  const { rrule } = parseSingleEvent([`DTSTART;TZID=UTC:${startText}`, `RRULE:${rewriteRule(parts, start)}`]);
   return (rrule?.between(new Date(from), new Date(`${lastTime}Z`), true) ?? []).map((occurrence) => {
     const isoString = occurrence.toISOString();
     return { ...start, date: isoString.slice(0, 10), time: start.time && isoString.slice(11, 19) };

@@ -58,11 +58,14 @@ export function expandSeries(
     occurrences.set(isRepeating ? key : '', occurrence);
   }
 
+  const masterDetails = readEventDetails(master);
   if (!master['RECURRENCE-ID']) {
-    const details = readEventDetails(master);
     const ruleStarts = rules.flatMap((rule) => expandRule(rule, start, widenRange(range, duration)));
     for (const time of [start, ...ruleStarts, ...addedStarts])
-      setOccurrence(time, { ...details, values: { ...details.values, ...getEventTimes(time, duration) } });
+      setOccurrence(time, {
+        ...masterDetails,
+        values: { ...masterDetails.values, ...getEventTimes(time, duration) },
+      });
   }
   // With no times of its own, an excluded date affects only an event that was imported before.
   for (const time of readTimes(master, 'EXDATE'))
@@ -70,6 +73,7 @@ export function expandSeries(
   for (const override of overrides) {
     // Outlook omits the properties that an override does not change.
     const details = readEventDetails({ ...master, ...override });
+    details.withdrawalReason ??= masterDetails.withdrawalReason;
     for (const time of readTimes(override, 'RECURRENCE-ID')) {
       const schedule = override.DTSTART ? readSchedule(override, resolveZone) : { start: time, duration };
       const times = getEventTimes(

@@ -1,5 +1,6 @@
 import { quoteText, RowError } from '@fingerpost/domain/imports/candidate';
 import { combineDateAndTime, START_OF_DAY, type TimeOfDay } from '@fingerpost/domain/imports/time-text';
+import { LIMITS } from '@fingerpost/domain/limits';
 import type { CalendarDate, Timestamp } from '@fingerpost/domain/records/common';
 import type { ImportRecord } from '@fingerpost/domain/records/imports';
 import {
@@ -9,6 +10,7 @@ import {
   isCalendarDate,
   MINUTE_MS,
 } from '@fingerpost/domain/time/calendar';
+import { createOccurrenceLimitError } from '../file-errors';
 import { type CalendarEvent, type CalendarProperty, getProperties, getText } from './properties';
 import type { TimeZoneResolver } from './time-zones';
 
@@ -40,11 +42,9 @@ export function parseTimes(properties: CalendarProperty[], resolveZone: TimeZone
   return properties.flatMap(({ value, parameters }) => {
     // A colon inside a TZID moves the rest of that TZID into the value.
     const parts = [parameters.TZID ?? '', ...value.split(':')];
-    const times = parts.pop() ?? '';
-    return times
-      .split(',')
-      .filter(Boolean)
-      .map((text) => parseZonedTime(text.trim(), parts.join(':'), resolveZone));
+    const times = (parts.pop() ?? '').split(',').filter(Boolean);
+    if (Math.max(times.length, properties.length) > LIMITS.importRows) throw createOccurrenceLimitError();
+    return times.map((text) => parseZonedTime(text.trim(), parts.join(':'), resolveZone));
   });
 }
 

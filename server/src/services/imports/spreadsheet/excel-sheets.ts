@@ -19,12 +19,11 @@ function hasDateAndTime(cell: unknown): boolean {
 }
 
 function convertRows(grid: unknown[][]): SheetRow[] {
-  const isTimedColumn = grid[0]?.map((_, index) => grid.some((row) => hasDateAndTime(row[index]))) ?? [];
   return grid.flatMap((row, rowIndex) => {
     const cells = row.map((cell, index) => {
       if (!(cell instanceof Date)) return unescapeCsvText(String(cell ?? ''));
-      // Excel stores a bare date as its midnight. It is a time only where its row and column have times.
-      const isTime = isTimedColumn[index] && row.some(hasDateAndTime);
+      // Excel stores a bare date as its midnight. It is a time only beside a date that has one.
+      const isTime = [row[index - 1], row[index + 1]].some(hasDateAndTime);
       return isTime ? formatDateCell(cell) : formatDateCell(cell).replace(MIDNIGHT, '');
     });
     return cells.some(Boolean) ? [{ rowNumber: rowIndex + 1, cells }] : [];

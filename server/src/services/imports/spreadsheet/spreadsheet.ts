@@ -47,6 +47,14 @@ function findTable(listName: ImportListName, sheets: Sheet[]) {
   return { sheet, headingRow, dataRows };
 }
 
+/** Flags a row with one value in a table whose rows mostly have several. */
+function flagCaptionRows(rows: SheetRow[]): SheetRow[] {
+  const hasOneValue = ({ cells }: SheetRow) => cells.filter(Boolean).length === 1;
+  if (rows.filter(hasOneValue).length * 2 > rows.length) return rows;
+  const problems = ['This row has only one value, so it looks like a subheading or a footnote.'];
+  return rows.map((row) => (hasOneValue(row) ? { ...row, problems } : row));
+}
+
 function getDateCells(columns: ImportColumn[], rows: SheetRow[]): string[] {
   return columns.flatMap(({ field }, index) =>
     field === 'starts_at' || field === 'ends_at' ? rows.map(({ cells }) => cells[index] ?? '') : [],
@@ -76,7 +84,7 @@ export function readSpreadsheet(
   const dateOrder = options.date_order ?? detectedOrder.dateOrder;
 
   return {
-    candidates: dataRows.map(
+    candidates: flagCaptionRows(dataRows).map(
       createRowReader(listName, columns, options.values ?? {}, { timeZone, dateOrder }),
     ),
     spreadsheet: {
