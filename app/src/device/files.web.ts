@@ -15,5 +15,6 @@ export async function saveFile({ bytes, contentType, fileName }: DownloadedFile)
 
 export async function pickFile(extensions: string[]): Promise<PickedFile | null> {
   const file = (await getDocumentAsync({ type: extensions, base64: false })).assets?.[0]?.file;
-  return file ? { name: file.name, content: file } : null;
+  // A copy, since Chromium refuses to upload a file that was saved again after it was picked.
+  return file ? { name: file.name, content: new Blob([await file.arrayBuffer()]) } : null;
 }

@@ -1,1 +1,1 @@
-export {};
+export { StaffImportScreen } from './StaffImportScreen';

@@ -1,0 +1,88 @@
+import { getListFields } from '@fingerpost/domain/lists/descriptions';
+import type { ImportListName, SpreadsheetLayout } from '@fingerpost/domain/records/imports';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MIN_TARGET_SIZE, spacing } from '@/styles';
+import { Badge } from '../../base/Badge';
+import { Card, Divider } from '../../base/Card';
+import { Icon } from '../../base/Icon';
+import { Row, Stack } from '../../base/Layout';
+import { Text } from '../../base/Text';
+import { Touchable } from '../../base/Touchable';
+import { OptionDialog, type SelectOption } from '../../form/OptionDialog';
+
+interface ColumnMatchCardProps {
+  listName: ImportListName;
+  layout: SpreadsheetLayout;
+  fieldKeys: (string | null)[];
+  onChange(fieldKeys: (string | null)[]): void;
+}
+
+function getFieldOptions(listName: ImportListName): SelectOption<string | null>[] {
+  return [
+    { value: null, label: 'Left out' },
+    ...getListFields(listName).map(([key, { label }]) => ({ value: key, label })),
+    { value: 'id', label: 'ID', description: 'Only from a file that was exported here.' },
+  ];
+}
+
+export function ColumnMatchCard({ listName, layout, fieldKeys, onChange }: ColumnMatchCardProps) {
+  const [editedIndex, setEditedIndex] = useState<number | null>(null);
+  const fieldOptions = getFieldOptions(listName);
+  const getHeading = (index: number) => layout.columns[index]?.heading || `Column ${index + 1}`;
+
+  return (
+    <Card title="Columns" gap="sm">
+      <Text variant="caption">
+        From the headings in row {layout.heading_row_number}. Choose one to change what it fills.
+      </Text>
+      <View>
+        {layout.columns.map(({ heading, example }, index) => {
+          if (!heading && !example) return null;
+          const fieldKey = fieldKeys[index] ?? null;
+          const fieldLabel = fieldOptions.find(({ value }) => value === fieldKey)?.label ?? '';
+          return (
+            <View key={index}>
+              <Divider />
+              <Touchable
+                aria-label={`${getHeading(index)}: ${fieldLabel}`}
+                onPress={() => setEditedIndex(index)}
+              >
+                <Row wrap style={styles.row}>
+                  <Stack gap="none" style={styles.heading}>
+                    <Text variant="label">{getHeading(index)}</Text>
+                    <Text variant="caption" numberOfLines={1}>
+                      {example || 'No values'}
+                    </Text>
+                  </Stack>
+                  <Badge
+                    label={fieldLabel}
+                    icon={fieldKey ? 'arrow-right' : 'minus'}
+                    tone={fieldKey ? 'success' : 'neutral'}
+                  />
+                  <Icon name="chevron-down" />
+                </Row>
+              </Touchable>
+            </View>
+          );
+        })}
+      </View>
+      {editedIndex !== null && (
+        <OptionDialog
+          title={`What does “${getHeading(editedIndex)}” fill?`}
+          options={fieldOptions}
+          value={fieldKeys[editedIndex]}
+          onSelect={(newKey) =>
+            onChange(fieldKeys.map((key, index) => (index === editedIndex ? newKey : key)))
+          }
+          onClose={() => setEditedIndex(null)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TARGET_SIZE, paddingVertical: spacing.xs + 2 },
+  heading: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+});
