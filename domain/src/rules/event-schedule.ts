@@ -74,6 +74,7 @@ export function formatEventTimes(event: EventTimes, timeZone: string): string {
   const endTime = formatTime(event.ends_at, timeZone);
   if (firstDate === lastDate) return event.all_day ? 'All day' : `${startTime} – ${endTime}`;
   const firstDay = formatDate(firstDate, 'medium');
-  const lastDay = formatDate(lastDate, 'medium');
-  return event.all_day ? `${firstDay} – ${lastDay}` : `${firstDay}, ${startTime} – ${lastDay}, ${endTime}`;
+  if (event.all_day) return `${firstDay} – ${formatDate(lastDate, 'medium')}`;
+  const endDay = formatDate(toCalendarDate(event.ends_at, timeZone), 'medium');
+  return `${firstDay}, ${startTime} – ${endDay}, ${endTime}`;
 }
