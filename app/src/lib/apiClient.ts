@@ -59,7 +59,8 @@ async function readFile(response: Response): Promise<DownloadedFile> {
   return {
     bytes: new Uint8Array(await response.arrayBuffer()),
     contentType: response.headers.get('Content-Type') ?? '',
-    fileName: /filename="(.+?)"/.exec(response.headers.get('Content-Disposition') ?? '')?.[1] ?? 'download',
+    fileName:
+      /filename="?([^";]+)/.exec(response.headers.get('Content-Disposition') ?? '')?.[1] ?? 'download',
   };
 }
 

@@ -1,25 +1,10 @@
 import { buildRoutePath, type ReplyOf, type Route } from '@fingerpost/domain/routes/route';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
 import { QueryClient, queryOptions } from '@tanstack/react-query';
 import type { ApiClient, CallInput } from './apiClient';
+import { createPersister } from './queryPersister';
 import { PRIVATE_KEY_PREFIX } from './storage';
 
 export const PRIVATE_QUERIES = { queryKey: ['private'] };
-
-function createPersister(prefix: string) {
-  return experimental_createQueryPersister({
-    prefix,
-    maxAge: Infinity,
-    refetchOnRestore: 'always',
-    storage: {
-      getItem: (key) => AsyncStorage.getItem(key),
-      removeItem: (key) => AsyncStorage.removeItem(key),
-      // When storage is full, no offline copy is better than an outdated one.
-      setItem: (key, value) => AsyncStorage.setItem(key, value).catch(() => AsyncStorage.removeItem(key)),
-    },
-  }).persisterFn;
-}
 
 // Staff replies hold residents' details, so they are never written to the device.
 const PERSISTERS: Partial<Record<Route['access'], ReturnType<typeof createPersister>>> = {

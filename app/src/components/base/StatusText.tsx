@@ -5,7 +5,7 @@ import { Text } from './Text';
 export function StatusText({ text }: { text: string }) {
   useAnnouncement(text);
   return (
-    <Text variant="caption" aria-live="polite">
+    <Text variant="caption" aria-live="polite" testID="status-text">
       {text}
     </Text>
   );

@@ -1,0 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
+
+/** Returns a persister that answers a query's first fetch from storage, then refreshes it. */
+export function createPersister(keyPrefix: string) {
+  const { persisterFn } = experimental_createQueryPersister({
+    prefix: keyPrefix,
+    maxAge: Infinity,
+    // The library's own refetch is an unhandled rejection while offline.
+    refetchOnRestore: false,
+    storage: {
+      getItem: (key) => AsyncStorage.getItem(key),
+      removeItem: (key) => AsyncStorage.removeItem(key),
+      // When storage is full, no offline copy is better than an outdated one.
+      setItem: (key, value) => AsyncStorage.setItem(key, value).catch(() => AsyncStorage.removeItem(key)),
+    },
+  });
+
+  const restoreOrFetch: typeof persisterFn = async (fetchData, context, query) => {
+    const { client, queryKey } = context;
+    let wasRestored = true;
+
+    async function fetchForStorage() {
+      wasRestored = false;
+      const fetchedData = await fetchData(context);
+      // A reply that arrives after sign-out must not write that person's data back to the device.
+      if (client.getQueryCache().get(query.queryHash) !== query) throw new Error('The query was removed.');
+      return fetchedData;
+    }
+
+    const data = await persisterFn(fetchForStorage, context, query);
+    if (wasRestored) setTimeout(() => void client.refetchQueries({ queryKey, exact: true }));
+    return data;
+  };
+  return restoreOrFetch;
+}
