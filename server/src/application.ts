@@ -1,9 +1,8 @@
 import type { RequestListener } from 'node:http';
 import { API_PREFIX } from '@fingerpost/domain/routes/route';
 import express from 'express';
-import type { Runner } from 'graphile-worker';
 import { openDatabase } from './db/database';
-import { startJobRunner } from './jobs/runner';
+import { startJobs } from './jobs/runner';
 import { createBindings } from './routes/bindings';
 import { createErrorHandler } from './routes/http/error-handler';
 import { createRequestLogger } from './routes/http/request-logger';
@@ -51,15 +50,15 @@ export async function startApplication({
   if (webDirectory) app.use(createWebRouter(settings, publicCache, webDirectory));
   app.use(createErrorHandler(logger));
 
-  let jobRunner: Runner | undefined;
+  let stopJobs: (() => Promise<void>) | undefined;
   return {
     context,
     handleRequest: app,
     async startJobs() {
-      jobRunner = await startJobRunner(context);
+      stopJobs = await startJobs(context);
     },
     async stop() {
-      await jobRunner?.stop();
+      await stopJobs?.();
       await publicCache.stop();
       await database.close();
     },

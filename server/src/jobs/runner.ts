@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { parseCronItems, run, type Runner, type RunnerOptions } from 'graphile-worker';
 import { createQueueLogger } from '../db/queue-logger';
 import type { ServiceContext } from '../services/context';
@@ -7,6 +8,8 @@ import { PARKING_JOBS } from './parking-jobs';
 import { QUEUED_JOBS } from './queued-jobs';
 import { RETENTION_JOBS } from './retention-jobs';
 import type { ScheduledJob } from './scheduled-job';
+
+const RESTART_DELAY_MS = 5_000;
 
 const SCHEDULED_JOBS: ScheduledJob[] = [
   { name: 'maintain_job_queue', schedule: '* * * * *', runsAtStart: true, run: maintainJobQueue },
@@ -30,11 +33,13 @@ export function buildRunnerOptions(context: ServiceContext) {
   } satisfies RunnerOptions;
 }
 
-export async function startJobRunner(context: ServiceContext): Promise<Runner> {
+async function startRunner(context: ServiceContext): Promise<Runner> {
   const runner = await run({
     ...buildRunnerOptions(context),
     concurrency: 6,
     maxPoolSize: 6,
+    // Only batched releases are retried; an unbatched one that loses its connection is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     parsedCronItems: parseCronItems(
       SCHEDULED_JOBS.map(({ name, schedule }) => ({
         task: name,
@@ -52,4 +57,30 @@ export async function startJobRunner(context: ServiceContext): Promise<Runner> {
 /** The key coalesces missed ticks, and the priority puts them ahead of a backlog of messages. */
 function getScheduleOptions(jobName: string) {
   return { jobKey: jobName, maxAttempts: 1, priority: -1 };
+}
+
+/** Runs jobs until the returned function is called. A runner exits after a long database outage, so it is replaced. */
+export async function startJobs(context: ServiceContext): Promise<() => Promise<void>> {
+  let runner = await startRunner(context);
+  let isStopping = false;
+
+  async function superviseRunner(): Promise<void> {
+    while (!isStopping) {
+      try {
+        await Promise.allSettled([runner.promise]);
+        if (!isStopping) runner = await startRunner(context);
+      } catch (error) {
+        context.logger.warn({ err: error }, 'Job runner could not restart');
+        await sleep(RESTART_DELAY_MS);
+      }
+    }
+    // Stops a runner whose restart overlapped the shutdown. `stop` rejects if it has already stopped.
+    await Promise.allSettled([runner.stop()]);
+  }
+
+  const supervision = superviseRunner();
+  return async () => {
+    isStopping = true;
+    await Promise.allSettled([runner.stop(), supervision]);
+  };
 }

@@ -53,7 +53,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     }
     const { status, ...reply } = describeError(error);
     if (!(error instanceof ServiceError))
-      logger[status < 500 ? 'info' : 'error']({ err: error }, 'Request failed');
+      logger[status === 500 ? 'error' : 'warn']({ err: error }, 'Request failed');
     else if (error.details.retryAfterSeconds)
       response.set('Retry-After', String(error.details.retryAfterSeconds));
     response.status(status).set('Cache-Control', 'no-store').json(reply);
