@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { findChangedGroups, getFieldGroups, mergeEdits } from '../src/lists/record-changes';
 import { buildDuplicateValues, buildFormSchema, buildInitialValues } from '../src/lists/record-form';
 import { createRecordSearch } from '../src/lists/record-search';
+import { findAddressNeighbors } from '../src/rules/address-neighbors';
 import { getHiddenReason, sortEndedLast } from '../src/rules/hidden-reason';
 import { selectVisibleRecords } from '../src/rules/visibility';
 import { validateInput } from '../src/schemas/validate';
@@ -141,6 +142,14 @@ describe('forms', () => {
     },
   );
 
+  test('untouched required text asks to be filled in', () => {
+    const schema = buildFormSchema('notices', getFieldGroups('notices'));
+
+    expect(validateInput(schema, buildInitialValues('notices', TIME)).errors).toEqual({
+      title: 'Fill this in.',
+    });
+  });
+
   test('a cross-field error is reported on its field', () => {
     const values = { ...buildInitialValues('events', TIME), title: 'Fair', ends_at: buildTimestamp(0) };
 
@@ -158,4 +167,21 @@ describe('forms', () => {
 
     expect(buildDuplicateValues(event, TIME).starts_at).toBe('2027-03-12T22:00:00.000Z');
   });
+});
+
+test('the neighbors of an unpinned business are the nearest numbers in its street', () => {
+  const unpinned = { ...BUSINESS, address: '70 Wattle St', lat: null, lng: null };
+  const addresses = [
+    '100 Wattle Street',
+    '9 Wattle Street',
+    '69 Ferry Road',
+    '58 Wattle Street',
+    '2/72 wattle st',
+  ];
+  const businesses = [unpinned, ...addresses.map((address) => ({ ...BUSINESS, address }))];
+
+  expect(findAddressNeighbors(unpinned, businesses).map(({ address }) => address)).toEqual([
+    '58 Wattle Street',
+    '2/72 wattle st',
+  ]);
 });

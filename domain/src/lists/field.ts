@@ -28,6 +28,8 @@ export type FieldKind =
   | 'weeklyHours'
   | 'business';
 
+export const TEXT_KINDS: FieldKind[] = ['text', 'longText', 'category', 'phone', 'email', 'website'];
+
 export interface Field<Value = unknown> {
   label: string;
   kind: FieldKind;

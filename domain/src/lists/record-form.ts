@@ -3,6 +3,7 @@ import { getFirstRepeatDate } from '../rules/event-series';
 import { moveRangeToDate } from '../rules/time-range';
 import { addDays, getToday, toClockTime, toTimestamp, type VillageTime } from '../time/calendar';
 import { getListFields, LIST_DESCRIPTIONS } from './descriptions';
+import { TEXT_KINDS } from './field';
 import type { ListName, ListRecords, ListValues } from './names';
 import type { FieldGroup, FieldValues } from './record-changes';
 
@@ -36,7 +37,10 @@ export function buildInitialValues(listName: ListName, time: VillageTime): Field
     offers: { valid_from: today, valid_to: addDays(today, 28) },
     notices: { starts_at: buildTimestamp(0, currentTime), ends_at: buildTimestamp(7, '17:00') },
   };
-  const defaults = getListFields(listName).map(([key, { defaultValue = null }]) => [key, defaultValue]);
+  const defaults = getListFields(listName).map(([key, { kind, defaultValue = null }]) => [
+    key,
+    TEXT_KINDS.includes(kind) ? '' : defaultValue,
+  ]);
   return { ...Object.fromEntries(defaults), ...suggestions[listName] };
 }
 

@@ -10,6 +10,7 @@ export type HiddenReason =
 export interface ListingContext {
   now: Timestamp;
   today: CalendarDate;
+  timeZone: string;
   /** Only offers need it. */
   businessesById: ReadonlyMap<string, Business>;
 }

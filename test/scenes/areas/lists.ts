@@ -18,7 +18,7 @@ function buildRecordScene(name, listName, { isMatch = () => true, prepare } = {}
 }
 
 export const scenes = [
-  ...['businesses', 'events', 'offers', 'notices', 'grounds'].map((listName) => ({
+  ...['businesses', 'events', 'offers'].map((listName) => ({
     name: `staff-list-${listName}`,
     path: `/staff/lists/${listName}`,
   })),

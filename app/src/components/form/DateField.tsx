@@ -1,5 +1,8 @@
 import type { CalendarDate } from '@fingerpost/domain/records/common';
+import { IconButton } from '../base/Button';
+import { Row, Stack } from '../base/Layout';
 import { DateTimeInput } from './DateTimeInput';
+import { describeDate } from './describeDate';
 import { Field, type FieldProps } from './Field';
 
 interface DateFieldProps extends FieldProps {
@@ -11,15 +14,22 @@ interface DateFieldProps extends FieldProps {
 
 export function DateField({ value, onChange, minDate, ...fieldProps }: DateFieldProps) {
   return (
-    <Field {...fieldProps}>
-      <DateTimeInput
-        mode="date"
-        label={fieldProps.label}
-        value={value}
-        onChange={onChange}
-        minDate={minDate}
-        isInvalid={Boolean(fieldProps.error)}
-      />
+    <Field {...fieldProps} hint={fieldProps.hint ?? describeDate(value)}>
+      <Row>
+        <Stack fill>
+          <DateTimeInput
+            mode="date"
+            label={fieldProps.label}
+            value={value}
+            onChange={onChange}
+            minDate={minDate}
+            isInvalid={Boolean(fieldProps.error)}
+          />
+        </Stack>
+        {fieldProps.isOptional && !!value && (
+          <IconButton label={`Clear ${fieldProps.label}`} icon="close" onPress={() => onChange(null)} />
+        )}
+      </Row>
     </Field>
   );
 }

@@ -8,6 +8,7 @@ import { useVillage } from '@/hooks/useVillage';
 import { IconButton } from '../base/Button';
 import { Row } from '../base/Layout';
 import { DateTimeInput } from './DateTimeInput';
+import { describeDate } from './describeDate';
 import { Field, type FieldProps } from './Field';
 
 /** Fails `timestampSchema`, so that an optional field with only one part is not saved as empty. */
@@ -50,7 +51,7 @@ export function DateTimeField({ value, onChange, minDate, ...fieldProps }: DateT
   }
 
   return (
-    <Field {...fieldProps}>
+    <Field {...fieldProps} hint={fieldProps.hint ?? describeDate(parts.date)}>
       <Row wrap>
         {(['date', 'time'] as const).map((mode) => (
           <View key={mode} style={styles[mode]}>

@@ -19,7 +19,7 @@ const MODES = {
     placeholder: 'Choose a date',
     toDate: (date: string) => new Date(`${date}T12:00Z`),
     fromDate: toCalendarDate,
-    formatValue: (date: string) => `${formatDate(date, 'medium')} ${date.slice(0, 4)}`,
+    formatValue: (date: string) => formatDate(date, 'shortWithYear'),
   },
   time: {
     icon: 'clock-outline',
@@ -36,7 +36,8 @@ export function DateTimeInput({ mode, label, value, onChange, minDate, isInvalid
   const { colors, isDark } = useTheme();
   const today = getToday(useVillageTime());
   const { icon, placeholder, toDate, fromDate, formatValue } = MODES[mode];
-  const initialValue = value || (mode === 'time' ? '09:00' : minDate && minDate > today ? minDate : today);
+  const defaultDate = minDate && minDate > today ? minDate : today;
+  const initialValue = value || (mode === 'date' ? defaultDate : '09:00');
   const boxStyle = [styles.box, styles.row, isInvalid && styles.invalid];
   const pickerProps = {
     mode,

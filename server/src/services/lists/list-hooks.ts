@@ -1,7 +1,7 @@
 import type { Transaction } from '../../db/executor';
 import type { ServiceContext } from '../context';
 
-/** The behaviour that one list adds to the generic staff edits. A hook throws to reject the edit. */
+/** The behavior that one list adds to the generic staff edits. A hook throws to reject the edit. */
 export interface ListHooks<Item> {
   /** Returns the values to store. `previous` is the locked record, or null for a create. */
   beforeSave?(

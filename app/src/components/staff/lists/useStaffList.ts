@@ -16,7 +16,7 @@ export function useStaffList<Name extends ListName>(
 }
 
 /** Returns what is needed to describe a list's records and to explain why one is hidden. */
-export function useListingContext(listName: ListName): ListingContext & { timeZone: string } {
+export function useListingContext(listName: ListName): ListingContext {
   const time = useVillageTime();
   const businesses = useStaffList('businesses', listName === 'offers').data;
   const businessesById = useMemo(

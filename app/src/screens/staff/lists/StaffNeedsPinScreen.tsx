@@ -1,13 +1,12 @@
 import { formatCount } from '@fingerpost/domain/text';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button } from '@/components/base/Button';
-import { Callout } from '@/components/base/Callout';
 import { EmptyState } from '@/components/base/EmptyState';
 import { QueryView } from '@/components/base/QueryView';
 import { getColumnStyle, Screen } from '@/components/screen/Screen';
 import { SplitView } from '@/components/screen/SplitView';
 import { PendingPinList } from '@/components/staff/lists/pins/PendingPinList';
 import { PinWorkspace } from '@/components/staff/lists/pins/PinWorkspace';
+import { UndoPinBar } from '@/components/staff/lists/pins/UndoPinBar';
 import { usePinQueue } from '@/components/staff/lists/pins/usePinQueue';
 import { spacing, useBreakpoints } from '@/styles';
 
@@ -34,16 +33,6 @@ export function StaffNeedsPinScreen() {
           )
         }
       </QueryView>
-      {lastPinned && (
-        <Callout
-          role="status"
-          tone="success"
-          title={`Pinned ${lastPinned.name}`}
-          action={
-            <Button label="Undo" icon="undo" variant="secondary" size="small" onPress={queue.undoPin} />
-          }
-        />
-      )}
     </ScrollView>
   );
 
@@ -55,6 +44,7 @@ export function StaffNeedsPinScreen() {
       width="wide"
       queries={[query]}
       isScrollable={false}
+      footer={lastPinned && <UndoPinBar businessName={lastPinned.name} onUndo={queue.undoPin} />}
     >
       {hasSideList ? (
         <SplitView list={<PendingPinList queue={queue} />} detail={workspace} listWidth={360} />

@@ -1,5 +1,5 @@
 import { getListFields } from '@fingerpost/domain/lists/descriptions';
-import type { FieldKind } from '@fingerpost/domain/lists/field';
+import { TEXT_KINDS } from '@fingerpost/domain/lists/field';
 import {
   type FieldGroup,
   findChangedGroups,
@@ -10,8 +10,6 @@ import { Button } from '@/components/base/Button';
 import { Callout } from '@/components/base/Callout';
 import type { RecordEditor } from './useRecordEditor';
 
-const QUOTABLE_KINDS: FieldKind[] = ['text', 'longText', 'category', 'phone', 'email', 'website', 'integer'];
-
 /** Offers a colleague's value for a group that both people changed, until the form holds that value. */
 export function ConflictNote({ editor, group }: { editor: RecordEditor; group: FieldGroup }) {
   const { listName, form, contestedValues } = editor;
@@ -21,7 +19,7 @@ export function ConflictNote({ editor, group }: { editor: RecordEditor; group: F
 
   const [firstKey] = group.keys;
   const isQuotable = getListFields(listName).some(
-    ([key, { kind }]) => key === firstKey && QUOTABLE_KINDS.includes(kind),
+    ([key, { kind }]) => key === firstKey && (kind === 'integer' || TEXT_KINDS.includes(kind)),
   );
   const theirText = String(theirValues[firstKey] ?? '');
 

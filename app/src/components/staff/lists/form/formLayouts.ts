@@ -21,8 +21,8 @@ const FORM_LAYOUTS: { [Name in ListName]: FormSection<keyof ListValues<Name>>[][
     [['Contact', ['phone', 'email', 'hours']]],
   ],
   events: [
-    [['What and when', ['title', 'venue', 'starts_at', 'published']]],
-    [['About', ['description', 'image_url']]],
+    [['About', ['title', 'venue', 'description', 'image_url']]],
+    [['When', ['starts_at', 'published']]],
   ],
   offers: [
     [['Offer', ['business_id', 'title', 'terms']]],

@@ -11,6 +11,7 @@ import { buildFormSchema } from '@fingerpost/domain/lists/record-form';
 import { getStaffListRoutes } from '@fingerpost/domain/routes/staff-lists';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useAppServices } from '@/hooks/useAppServices';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
@@ -36,11 +37,13 @@ export function useRecordEditor(listName: ListName, openedRecord: ListRecord | n
   const [record, setRecord] = useState(openedRecord);
   const [id] = useState(() => openedRecord?.id ?? randomUUID());
   const [contestedValues, setContestedValues] = useState<FieldValues>({});
-  const { form, createSubmitHandler } = useSchemaForm(
-    buildFormSchema(listName, groups),
-    selectGroupValues(groups, initialValues),
-  );
-  const { leaveWithoutAsking } = useUnsavedChangesGuard(form.formState.isDirty);
+  const [defaultValues] = useState(() => selectGroupValues(groups, initialValues));
+  const { form, createSubmitHandler } = useSchemaForm(buildFormSchema(listName, groups), defaultValues);
+  const isDirty = useWatch({
+    control: form.control,
+    compute: (values) => findChangedGroups(listName, record ?? defaultValues, values).length > 0,
+  });
+  const { leaveWithoutAsking } = useUnsavedChangesGuard(isDirty);
 
   /** Bases the form on the stored record, keeping what was typed, and returns the message to show. */
   async function rebaseForm(base: ListRecord): Promise<string> {

@@ -48,4 +48,4 @@ export function PeriodInputs({ label, period, onChange, action, hasErrors }: Per
   );
 }
 
-const styles = StyleSheet.create({ time: { flexGrow: 1, flexBasis: 130 } });
+const styles = StyleSheet.create({ time: { flexGrow: 1, flexBasis: 122 } });

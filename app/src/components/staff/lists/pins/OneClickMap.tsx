@@ -1,7 +1,6 @@
 import type { Coordinates } from '@fingerpost/domain/records/common';
 import type { Business, PublicBusiness } from '@fingerpost/domain/records/guide';
-import { groupByStreet } from '@fingerpost/domain/rules/street-address';
-import { isBusinessVisible } from '@fingerpost/domain/rules/visibility';
+import { findAddressNeighbors } from '@fingerpost/domain/rules/address-neighbors';
 import { useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { type MapPin, VillageMap } from '@/components/map/VillageMap';
@@ -26,13 +25,13 @@ interface OneClickMapProps {
   onPlace(position: Coordinates): void;
 }
 
-/** Frames the pinned businesses in the same street, labeled with their street numbers. */
+/** Frames the business's neighbors, labeled with their street numbers. */
 export function OneClickMap({ business, businesses, onPlace }: OneClickMapProps) {
   const lastPressMs = useRef(0);
-  const pins = useMemo(() => {
-    const street = groupByStreet(businesses).find((group) => group.bookings.includes(business));
-    return (street?.bookings ?? []).filter(isBusinessVisible).map(toNeighborPin);
-  }, [businesses, business]);
+  const pins = useMemo(
+    () => findAddressNeighbors(business, businesses).map(toNeighborPin),
+    [business, businesses],
+  );
 
   function handlePress({ lat, lng }: Coordinates): void {
     if (Date.now() - lastPressMs.current < DOUBLE_CLICK_MS) return;

@@ -8,6 +8,7 @@ import { IconText } from '@/components/base/IconText';
 import { Row, Stack } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
 import { isMapAvailable } from '@/device/mapAvailability';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { OneClickMap } from './OneClickMap';
 import { StaffPinPicker } from './StaffPinPicker';
 import type { PinQueue } from './usePinQueue';
@@ -29,6 +30,7 @@ function PinPickerCard({ queue }: { queue: PinQueue }) {
 
 export function PinWorkspace({ queue, business }: { queue: PinQueue; business: Business }) {
   const [isOneClick, setIsOneClick] = useState(isMapAvailable);
+  useAnnouncement(`${business.name}, ${business.address}`);
   return (
     <>
       <Card>

@@ -1,29 +1,34 @@
 import type { ListName } from '@fingerpost/domain/lists/names';
+import type { ListingContext } from '@fingerpost/domain/rules/hidden-reason';
+import { formatCount } from '@fingerpost/domain/text';
 import { FlatList, StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/base/EmptyState';
+import { Stack } from '@/components/base/Layout';
+import { StatusText } from '@/components/base/StatusText';
 import { Text } from '@/components/base/Text';
 import { getScrollProps } from '@/components/screen/Screen';
 import type { QueryState } from '@/hooks/useRouteQuery';
 import { spacing } from '@/styles';
 import { RecordRow } from './RecordRow';
 import { getRelatedTask, RelatedTaskCallout } from './RelatedTaskCallout';
-import type { SummaryContext } from './rowSummaries';
 import type { RecordFilter } from './useRecordFilter';
+import { VisibilityChips } from './VisibilityChips';
 
 interface RecordListProps {
   listName: ListName;
   query: QueryState<unknown>;
   recordFilter: RecordFilter;
-  context: SummaryContext;
+  context: ListingContext;
 }
 
-export function RecordList({ listName, query, recordFilter: { groups, matches }, context }: RecordListProps) {
+export function RecordList({ listName, query, recordFilter, context }: RecordListProps) {
+  const { groups, matches } = recordFilter;
   const relatedTask = getRelatedTask(listName, groups.needsPin?.length ?? 0);
   return (
     <FlatList
       {...getScrollProps([query], 'wide')}
       data={matches}
-      windowSize={7}
+      windowSize={5}
       renderItem={({ item, index }) => (
         <>
           {index > 0 && item === groups.ended?.[0] && (
@@ -34,7 +39,16 @@ export function RecordList({ listName, query, recordFilter: { groups, matches },
           <RecordRow listName={listName} record={item} context={context} />
         </>
       )}
-      ListHeaderComponent={relatedTask && <RelatedTaskCallout task={relatedTask} />}
+      ListHeaderComponent={
+        <Stack gap="sm">
+          <VisibilityChips recordFilter={recordFilter} />
+          {recordFilter.query !== '' ? (
+            <StatusText text={formatCount(matches.length, 'match', 'matches')} />
+          ) : (
+            relatedTask && <RelatedTaskCallout task={relatedTask} />
+          )}
+        </Stack>
+      }
       ListEmptyComponent={
         <EmptyState
           icon="magnify"

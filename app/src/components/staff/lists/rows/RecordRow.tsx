@@ -1,6 +1,6 @@
 import { getRecordTitle } from '@fingerpost/domain/lists/descriptions';
 import type { ListName } from '@fingerpost/domain/lists/names';
-import { getHiddenReason } from '@fingerpost/domain/rules/hidden-reason';
+import { getHiddenReason, type ListingContext } from '@fingerpost/domain/rules/hidden-reason';
 import { formatAge } from '@fingerpost/domain/time/format';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -15,12 +15,12 @@ import { useNavigate } from '@/hooks/useNavigate';
 import { spacing, useBreakpoints } from '@/styles';
 import { HIDDEN_REASONS, LIST_APPEARANCES } from '../listAppearance';
 import type { ListRecord } from '../useStaffList';
-import { buildRowSummary, type SummaryContext } from './rowSummaries';
+import { buildRowSummary } from './rowSummaries';
 
 interface RecordRowProps {
   listName: ListName;
   record: ListRecord;
-  context: SummaryContext;
+  context: ListingContext;
 }
 
 export const RecordRow = memo(function RecordRow({ listName, record, context }: RecordRowProps) {
@@ -73,7 +73,7 @@ export const RecordRow = memo(function RecordRow({ listName, record, context }: 
 });
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.sm + spacing.xs },
-  text: { gap: 2 },
+  row: { columnGap: spacing.sm + spacing.xs },
+  text: { rowGap: 2 },
   age: { minWidth: 130 },
 });

@@ -22,10 +22,8 @@ export interface RowSummary {
   tone?: Tone;
 }
 
-export type SummaryContext = ListingContext & { timeZone: string };
-
 const SUMMARY_BUILDERS: {
-  [Name in ListName]: (record: ListRecords[Name], context: SummaryContext) => RowSummary;
+  [Name in ListName]: (record: ListRecords[Name], context: ListingContext) => RowSummary;
 } = {
   businesses: ({ category, address, photo_url }) => ({
     ...getCategoryAppearance(category),
@@ -82,7 +80,7 @@ const SUMMARY_BUILDERS: {
 export function buildRowSummary<Name extends ListName>(
   listName: Name,
   record: ListRecords[Name],
-  context: SummaryContext,
+  context: ListingContext,
 ): RowSummary {
   return SUMMARY_BUILDERS[listName](record, context);
 }
