@@ -22,7 +22,7 @@ const LAYER_ZONES = [
 ];
 
 export default defineConfig([
-  globalIgnores(['**/dist', '**/.expo', '**/test-results', 'dev/public']),
+  globalIgnores(['**/dist', '**/dist-phones', '**/.expo', '**/test-results', 'dev/public']),
   expoConfig,
   {
     settings: {

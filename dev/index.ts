@@ -1,3 +1,4 @@
+import './app/randomUuidPolyfill';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from '@/App';

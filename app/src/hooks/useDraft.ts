@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useId } from 'react';
 import { PRIVATE_QUERIES } from '@/lib/queryCache';
 import { deleteStoredValue, PRIVATE_KEY_PREFIX, readStoredJson, writeStoredJson } from '@/lib/storage';
 import { showToast } from '@/lib/toasts';
@@ -14,8 +14,10 @@ interface StoredDraft<Values> {
 /** Stores a form's values on the device. `query.data` is the draft as it was on mount, or null. */
 export function useDraft<Values>(draftName: string) {
   const key = `${PRIVATE_KEY_PREFIX}draft:${draftName}`;
+  // A form that remounts at once must read storage again, not the copy from its earlier mount.
+  const mountId = useId();
   const query = useQuery({
-    queryKey: [...PRIVATE_QUERIES.queryKey, key],
+    queryKey: [...PRIVATE_QUERIES.queryKey, key, mountId],
     queryFn: async () => (await readStoredJson<StoredDraft<Values>>(key))?.values ?? null,
     staleTime: 'static',
     gcTime: 0,

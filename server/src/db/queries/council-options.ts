@@ -6,10 +6,9 @@ export async function findCouncilOptions(
   { manager }: Executor,
   { lock = false } = {},
 ): Promise<CouncilOptions> {
-  const { singleton, ...options } = await manager.findOneOrFail(councilOptionsEntity, {
-    where: { singleton: true },
-    lock: lock ? { mode: 'pessimistic_write' } : undefined,
-  });
+  const [{ singleton, ...options }] = await manager.query<[CouncilOptions & { singleton: true }]>(
+    `SELECT * FROM council_options ${lock ? 'FOR UPDATE' : ''}`,
+  );
   return options;
 }
 
