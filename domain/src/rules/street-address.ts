@@ -1,3 +1,4 @@
+import { groupItems } from '../imports/grouping';
 import { capitalizeText, normalizeText } from '../text';
 
 const STREET_TYPES_BY_ABBREVIATION = new Map(
@@ -75,13 +76,10 @@ export function groupByStreet<Booking extends { address: string }>(bookings: Boo
     })
     .sort((first, second) => Number(first.sortKey > second.sortKey) - Number(first.sortKey < second.sortKey));
 
-  const groups = new Map<string, { name: string; bookings: Booking[] }>();
-  for (const { booking, street } of sortedEntries) {
-    const group = groups.get(normalizeText(street)) ?? { name: street, bookings: [] };
-    group.bookings.push(booking);
-    groups.set(normalizeText(street), group);
-  }
-  return [...groups.values()];
+  return [...groupItems(sortedEntries, ({ street }) => normalizeText(street)).values()].map((entries) => ({
+    name: entries[0]?.street ?? '',
+    bookings: entries.map(({ booking }) => booking),
+  }));
 }
 
 /** An address is empty after account deletion or retention. */

@@ -8,6 +8,8 @@ import { ListRow } from '../../../base/ListRow';
 import { getScrollProps } from '../../../screen/Screen';
 import { LoadSummary } from '../dates/LoadSummary';
 
+const MAX_CHIP_COUNT = 8;
+
 interface DateFilterProps {
   loads: CollectionLoad[];
   selectedId: string | undefined;
@@ -35,12 +37,13 @@ export function DateFilterList({ loads, selectedId, onSelect }: DateFilterProps)
   );
 }
 
-/** The date filter below desk width. */
+/** The date filter below desk width. Later dates open from Collection dates. */
 export function DateFilterChips({ loads, selectedId, onSelect }: DateFilterProps) {
+  const shownLoads = loads.filter(({ id }, index) => index < MAX_CHIP_COUNT || id === selectedId);
   return (
     <ChipGroup role="radiogroup" label="Collection date" isScrollable>
       <Chip role="radio" label="All dates" isSelected={!selectedId} onPress={() => onSelect(undefined)} />
-      {loads.map(({ id, date, booked, slots }) => (
+      {shownLoads.map(({ id, date, booked, slots }) => (
         <Chip
           key={id}
           role="radio"
