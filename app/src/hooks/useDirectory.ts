@@ -1,6 +1,6 @@
 import { groupByCategory } from '@fingerpost/domain/rules/categories';
 import { isOpenAt } from '@fingerpost/domain/rules/opening-hours';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { buildSearchTerms } from '@/lib/search/searchTerms';
 import { useLocalTime } from './useLocalTime';
 import { useNearestFirst } from './useNearestFirst';
@@ -32,9 +32,7 @@ function intersectItems<Item>(items: Item[], otherItems: Item[]): Item[] {
 /** The Directory's filters, and the businesses that pass them, in display order. */
 export function useDirectory() {
   const [filters, setFilters] = useState(NO_FILTERS);
-  // Preparing the index only once the search field has focus keeps it from delaying the screen's opening.
-  const [isSearching, setIsSearching] = useState(false);
-  const { query, records: businesses, index } = useSearchableList('businesses', isSearching);
+  const { query, records: businesses, index } = useSearchableList('businesses');
   const { savedIds } = useSavedIds('businesses');
   const nearestFirst = useNearestFirst(businesses);
   const localTime = useLocalTime();
@@ -76,7 +74,10 @@ export function useDirectory() {
     localTime,
     updateFilters: (changes: Partial<DirectoryFilters>) =>
       setFilters((current) => ({ ...current, ...changes })),
+    selectCategory: useCallback(
+      (categoryName: string | null) => setFilters((current) => ({ ...current, categoryName })),
+      [],
+    ),
     clearFilters: () => setFilters(NO_FILTERS),
-    prepareSearch: () => setIsSearching(true),
   };
 }

@@ -6,11 +6,11 @@ import { usePublicList } from './usePublicList';
 
 const NO_RECORDS: never[] = [];
 
-/** Reads a public list with its search index, which is prepared in the background while `isSearching`. */
-export function useSearchableList<Name extends SearchableListName>(listName: Name, isSearching = true) {
+/** Reads a public list with its search index, which is prepared in the background. */
+export function useSearchableList<Name extends SearchableListName>(listName: Name) {
   const query = usePublicList(listName);
   const records: PublicRecords[Name][] = query.data ?? NO_RECORDS;
   const index = useMemo(() => createSearchIndex(records, SEARCH_FIELDS[listName]), [records, listName]);
-  useEffect(() => (isSearching ? index.prepareInBackground() : undefined), [index, isSearching]);
+  useEffect(() => index.prepareInBackground(), [index]);
   return { query, records, index };
 }

@@ -4,13 +4,15 @@ import { useState } from 'react';
 import { copyLink } from '@/device/clipboard';
 import { subscribeToCalendar } from '@/device/handoff';
 import { useVillage } from '@/hooks/useVillage';
-import { Button } from '../base/Button';
+import { useBreakpoints } from '@/styles';
+import { Button, IconButton } from '../base/Button';
 import { Dialog } from '../base/Dialog';
 import { Text } from '../base/Text';
 
 export function SubscribeButton() {
   const village = useVillage();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const OpenButton = useBreakpoints().isCompact ? IconButton : Button;
   const feedUrl = village.public_url + buildRoutePath(eventRoutes.getCalendarFeed);
 
   // The dialog would cover the action's toast.
@@ -21,7 +23,7 @@ export function SubscribeButton() {
 
   return (
     <>
-      <Button
+      <OpenButton
         label="Subscribe"
         icon="calendar-sync-outline"
         variant="tinted"

@@ -1,6 +1,5 @@
 import type { CategoryGroup } from '@fingerpost/domain/rules/categories';
-import { useState } from 'react';
-import { Button } from '../base/Button';
+import { memo, useState } from 'react';
 import { Chip, ChipGroup } from '../base/Chip';
 import { OptionDialog } from '../form/OptionDialog';
 
@@ -13,7 +12,11 @@ interface CategoryChipsProps {
 }
 
 /** A chip for each of the largest categories. An imported directory can have hundreds, so a dialog lists them all. */
-export function CategoryChips({ categories, selectedName, onSelect }: CategoryChipsProps) {
+export const CategoryChips = memo(function CategoryChips({
+  categories,
+  selectedName,
+  onSelect,
+}: CategoryChipsProps) {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   if (categories.length < 2) return null;
 
@@ -38,10 +41,10 @@ export function CategoryChips({ categories, selectedName, onSelect }: CategoryCh
           />
         ))}
         {categories.length > MAX_CHIP_COUNT && (
-          <Button
+          <Chip
+            role="button"
             label="More categories"
-            variant="quiet"
-            size="small"
+            isSelected={false}
             onPress={() => setIsDialogOpen(true)}
           />
         )}
@@ -57,4 +60,4 @@ export function CategoryChips({ categories, selectedName, onSelect }: CategoryCh
       )}
     </>
   );
-}
+});

@@ -1,24 +1,37 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { spacing } from '@/styles';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { moveFocusTo } from '@/device/focus';
+import { saveFocus } from '@/device/focusRestoration';
+import { radius, spacing } from '@/styles';
+
+interface DetailPaneProps {
+  label: string;
+  /** Set when the user opened the record, who would otherwise have to tab through the whole list to reach it. */
+  shouldTakeFocus: boolean;
+  children: ReactNode;
+}
 
 /** The scrolling `detail` of a `SplitView`. Key it by record, so that each opens at its top. */
-export function DetailPane({ label, children }: { label: string; children: ReactNode }) {
+export function DetailPane({ label, shouldTakeFocus, children }: DetailPaneProps) {
+  const regionRef = useRef<View>(null);
+  useEffect(() => {
+    if (!shouldTakeFocus || !regionRef.current) return;
+    const restoreFocus = saveFocus();
+    moveFocusTo(regionRef.current);
+    return restoreFocus;
+  }, [shouldTakeFocus]);
+
   return (
-    <ScrollView
-      role="region"
-      aria-label={label}
-      tabIndex={0}
-      style={styles.pane}
-      contentContainerStyle={styles.content}
-    >
-      {children}
+    <ScrollView style={styles.pane}>
+      <View ref={regionRef} role="region" aria-label={label} tabIndex={0} style={styles.region}>
+        {children}
+      </View>
     </ScrollView>
   );
 }
 
-// The margins undo the split view's padding, so that content scrolls to the list's edges and shadows are not clipped.
+// The split view's padding moves inside the scroll view, so that content scrolls to the same edges as the list.
 const styles = StyleSheet.create({
-  pane: { marginVertical: -spacing.md, marginRight: -spacing.md },
-  content: { paddingVertical: spacing.md, paddingRight: spacing.md },
+  pane: { margin: -spacing.md, marginLeft: -spacing.xs },
+  region: { padding: spacing.md, paddingLeft: spacing.xs, borderRadius: radius.card, outlineOffset: -2 },
 });

@@ -39,7 +39,7 @@ export function HeroCard({ pictureUrl, icon, tone, eyebrow, title, children }: H
 }
 
 const styles = StyleSheet.create({
-  picture: { width: '100%', aspectRatio: 2.2 },
+  picture: { height: 200 },
   placeholder: { height: 112 },
   body: { padding: spacing.md },
 });

@@ -1,9 +1,10 @@
 import { capitalizeText } from '@fingerpost/domain/text';
+import { useIsFetching } from '@tanstack/react-query';
 import { useNavigate } from '@/hooks/useNavigate';
 import type { QueryState } from '@/hooks/useRouteQuery';
 import { Button } from '../base/Button';
 import { EmptyState } from '../base/EmptyState';
-import { LoadError, QueryView } from '../base/QueryView';
+import { QueryView } from '../base/QueryView';
 import { Screen } from '../screen/Screen';
 
 const LISTS = {
@@ -21,23 +22,21 @@ interface MissingRecordProps {
 export function MissingRecord({ kind, query }: MissingRecordProps) {
   const { replaceWith } = useNavigate();
   const { screen, label } = LISTS[kind];
+  // A cached list may predate the record, so only a successful refresh shows that it is not listed.
+  const isListCurrent = useIsFetching() === 0 && query.error === null;
+
   return (
     <Screen title={capitalizeText(kind)} queries={[query]}>
-      <QueryView query={query}>
-        {() =>
-          // A cached list that could not be refreshed may predate the record.
-          query.error ? (
-            <LoadError error={query.error} onRetry={query.refetch} />
-          ) : (
-            <EmptyState
-              icon="sign-direction"
-              title={`This ${kind} is not listed`}
-              message="It may have ended or been removed since the link was shared."
-            >
-              <Button label={label} onPress={() => replaceWith(screen)} />
-            </EmptyState>
-          )
-        }
+      <QueryView query={isListCurrent ? query : { ...query, data: undefined }}>
+        {() => (
+          <EmptyState
+            icon="sign-direction"
+            title={`This ${kind} is not listed`}
+            message="It may have ended or been removed since the link was shared."
+          >
+            <Button label={label} onPress={() => replaceWith(screen)} />
+          </EmptyState>
+        )}
       </QueryView>
     </Screen>
   );

@@ -1,18 +1,14 @@
-import { formatCount } from '@fingerpost/domain/text';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
+import { useResultListProps } from '@/hooks/useResultListProps';
 import type { QueryState } from '@/hooks/useRouteQuery';
-import { useScrollReset } from '@/hooks/useScrollReset';
 import { buildSearchTerms } from '@/lib/search/searchTerms';
 import { spacing } from '@/styles';
-import { Callout } from '../base/Callout';
-import { EmptyState } from '../base/EmptyState';
-import { Stack } from '../base/Layout';
-import { Skeleton } from '../base/Skeleton';
-import { ResultCount } from '../guide/ResultCount';
 import { getScrollProps } from '../screen/Screen';
 import { LibrarySuggestion } from './LibrarySuggestion';
 import { SearchResultGroup } from './SearchResultGroup';
+import { SearchStatus } from './SearchStatus';
+import { SearchSuggestions } from './SearchSuggestions';
 import type { SearchSource } from './useSearchSources';
 
 const INITIAL_GROUP_SIZE = 3;
@@ -38,21 +34,17 @@ export function SearchResults({ searchText, sources, queries }: SearchResultsPro
     })
     .filter(({ matchCount }) => matchCount > 0)
     .sort((first, second) => first.bestRank - second.bestRank);
-  const listRef = useScrollReset<(typeof groups)[number]>(searchText);
+  const resultListProps = useResultListProps<(typeof groups)[number]>(searchText);
 
   const totalCount = groups.reduce((sum, { matchCount }) => sum + matchCount, 0);
-  const unloadedQueries = queries.filter(({ data }) => data === undefined);
-  const isLoading = unloadedQueries.some(({ error }) => !error);
+  const hasSearchText = searchText !== '';
 
   return (
     <FlatList
-      ref={listRef}
       {...getScrollProps(queries, 'narrow', spacing.md)}
+      {...resultListProps}
       initialNumToRender={2}
-      maxToRenderPerBatch={1}
-      windowSize={3}
       data={groups}
-      keyExtractor={(_group, index) => String(index)}
       renderItem={({ item: { title, sizeKey, results, matchCount } }) => (
         <SearchResultGroup
           title={title}
@@ -64,28 +56,9 @@ export function SearchResults({ searchText, sources, queries }: SearchResultsPro
         />
       )}
       ListHeaderComponent={
-        <Stack gap="sm">
-          {unloadedQueries.some(({ error }) => error) && (
-            <Callout
-              tone="warning"
-              message="Part of the guide could not be loaded, so some results may be missing."
-            />
-          )}
-          <ResultCount text={isLoading ? 'Searching…' : formatCount(totalCount, 'result')} />
-        </Stack>
+        hasSearchText ? <SearchStatus matchCount={totalCount} queries={queries} /> : <SearchSuggestions />
       }
-      ListEmptyComponent={
-        isLoading ? (
-          <Skeleton />
-        ) : (
-          <EmptyState
-            icon="magnify"
-            title="Nothing found in the guide"
-            message="Try fewer words, or other ones."
-          />
-        )
-      }
-      ListFooterComponent={<LibrarySuggestion searchText={searchText} />}
+      ListFooterComponent={hasSearchText ? <LibrarySuggestion searchText={searchText} /> : null}
     />
   );
 }

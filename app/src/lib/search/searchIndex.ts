@@ -2,8 +2,9 @@ import { createSpellChecker } from './spelling';
 import { splitWords, toSearchText } from './words';
 
 const PREPARATION_BATCH_SIZE = 200;
+const PREPARATION_INTERVAL_MS = 16;
 
-/** Ranks of one query word; a match's rank is their sum, and lower ranks are listed first. */
+/** The rank of one term. A match's rank is the sum over its terms, and lower ranks are listed first. */
 const RANKS = { titleStart: 0, title: 1, keywords: 2, details: 4, none: Infinity };
 
 export interface SearchFields<Item> {
@@ -13,80 +14,89 @@ export interface SearchFields<Item> {
 }
 
 export interface SearchTerm {
-  /** Substrings of a search text, any of which satisfies the term. */
-  patterns: string[];
+  pattern: RegExp;
   isTitleOnly: boolean;
 }
 
-export type SearchIndex<Item> = ReturnType<typeof createSearchIndex<Item>>;
+export interface SearchIndex<Item> {
+  /** Does a search's work ahead of time, in short tasks. Returns the function that cancels it. */
+  prepareInBackground(): () => void;
+  hasMatch(term: SearchTerm): boolean;
+  findCorrections(word: string): string[];
+  /** Returns the items that satisfy every term, best first. Equal ranks keep their original order. */
+  findMatches(terms: SearchTerm[]): { item: Item; rank: number }[];
+}
 
-/** Returns a function that normalizes one field of an item on first use. */
-function createTextReader<Item>(getText: (item: Item) => string = () => '') {
-  const searchTexts = new Map<Item, string>();
-  return function readText(item: Item): string {
-    let searchText = searchTexts.get(item);
-    if (searchText === undefined) {
-      searchText = toSearchText(getText(item));
-      searchTexts.set(item, searchText);
-    }
-    return searchText;
-  };
+/** An item with the search text of each field that has been read. */
+interface Entry<Item> {
+  item: Item;
+  title?: string;
+  keywords?: string;
+  details?: string;
 }
 
 /**
- * Creating an index does no work. A search scans normalized text, which is computed on first use:
- * at thousands of records, an inverted index would take too long to build before the first keystroke.
+ * A search scans text that is normalized on first use. With thousands of items, an inverted index
+ * would take too long to build before the first keystroke.
  */
-export function createSearchIndex<Item>(items: readonly Item[], fields: SearchFields<Item>) {
-  const readTitle = createTextReader(fields.getTitle);
-  const readKeywords = createTextReader(fields.getKeywords);
-  const readDetails = createTextReader(fields.getDetails);
+export function createSearchIndex<Item>(items: Item[], fields: SearchFields<Item>): SearchIndex<Item> {
+  const entries = items.map((item): Entry<Item> => ({ item }));
   const spellChecker = createSpellChecker();
-  let preparedCount = 0;
+  let normalizedCount = 0;
+  let vocabularyEntryCount = 0;
 
-  function prepareItems(itemCount: number): void {
-    const batch = items.slice(preparedCount, preparedCount + itemCount);
-    for (const item of batch)
-      splitWords(readTitle(item) + readKeywords(item) + readDetails(item)).forEach(spellChecker.addWord);
-    preparedCount += batch.length;
+  const readTitle = (entry: Entry<Item>) => (entry.title ??= toSearchText(fields.getTitle(entry.item)));
+  const readKeywords = (entry: Entry<Item>) =>
+    (entry.keywords ??= toSearchText(fields.getKeywords?.(entry.item)));
+  const readDetails = (entry: Entry<Item>) =>
+    (entry.details ??= toSearchText(fields.getDetails?.(entry.item)));
+  const readAllText = (entry: Entry<Item>) => readTitle(entry) + readKeywords(entry) + readDetails(entry);
+
+  function extendVocabulary(entryCount: number): void {
+    const batch = entries.slice(vocabularyEntryCount, vocabularyEntryCount + entryCount);
+    for (const entry of batch) splitWords(readAllText(entry)).forEach(spellChecker.addWord);
+    vocabularyEntryCount += batch.length;
   }
 
-  function getRank(item: Item, { patterns, isTitleOnly }: SearchTerm): number {
-    const containsTerm = (searchText: string) => patterns.some((pattern) => searchText.includes(pattern));
-    const title = readTitle(item);
-    if (containsTerm(title))
-      return patterns.some((pattern) => title.startsWith(pattern)) ? RANKS.titleStart : RANKS.title;
+  /** Every search needs the text but only a typo needs the vocabulary, so the text comes first. */
+  function prepareBatch(): void {
+    const batch = entries.slice(normalizedCount, normalizedCount + PREPARATION_BATCH_SIZE);
+    batch.forEach(readAllText);
+    normalizedCount += batch.length;
+    if (batch.length === 0) extendVocabulary(PREPARATION_BATCH_SIZE);
+  }
+
+  function getRank(entry: Entry<Item>, { pattern, isTitleOnly }: SearchTerm): number {
+    const titleOffset = readTitle(entry).search(pattern);
+    if (titleOffset >= 0) return titleOffset === 0 ? RANKS.titleStart : RANKS.title;
     if (isTitleOnly) return RANKS.none;
-    if (containsTerm(readKeywords(item))) return RANKS.keywords;
-    return containsTerm(readDetails(item)) ? RANKS.details : RANKS.none;
+    if (pattern.test(readKeywords(entry))) return RANKS.keywords;
+    return pattern.test(readDetails(entry)) ? RANKS.details : RANKS.none;
+  }
+
+  function getTotalRank(entry: Entry<Item>, terms: SearchTerm[]): number {
+    return terms.reduce((rank, term) => (rank === RANKS.none ? rank : rank + getRank(entry, term)), 0);
   }
 
   return {
-    /** Does ahead of time, in short tasks, the work that a search would. Returns the function that cancels it. */
-    prepareInBackground(): () => void {
+    prepareInBackground() {
       const interval = setInterval(() => {
-        prepareItems(PREPARATION_BATCH_SIZE);
-        if (preparedCount === items.length) clearInterval(interval);
-      }, 0);
+        prepareBatch();
+        if (vocabularyEntryCount === entries.length) clearInterval(interval);
+      }, PREPARATION_INTERVAL_MS);
       return () => clearInterval(interval);
     },
-
-    hasMatch: (term: SearchTerm) => items.some((item) => getRank(item, term) !== RANKS.none),
-
-    findCorrections(word: string): string[] {
-      prepareItems(items.length);
+    hasMatch: (term) => entries.some((entry) => getRank(entry, term) !== RANKS.none),
+    findCorrections(word) {
+      extendVocabulary(entries.length);
       return spellChecker.findCorrections(word);
     },
-
-    /** Returns the items that satisfy every term, best first. Equal ranks keep their order in `items`. */
-    findMatches(terms: SearchTerm[]): { item: Item; rank: number }[] {
+    findMatches(terms) {
       if (terms.length === 0) return [];
-      let matches = items.map((item) => ({ item, rank: 0 }));
-      for (const term of terms) {
-        for (const match of matches) match.rank += getRank(match.item, term);
-        matches = matches.filter(({ rank }) => rank !== RANKS.none);
-      }
-      return matches.sort((first, second) => first.rank - second.rank);
+      return entries
+        .map((entry) => ({ item: entry.item, rank: getTotalRank(entry, terms) }))
+        .filter(({ rank }) => rank !== RANKS.none)
+        .sort((first, second) => first.rank - second.rank);
     },
   };
 }

@@ -8,6 +8,11 @@ function sortLetters(word: string): string {
   return [...word].sort().join('');
 }
 
+/** A short word is near too many others, and a street number with one digit changed is another address. */
+export function isCorrectable(word: string): boolean {
+  return word.length >= MIN_CORRECTABLE_LENGTH && !/^\d+$/.test(word);
+}
+
 /** A vocabulary that suggests what a mistyped word may have been. */
 export function createSpellChecker() {
   const knownWords = new Set<string>();
@@ -21,9 +26,8 @@ export function createSpellChecker() {
   }
 
   function findCorrections(word: string): string[] {
-    // A street number with one digit changed is another address, not a typo.
-    if (word.length < MIN_CORRECTABLE_LENGTH || /^\d+$/.test(word)) return [];
     const maxDistance = word.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2;
+    // Swapping two letters is one typo but two edits, so those candidates are found by their letters.
     return [...radixTree.fuzzyGet(word, TRANSPOSITION_DISTANCE)]
       .filter(
         ([candidate, [, distance]]) =>

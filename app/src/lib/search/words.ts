@@ -6,7 +6,7 @@ const STOP_WORDS = new Set(['a', 'an', 'and', 'at', 'for', 'in', 'is', 'my', 'of
 const MIN_INFLECTION_LENGTH = 3;
 
 /** Returns " joes cafe ": each word has a space on both sides, so `includes` can match word boundaries. */
-export function toSearchText(text: string): string {
+export function toSearchText(text = ''): string {
   return ` ${normalizeText(text).replace(PUNCTUATION, ' ')} `;
 }
 

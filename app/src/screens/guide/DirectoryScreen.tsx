@@ -1,15 +1,16 @@
 import type { PublicBusiness } from '@fingerpost/domain/records/guide';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Stack } from '@/components/base/Layout';
 import { QueryView } from '@/components/base/QueryView';
-import { type Option, SegmentedControl } from '@/components/base/SegmentedControl';
+import { SearchField } from '@/components/form/SearchField';
+import { CategoryChips } from '@/components/guide/CategoryChips';
 import { BusinessCard } from '@/components/guide/directory/BusinessCard';
 import { BusinessPane } from '@/components/guide/directory/BusinessPane';
 import { DirectoryFilters } from '@/components/guide/directory/DirectoryFilters';
 import { DirectoryList } from '@/components/guide/directory/DirectoryList';
 import { DirectoryMap } from '@/components/guide/directory/DirectoryMap';
-import { DirectoryToolbar } from '@/components/guide/directory/DirectoryToolbar';
+import { type DirectoryView, ViewSwitch } from '@/components/guide/directory/ViewSwitch';
 import { getColumnStyle, Screen } from '@/components/screen/Screen';
 import { SplitView } from '@/components/screen/SplitView';
 import { isMapAvailable } from '@/device/mapAvailability';
@@ -18,13 +19,6 @@ import { useOpenRecord } from '@/hooks/useOpenRecord';
 import { usePublicList } from '@/hooks/usePublicList';
 import type { ScreenProps } from '@/navigation/screenTable';
 import { spacing, useBreakpoints } from '@/styles';
-
-type DirectoryView = 'list' | 'map';
-
-const VIEW_OPTIONS: Option<DirectoryView>[] = [
-  { value: 'list', label: 'List' },
-  { value: 'map', label: 'Map' },
-];
 
 export function DirectoryScreen({ route, navigation }: ScreenProps<'Directory'>) {
   const { isDesk } = useBreakpoints();
@@ -52,6 +46,14 @@ export function DirectoryScreen({ route, navigation }: ScreenProps<'Directory'>)
       onOpen={openBusiness}
     />
   );
+  const searchField = (
+    <SearchField
+      label="Search businesses"
+      value={directory.filters.searchText}
+      onChangeText={(searchText) => directory.updateFilters({ searchText })}
+    />
+  );
+  const viewSwitch = hasViewSwitch && <ViewSwitch view={view} onChange={setView} />;
   const map = <DirectoryMap businesses={directory.results} renderBusiness={renderBusiness} />;
 
   return (
@@ -60,12 +62,17 @@ export function DirectoryScreen({ route, navigation }: ScreenProps<'Directory'>)
       width="wide"
       queries={queries}
       isScrollable={false}
-      actions={
-        hasViewSwitch && (
-          <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
-        )
+      actions={isDesk ? <View style={styles.deskSearch}>{searchField}</View> : viewSwitch}
+      toolbar={
+        <>
+          {!isDesk && searchField}
+          <CategoryChips
+            categories={directory.categories}
+            selectedName={directory.category?.name ?? null}
+            onSelect={directory.selectCategory}
+          />
+        </>
       }
-      toolbar={<DirectoryToolbar directory={directory} />}
     >
       {hasViewSwitch && view === 'map' ? (
         <Stack fill gap="sm" style={[getColumnStyle('wide'), styles.mapView]}>
@@ -92,4 +99,4 @@ export function DirectoryScreen({ route, navigation }: ScreenProps<'Directory'>)
   );
 }
 
-const styles = StyleSheet.create({ mapView: { paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({ deskSearch: { width: 440 }, mapView: { paddingBottom: spacing.sm } });

@@ -57,7 +57,11 @@ export function EventsScreen({ route }: ScreenProps<'Events'>) {
         }
         detail={
           selectedEvent && (
-            <DetailPane key={selectedEvent.id} label={selectedEvent.title}>
+            <DetailPane
+              key={selectedEvent.id}
+              label={selectedEvent.title}
+              shouldTakeFocus={selectedEvent.id === route.params?.selected}
+            >
               <EventDetails event={selectedEvent} />
             </DetailPane>
           )

@@ -2,9 +2,8 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
 import { QueryView } from '@/components/base/QueryView';
-import { getListProps } from '@/components/guide/listProps';
 import { OfferCard } from '@/components/guide/OfferCard';
-import { Screen } from '@/components/screen/Screen';
+import { getScrollProps, Screen } from '@/components/screen/Screen';
 import { useNavigate } from '@/hooks/useNavigate';
 import { usePublicList } from '@/hooks/usePublicList';
 import { spacing, useBreakpoints } from '@/styles';
@@ -20,7 +19,7 @@ export function OffersScreen() {
       <FlatList
         // A mounted FlatList cannot change its `numColumns`.
         key={columnCount}
-        {...getListProps([offers])}
+        {...getScrollProps([offers], 'wide')}
         numColumns={columnCount}
         columnWrapperStyle={isPhone ? undefined : styles.row}
         data={offers.data}

@@ -1,9 +1,7 @@
 import { useEffect, useState } from 'react';
-import { ScrollView } from 'react-native';
 import { SearchField } from '@/components/form/SearchField';
-import { getScrollProps, Screen } from '@/components/screen/Screen';
+import { Screen } from '@/components/screen/Screen';
 import { SearchResults } from '@/components/search/SearchResults';
-import { SearchSuggestions } from '@/components/search/SearchSuggestions';
 import { useSearchSources } from '@/components/search/useSearchSources';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { ScreenProps } from '@/navigation/screenTable';
@@ -27,20 +25,14 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>) {
       toolbar={
         <SearchField
           label="Search the guide"
-          placeholder="Try coffee, market or pothole"
+          placeholder="Try coffee or pothole"
           autoFocus={searchText === ''}
           value={inputText}
           onChangeText={setInputText}
         />
       }
     >
-      {searchText === '' ? (
-        <ScrollView {...getScrollProps(queries, 'narrow')}>
-          <SearchSuggestions />
-        </ScrollView>
-      ) : (
-        <SearchResults searchText={searchText} sources={sources} queries={queries} />
-      )}
+      <SearchResults searchText={searchText} sources={sources} queries={queries} />
     </Screen>
   );
 }

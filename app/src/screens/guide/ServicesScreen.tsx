@@ -22,7 +22,11 @@ export function ServicesScreen({ route }: ScreenProps<'Services'>) {
         list={<ServiceList services={services} selectedId={selectedService?.id} onOpen={openService} />}
         detail={
           selectedService && (
-            <DetailPane key={selectedService.id} label={selectedService.name}>
+            <DetailPane
+              key={selectedService.id}
+              label={selectedService.name}
+              shouldTakeFocus={selectedService.id === route.params?.selected}
+            >
               <ServiceDetails service={selectedService} />
             </DetailPane>
           )

@@ -6,7 +6,6 @@ import { usePublicList } from '@/hooks/usePublicList';
 import { Card } from '../../base/Card';
 import { Stack } from '../../base/Layout';
 import { ListRow } from '../../base/ListRow';
-import { Section } from '../../base/Section';
 import { ContactRows } from '../../contact/ContactRows';
 import { VillageMap } from '../../map/VillageMap';
 import { getCategoryAppearance } from '../categoryAppearance';
@@ -20,7 +19,7 @@ import { OpeningStatusText } from './OpeningStatusText';
 
 export function BusinessDetails({ business }: { business: PublicBusiness }) {
   const localTime = useLocalTime();
-  const offers = usePublicList('offers').data?.filter((offer) => offer.business_id === business.id) ?? [];
+  const offers = usePublicList('offers').data?.filter((offer) => offer.business_id === business.id);
   const pins = useMemo(() => toBusinessPins([business]), [business]);
 
   return (
@@ -36,15 +35,11 @@ export function BusinessDetails({ business }: { business: PublicBusiness }) {
         )}
         <BusinessActions business={business} />
       </HeroCard>
+      {offers?.map((offer) => (
+        <OfferCoupon key={offer.id} offer={offer} />
+      ))}
       <HoursCard business={business} today={localTime.date} />
       <TextCard title="About" text={business.description} />
-      {offers.length > 0 && (
-        <Section title="Offers">
-          {offers.map((offer) => (
-            <OfferCoupon key={offer.id} offer={offer} />
-          ))}
-        </Section>
-      )}
       <Card title="Address and contact" gap="sm">
         <VillageMap
           label={`Map of ${business.name}`}

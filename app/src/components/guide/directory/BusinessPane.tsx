@@ -8,7 +8,7 @@ import { DetailPane } from '../DetailPane';
 /** At desk width, the selected business in place of the map. */
 export function BusinessPane({ business, onClose }: { business: PublicBusiness; onClose(): void }) {
   return (
-    <DetailPane label={business.name}>
+    <DetailPane label={business.name} shouldTakeFocus>
       <IconButton
         label={`Close ${business.name}`}
         icon="close"
@@ -22,5 +22,5 @@ export function BusinessPane({ business, onClose }: { business: PublicBusiness; 
 }
 
 const styles = StyleSheet.create({
-  closeButton: { position: 'absolute', top: spacing.lg, right: spacing.lg, zIndex: 1 },
+  closeButton: { position: 'absolute', top: spacing.xl, right: spacing.xl, zIndex: 1 },
 });

@@ -2,8 +2,8 @@ import { formatCount, formatNumber } from '@fingerpost/domain/text';
 import type { DirectoryState } from '@/hooks/useDirectory';
 import { Chip, ChipGroup } from '../../base/Chip';
 import { Stack } from '../../base/Layout';
+import { StatusText } from '../../base/StatusText';
 import { NearestFirstChip } from '../../map/NearestFirstChip';
-import { ResultCount } from '../ResultCount';
 
 function describeResults({ filters, results, unknownHoursCount }: DirectoryState): string {
   if (!filters.isOpenOnly) return formatCount(results.length, 'business', 'businesses');
@@ -31,7 +31,7 @@ export function DirectoryFilters({ directory }: { directory: DirectoryState }) {
           onPress={() => updateFilters({ isSavedOnly: !filters.isSavedOnly })}
         />
       </ChipGroup>
-      <ResultCount text={describeResults(directory)} />
+      <StatusText text={describeResults(directory)} />
     </Stack>
   );
 }

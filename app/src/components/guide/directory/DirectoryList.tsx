@@ -2,11 +2,11 @@ import type { PublicBusiness } from '@fingerpost/domain/records/guide';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import type { DirectoryState } from '@/hooks/useDirectory';
+import { useResultListProps } from '@/hooks/useResultListProps';
 import type { QueryState } from '@/hooks/useRouteQuery';
-import { useScrollReset } from '@/hooks/useScrollReset';
 import { spacing } from '@/styles';
 import { QueryView } from '../../base/QueryView';
-import { getListProps } from '../listProps';
+import { getScrollProps } from '../../screen/Screen';
 import { DirectoryFilters } from './DirectoryFilters';
 import { NoBusinesses } from './NoBusinesses';
 
@@ -18,12 +18,13 @@ interface DirectoryListProps {
 
 export function DirectoryList({ directory, queries, renderBusiness }: DirectoryListProps) {
   const { query, filters, results } = directory;
-  const listRef = useScrollReset<PublicBusiness>(filters);
+  const resultListProps = useResultListProps<PublicBusiness>(filters);
 
   return (
     <FlatList
-      ref={listRef}
-      {...getListProps(queries)}
+      {...getScrollProps(queries, 'wide')}
+      {...resultListProps}
+      initialNumToRender={6}
       data={results}
       renderItem={({ item }) => renderBusiness(item)}
       ListHeaderComponent={query.data?.length ? <DirectoryFilters directory={directory} /> : null}

@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { DirectoryState } from '@/hooks/useDirectory';
 import { useNavigate } from '@/hooks/useNavigate';
 import { Button } from '../../base/Button';
@@ -5,6 +6,7 @@ import { EmptyState } from '../../base/EmptyState';
 
 export function NoBusinesses({ directory: { query, filters, clearFilters } }: { directory: DirectoryState }) {
   const { navigateTo } = useNavigate();
+  const navigation = useNavigation();
   const searchText = filters.searchText.trim();
 
   if (query.data?.length === 0) {
@@ -33,7 +35,7 @@ export function NoBusinesses({ directory: { query, filters, clearFilters } }: { 
         <Button
           label="Search the whole guide"
           variant="quiet"
-          onPress={() => navigateTo('Search', { q: searchText })}
+          onPress={() => navigation.dispatch(StackActions.push('Search', { q: searchText }))}
         />
       )}
     </EmptyState>

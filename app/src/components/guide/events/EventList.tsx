@@ -5,7 +5,7 @@ import { SectionList } from 'react-native';
 import type { EventSchedule } from '@/hooks/useEventSchedule';
 import { useVillageTime } from '@/hooks/useVillage';
 import { QueryView } from '../../base/QueryView';
-import { getSectionListProps } from '../listProps';
+import { getScrollProps } from '../../screen/Screen';
 import { StickyHeading } from '../StickyHeading';
 import { EventCard } from './EventCard';
 import { NoEvents } from './NoEvents';
@@ -21,7 +21,8 @@ export function EventList({ schedule, selectedId, onOpen }: EventListProps) {
   const today = getToday(time);
   return (
     <SectionList
-      {...getSectionListProps([schedule.query])}
+      {...getScrollProps([schedule.query], 'wide')}
+      stickySectionHeadersEnabled
       sections={schedule.days.map(({ date, events }) => ({ key: date, date, data: events }))}
       renderSectionHeader={({ section: { date } }) => (
         <StickyHeading

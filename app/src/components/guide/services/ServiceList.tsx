@@ -7,8 +7,8 @@ import { EmptyState } from '../../base/EmptyState';
 import { Chevron, ListRow } from '../../base/ListRow';
 import { QueryView } from '../../base/QueryView';
 import { Text } from '../../base/Text';
+import { getScrollProps } from '../../screen/Screen';
 import { getServiceAppearance } from '../categoryAppearance';
-import { getSectionListProps } from '../listProps';
 import { StickyHeading } from '../StickyHeading';
 
 interface ServiceListProps {
@@ -20,7 +20,8 @@ interface ServiceListProps {
 export function ServiceList({ services, selectedId, onOpen }: ServiceListProps) {
   return (
     <SectionList
-      {...getSectionListProps([services])}
+      {...getScrollProps([services], 'wide')}
+      stickySectionHeadersEnabled
       sections={groupByCategory(services.data ?? []).map(({ name, items }) => ({
         key: name,
         name,

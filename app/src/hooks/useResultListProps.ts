@@ -1,0 +1,24 @@
+import { useEffect, useRef, useState } from 'react';
+import { type FlatList, type FlatListProps, Platform } from 'react-native';
+
+const BROWSING_WINDOW_SIZE = 9;
+
+/** The props of a `FlatList` whose data changes with each keystroke. A change of `resetKey` scrolls it to the top. */
+export function useResultListProps<Item>(resetKey: unknown) {
+  const ref = useRef<FlatList<Item>>(null);
+  const [isBrowsing, setIsBrowsing] = useState(false);
+  useEffect(() => {
+    ref.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [resetKey]);
+
+  const listProps = {
+    // Until the user scrolls or tabs into the list only its visible rows exist, and index keys reuse them.
+    windowSize: isBrowsing ? BROWSING_WINDOW_SIZE : 1,
+    keyExtractor: (_item, index) => String(index),
+    onScroll: ({ nativeEvent }) => setIsBrowsing(nativeEvent.contentOffset.y > 0),
+    onFocus: () => setIsBrowsing(true),
+    // react-native-web blurs the search field on any scroll, including the reset above.
+    keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
+  } satisfies Partial<FlatListProps<Item>>;
+  return { ref, ...listProps };
+}

@@ -1,0 +1,107 @@
+import fc from 'fast-check';
+import { taskIndex } from '@/components/search/appTasks';
+import { SEARCH_FIELDS } from '@/lib/search/searchFields';
+import { createSearchIndex } from '@/lib/search/searchIndex';
+import { buildSearchTerms } from '@/lib/search/searchTerms';
+
+fc.configureGlobal({ seed: 1 });
+
+const BUSINESSES = [
+  ['Bay Car Wash', 'Trades', '1200 Ferry Road', 'Coffee while you wait.'],
+  ['Fish & Chips (100% local)', 'Takeaway', '2 Cove Parade', ''],
+  ['Home Care', 'Health', '3 Hill Street', 'Next to the pharmacy.'],
+  ['Joe’s Café', 'Coffee', '4 Hill Street', 'Pork rolls.'],
+  ['Park Coffee Cart', 'Takeaway', '5 Cove Parade', ''],
+  ['The Crusty Loaf', 'Bakeries', '6 Hill Street', ''],
+].map(([name, category, address, description]) => ({ name, category, address, description }));
+
+function findItems(index, query) {
+  return index.findMatches(buildSearchTerms(query, [index])).map(({ item }) => item);
+}
+
+function findNames(query, businesses = BUSINESSES) {
+  return findItems(createSearchIndex(businesses, SEARCH_FIELDS.businesses), query).map(({ name }) => name);
+}
+
+test.each([
+  ['ignores case and accents', 'CAFE', ['Joe’s Café']],
+  ['ignores apostrophes', 'joes', ['Joe’s Café']],
+  ['treats punctuation as text', '(100%?', ['Fish & Chips (100% local)']],
+  ['finds nothing for punctuation alone', '.*', []],
+  ['ignores stop words', 'fish and chips', ['Fish & Chips (100% local)']],
+  ['requires every word', 'coffee hill', ['Joe’s Café']],
+  ['matches only the start of a word', 'oaf', []],
+  [
+    'ranks name, then category, then description',
+    'coffee',
+    ['Park Coffee Cart', 'Joe’s Café', 'Bay Car Wash'],
+  ],
+  ['matches a single letter in names only', 'h', ['Home Care']],
+  ['finds a plural from its singular', 'bakery', ['The Crusty Loaf']],
+  ['finds a singular from its plural', 'cars', ['Bay Car Wash']],
+  ['corrects two edits in a long word', 'pharmasey', ['Home Care']],
+  ['does not correct a word that matches', 'park', ['Park Coffee Cart']],
+  ['does not correct a street number', '1201', []],
+])('search %s', (_name, query, expectedNames) => {
+  expect(findNames(query)).toEqual(expectedNames);
+});
+
+test.each([
+  ['mattress', 'Book a cleanup'],
+  ['matress', 'Book a cleanup'],
+  ['old mattresses', 'Book a cleanup'],
+  ['clean-up', 'Book a cleanup'],
+  ['pothole', 'Report an issue'],
+  ['report a pothole', 'Report an issue'],
+  ['wet weather', 'Grounds'],
+])('"%s" finds the task %s first', (query, expectedTitle) => {
+  expect(findItems(taskIndex, query)[0].title).toBe(expectedTitle);
+});
+
+test('a word that matches in one index is not corrected in another', () => {
+  const businessIndex = createSearchIndex([{ ...BUSINESSES[0], name: 'Soda Bar' }], SEARCH_FIELDS.businesses);
+
+  expect(businessIndex.findMatches(buildSearchTerms('sofa', [taskIndex, businessIndex]))).toEqual([]);
+});
+
+test('any one typo in a name still finds it', () => {
+  const typos = fc.constantFrom(
+    (head, tail) => head + tail.slice(1),
+    (head, tail) => `${head}x${tail}`,
+    (head, tail) => `${head}x${tail.slice(1)}`,
+    (head, tail) => head + tail[1] + tail[0] + tail.slice(2),
+  );
+
+  fc.assert(
+    fc.property(fc.stringMatching(/^[a-z]{5,12}$/), fc.nat(), typos, (name, offset, addTypo) => {
+      const index = offset % (name.length - 1);
+
+      expect(
+        findNames(addTypo(name.slice(0, index), name.slice(index)), [{ ...BUSINESSES[1], name }]),
+      ).toEqual([name]);
+    }),
+  );
+});
+
+test('a name with any characters is found by typing it', () => {
+  fc.assert(
+    fc.property(fc.oneof(fc.string(), fc.string({ unit: 'binary' })), (text) => {
+      const name = `Shop ${text}`;
+
+      expect(findNames(name, [{ ...BUSINESSES[1], name }])).toEqual([name]);
+    }),
+  );
+});
+
+test('background preparation leaves a search no text to read, then stops', () => {
+  jest.useFakeTimers();
+  const getTitle = jest.fn((number) => `Shop ${number}`);
+  const index = createSearchIndex([...Array(1000).keys()], { getTitle });
+  index.prepareInBackground();
+  jest.runAllTimers();
+  jest.useRealTimers();
+  getTitle.mockClear();
+
+  expect(findItems(index, 'shpo 999')).toEqual([999]);
+  expect(getTitle).not.toHaveBeenCalled();
+});
