@@ -82,6 +82,13 @@ describe('changing status', () => {
     expect(server.pushes.map(({ title }) => title)).toEqual(expectedTitles);
   });
 
+  test('without a note, a ground keeps its own only if its status is unchanged', async () => {
+    await setStatus([creek], 'closed', { note: 'Reseeding' });
+    await setStatus([oval], 'partial', { note: 'Field 1 only' });
+    const { body } = await setStatus([creek, oval], 'closed');
+    expect(body.map(({ note }) => note)).toEqual(['Reseeding', null]);
+  });
+
   test('one outdated ground refuses the whole change', async () => {
     await setStatus([oval], 'partial');
     await setStatus([], 'closed', { grounds: [oval, creek] }).expect(409);

@@ -1,4 +1,5 @@
 import type { Credentials, Profile } from '@fingerpost/domain/records/account';
+import { deleteAllDraftPhotos } from '@/device/draftPhotos';
 import { watchStoredValues } from '@/device/storageEvents';
 import { TOKEN_KEY, tokenStore } from '@/device/tokenStore';
 import { deletePrivateValues, PRIVATE_KEY_PREFIX, readStoredJson, writeStoredJson } from './storage';
@@ -21,7 +22,7 @@ export function createSession(removePrivateQueries: () => void) {
     store.setState(SIGNED_OUT);
     await tokenStore.deleteToken();
     removePrivateQueries();
-    await deletePrivateValues();
+    await Promise.all([deletePrivateValues(), deleteAllDraftPhotos()]);
   }
 
   async function restore(): Promise<void> {

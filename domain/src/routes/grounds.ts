@@ -7,8 +7,8 @@ import { defineRoutes, describeJsonReply, EMPTY_REPLY, FILE_REPLY } from './rout
 
 export const groundConditionSchema = v.object({
   status: groundStatusSchema,
-  note: v.optional(allowBlank(groundNoteSchema), null),
-  next_inspection_at: v.optional(allowBlank(timestampSchema), null),
+  note: v.optional(allowBlank(groundNoteSchema)),
+  next_inspection_at: v.optional(allowBlank(timestampSchema)),
 });
 
 const statusChangeSchema = v.object({

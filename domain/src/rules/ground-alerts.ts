@@ -26,7 +26,7 @@ function groupItems<Item>(items: Item[], getKey: (item: Item) => string): NonEmp
   return [...groups.values()];
 }
 
-export function isAlertDue(previous: Ground, current: Pick<Ground, 'status' | 'note'>): boolean {
+export function isAlertDue(previous: Ground, current: Ground): boolean {
   return previous.status !== current.status || previous.note !== current.note;
 }
 

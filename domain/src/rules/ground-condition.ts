@@ -13,6 +13,15 @@ export function formatNextInspection(ground: Ground, time: VillageTime): string 
   return inspectionTime && `Next inspection ${formatDateTime(inspectionTime, time)}`;
 }
 
+export type ConditionChange = Pick<GroundCondition, 'status'> & Partial<GroundCondition>;
+
+/** An omitted note or inspection time is kept while the status stays the same, and cleared when it changes. */
+export function applyConditionChange(ground: Ground, change: ConditionChange): Ground {
+  const defaults = ground.status === change.status ? ground : { note: null, next_inspection_at: null };
+  const { status, note = defaults.note, next_inspection_at = defaults.next_inspection_at } = change;
+  return { ...ground, status, note, next_inspection_at };
+}
+
 /** Returns `status` with the note and inspection time that all of `grounds` already have under that status. */
 export function getSharedCondition(grounds: Ground[], status: GroundStatus, now: Date): GroundCondition {
   function getSharedValue(getValue: (ground: Ground) => string | null): string | null {

@@ -4,7 +4,7 @@ import { PushBatchError, type PushGateway } from './push';
 import { parseRelayFailures, type RelayFailure } from './push-relay-reply';
 
 // Apple and Google reject a payload over 4 KB.
-const MAX_MESSAGE_LENGTH = 500;
+const MAX_MESSAGE_LENGTH = 400;
 
 function truncateMessage(message: string): string {
   const characters = [...message];

@@ -33,7 +33,7 @@ export function EmailForm({ request, onContinue }: EmailFormProps) {
         onSubmitEditing={sendCode}
       />
       <SubmitButton control={form.control} label="Send me a code" onPress={sendCode} />
-      <Button label="I already have one" variant="quiet" size="small" onPress={skipSending} />
+      <Button label="I already have a code" variant="quiet" size="small" onPress={skipSending} />
     </>
   );
 }

@@ -3,20 +3,23 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/styles';
 import { Card } from '../base/Card';
 import { EmptyState } from '../base/EmptyState';
+import { Stack } from '../base/Layout';
 
-/** A centered card for a screen with a single task: an explanation above its controls. */
+/** The card for a screen with a single task: an explanation above its controls. */
 export function PromptCard({ children, ...explanation }: ComponentProps<typeof EmptyState>) {
   return (
-    <Card style={styles.card}>
-      <View aria-live="polite" style={styles.explanation}>
-        <EmptyState {...explanation} />
-      </View>
-      {children}
+    <Card>
+      <Stack style={styles.column}>
+        <View aria-live="polite" style={styles.explanation}>
+          <EmptyState {...explanation} />
+        </View>
+        {children}
+      </Stack>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { width: '100%', maxWidth: 460, alignSelf: 'center' },
+  column: { width: '100%', maxWidth: 440, alignSelf: 'center', paddingVertical: spacing.sm },
   explanation: { margin: -spacing.md },
 });

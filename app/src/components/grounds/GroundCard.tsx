@@ -4,8 +4,10 @@ import { formatDateTime } from '@fingerpost/domain/time/format';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useVillageTime } from '@/hooks/useVillage';
+import { spacing } from '@/styles';
 import { Badge } from '../base/Badge';
 import { Card } from '../base/Card';
+import { IconBadge } from '../base/IconBadge';
 import { IconText } from '../base/IconText';
 import { Row, Stack } from '../base/Layout';
 import { Text } from '../base/Text';
@@ -13,6 +15,7 @@ import { GROUND_STATUS_BADGES } from './groundStatusBadges';
 
 interface GroundCardProps {
   ground: Ground;
+  /** Shown instead of the icon. */
   leading?: ReactNode;
   trailing: ReactNode;
   isSelected?: boolean;
@@ -21,27 +24,28 @@ interface GroundCardProps {
 export function GroundCard({ ground, leading, trailing, isSelected }: GroundCardProps) {
   const time = useVillageTime();
   const nextInspection = formatNextInspection(ground, time);
+  const badge = GROUND_STATUS_BADGES[ground.status];
   return (
-    <Card testID="ground" gap="sm" isSelected={isSelected} style={styles.card}>
+    <Card testID="ground" isSelected={isSelected} style={styles.card}>
       <Row align="flex-start">
-        {leading}
-        <Stack fill gap="xs">
-          <Text variant="subheading" headingLevel={2}>
-            {ground.name}
-          </Text>
-          <Badge {...GROUND_STATUS_BADGES[ground.status]} />
+        {leading ?? <IconBadge icon="soccer-field" tone={badge.tone} />}
+        <Stack fill gap="xs" style={styles.details}>
+          <Row align="flex-start">
+            <Stack fill gap="xs">
+              <Text variant="subheading" headingLevel={2}>
+                {ground.name}
+              </Text>
+              <Badge {...badge} />
+            </Stack>
+            {trailing}
+          </Row>
+          {!!ground.note && <Text>{ground.note}</Text>}
+          {nextInspection && <IconText icon="clipboard-check-outline" text={nextInspection} color="text" />}
+          <IconText icon="clock-outline" text={`Updated ${formatDateTime(ground.updated_at, time)}`} />
         </Stack>
-        {trailing}
       </Row>
-      {!!ground.note && <Text>{ground.note}</Text>}
-      <Stack gap="xs">
-        {nextInspection && (
-          <IconText icon="clipboard-check-outline" text={nextInspection} color="accentText" />
-        )}
-        <IconText icon="clock-outline" text={`Updated ${formatDateTime(ground.updated_at, time)}`} />
-      </Stack>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1 } });
+const styles = StyleSheet.create({ card: { flexGrow: 1 }, details: { paddingLeft: spacing.xs } });

@@ -1,4 +1,4 @@
-import type { Ground, GroundCondition } from '@fingerpost/domain/records/grounds';
+import type { Ground } from '@fingerpost/domain/records/grounds';
 import { In } from 'typeorm';
 import { groundEntity } from '../entities/grounds';
 import type { Executor, Transaction } from '../executor';
@@ -13,12 +13,13 @@ export function findGrounds({ manager }: Executor, ids: string[], { lock = false
 
 export async function updateGroundConditions(
   { manager, actor, now }: Transaction,
-  ids: string[],
-  condition: GroundCondition,
+  grounds: Ground[],
 ): Promise<void> {
-  await manager.update(
-    groundEntity,
-    { id: In(ids) },
-    { ...condition, version: () => 'version + 1', updated_at: now, updated_by: actor?.id },
+  await manager.query(
+    `UPDATE grounds
+     SET status = changed.status, note = changed.note, next_inspection_at = changed.next_inspection_at,
+         version = grounds.version + 1, updated_at = $2, updated_by = $3
+     FROM json_populate_recordset(NULL::grounds, $1) AS changed WHERE grounds.id = changed.id`,
+    [JSON.stringify(grounds), now, actor?.id],
   );
 }
