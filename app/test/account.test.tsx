@@ -20,7 +20,16 @@ jest.mock('expo-notifications', () => ({
 }));
 jest.mock('expo-secure-store');
 jest.mock('expo-linking', () => ({ createURL: () => 'fingerpost:///', openSettings: jest.fn() }));
-jest.mock('@/device/fonts', () => ({ useAppFonts: () => true }));
+jest.mock('react-native-screens', () => ({
+  ...jest.requireActual('react-native-screens'),
+  enableScreens() {},
+}));
+// The other areas' screens import native modules that these tests do not use.
+jest.mock('@/screens/residentBundle', () => ({
+  ...jest.requireActual('@/screens/account'),
+  ...jest.requireActual('@/screens/grounds'),
+  ...jest.requireActual('@/screens/more'),
+}));
 
 // The query cache's garbage collection timers would otherwise keep Jest from exiting.
 timeoutManager.setTimeoutProvider({
@@ -62,7 +71,7 @@ async function launchApp(
   return server;
 }
 
-const findByRole = (role, name) => screen.findByRole(role, { name }, { timeout: 30_000 });
+const findByRole = (role, name) => screen.findByRole(role, { name }, { timeout: 15_000 });
 const pressControl = async (role, name) => userEvent.press(await findByRole(role, name));
 
 describe('pushes', () => {

@@ -5,7 +5,7 @@ import type { Transaction } from '../executor';
 // With `MAX_RETRY_DELAY` this outlasts an outage of several days.
 const MAX_JOB_ATTEMPTS = 3_000;
 const MAX_RETRY_DELAY = '2 minutes';
-// Gateway timeouts end every job well before this, so an older lock belongs to a dead process.
+// Gateway timeouts end every job well before this, so an older lock is abandoned.
 const MAX_JOB_DURATION = '2 minutes';
 // Lower runs first and the default is 0, so a village-wide alert never delays a personal message.
 const JOB_PRIORITIES: Partial<Record<JobName, number>> = { send_ground_alerts: 1, send_ground_email: 2 };
@@ -40,11 +40,13 @@ export async function deleteJobsOfProfile({ manager }: Transaction, profileId: s
   );
 }
 
-/** Unlocks the jobs of killed processes, which the queue would otherwise hold for four hours. */
+/** Unlocks the jobs left by a killed process or a lost connection, which the queue would hold for four hours. */
 export async function unlockAbandonedJobs({ manager }: Transaction): Promise<void> {
+  // `locked_by` names a whole process. Scheduled jobs, this one included, have one attempt and are
+  // ignored, or a single server would always appear to hold a fresh lock.
   await manager.query(
     `SELECT graphile_worker.force_unlock_workers(ARRAY(
-       SELECT locked_by FROM graphile_worker.jobs
+       SELECT locked_by FROM graphile_worker.jobs WHERE max_attempts > 1
        GROUP BY locked_by HAVING max(locked_at) < now() - $1::interval))`,
     [MAX_JOB_DURATION],
   );

@@ -2,8 +2,12 @@ import type { Profile, StaffMember } from '@fingerpost/domain/records/account';
 import { profileEntity } from '../entities/account';
 import type { Executor, Transaction } from '../executor';
 
-export function lockProfile({ manager }: Executor, id: string): Promise<Profile | null> {
-  return manager.findOne(profileEntity, { where: { id }, lock: { mode: 'for_no_key_update' } });
+/** Raw SQL, because every signed-in write runs it and the query builder costs more than the query. */
+export async function lockProfile({ manager }: Executor, id: string): Promise<Profile | null> {
+  const [profile] = await manager.query<Profile[]>('SELECT * FROM profiles WHERE id = $1 FOR NO KEY UPDATE', [
+    id,
+  ]);
+  return profile ?? null;
 }
 
 export function findProfile({ manager }: Executor, id: string): Promise<Profile | null> {
