@@ -1,5 +1,5 @@
 import { createRecord } from '../../server/test/support/records';
-import { expect, test } from '../support/fixtures';
+import { expect, storeSession, test } from '../support/fixtures';
 
 async function openMap(page, server, carParks) {
   const staff = await server.signInStaff();
@@ -48,4 +48,19 @@ test('the wheel over a map scrolls the page', async ({ page, server }) => {
   await page.mouse.wheel(0, 120);
 
   await expect.poll(async () => (await map.boundingBox()).y).toBeLessThan(initialTop);
+});
+
+test('with location refused, dragging the pin places it', async ({ page, server }) => {
+  await storeSession(page, await server.signInResident());
+  await page.goto('/reports/new');
+  await page.getByRole('button', { name: 'Use my location' }).click();
+  await expect(page.getByText('We do not have permission to use your location.')).toBeVisible();
+  const map = page.getByRole('group', { name: 'Map for placing the pin' });
+  await map.scrollIntoViewIfNeeded();
+
+  await map
+    .getByRole('img', { name: 'Your pin' })
+    .dragTo(map, { targetPosition: { x: 40, y: 130 }, steps: 3 });
+
+  await expect(page.getByText(/Pin placed \d+ m west of the village centre/)).toBeVisible();
 });

@@ -16,7 +16,7 @@ export function useNearestFirst<Item extends Coordinates>(items: Item[]) {
   function toggle(): void {
     if (isLocating) cancelRequest();
     else if (origin) setOrigin(null);
-    else void requestLocation();
+    else requestLocation();
   }
 
   /** Returns "350 m away", or undefined while the order is off. */

@@ -24,7 +24,12 @@ export function ClusteredMap({
     () => buildPinIndex(pins.filter((pin) => pin.id !== selectedPinId)),
     [pins, selectedPinId],
   );
-  const { cameraRef, homeBounds, viewport, setViewport } = useMapCamera({ pins, centre, selectedPin, size });
+  const { cameraRef, homeBounds, viewport, setViewport, resetView } = useMapCamera({
+    pins,
+    centre,
+    selectedPin,
+    size,
+  });
   // Pins in one building never separate, so their cluster opens a list.
   const [coincidentPins, setCoincidentPins] = useState<MapPin[] | null>(null);
 
@@ -60,7 +65,7 @@ export function ClusteredMap({
         <MapControls
           zoom={viewport.zoom}
           onChangeZoom={(zoom) => cameraRef.current?.setView(getCenter(viewport.bounds), zoom)}
-          onReset={() => cameraRef.current?.fitBounds(homeBounds)}
+          onReset={resetView}
         />
       )}
       {coincidentPins && onSelectPin && (

@@ -11,7 +11,7 @@ import type { Bounds, MapSurfaceProps } from './mapTypes';
 import { MAX_ZOOM, MIN_ZOOM } from './viewport';
 
 // Markers extend upward from their position, and the controls are on the right.
-const FIT_OPTIONS: FitBoundsOptions = { paddingTopLeft: [20, 50], paddingBottomRight: [50, 0] };
+const FIT_OPTIONS: FitBoundsOptions = { paddingTopLeft: [20, 50], paddingBottomRight: [50, 0], maxZoom: 17 };
 
 function toLatLngBounds([west, south, east, north]: Bounds) {
   return latLngBounds([south, west], [north, east]);
@@ -77,6 +77,7 @@ export function MapSurface(props: MapSurfaceProps) {
         boundsOptions={FIT_OPTIONS}
         minZoom={MIN_ZOOM}
         maxZoom={MAX_ZOOM}
+        zoomSnap={0.5}
         zoomControl={false}
         attributionControl={false}
         trackResize={false}

@@ -47,9 +47,13 @@ export function PinPicker({ value, onChange, error }: PinPickerProps) {
   const statusText = describePin(value, [...places, { ...villageCenter, name: 'the village centre' }]);
   useAnnouncement(statusText);
 
+  function locateDevice(): void {
+    setProblem(null);
+    requestLocation();
+  }
+
   function placePin(position: Coordinates): void {
     cancelRequest();
-    setProblem(null);
     // Six decimal places are about 10 cm.
     onChange({ lat: Number(position.lat.toFixed(6)), lng: Number(position.lng.toFixed(6)) });
   }
@@ -63,14 +67,9 @@ export function PinPicker({ value, onChange, error }: PinPickerProps) {
           label="Use my location"
           icon="crosshairs-gps"
           isBusy={isLocating}
-          onPress={requestLocation}
+          onPress={locateDevice}
         />
-        <Button
-          {...buttonProps}
-          label="Choose a place"
-          icon="magnify"
-          onPress={() => setIsChoosingPlace(true)}
-        />
+        <Button {...buttonProps} label="Choose a place" onPress={() => setIsChoosingPlace(true)} />
       </Row>
       {problem && (
         <Callout role="alert" tone="warning" message={`${problem.message} You can place the pin by hand.`}>
@@ -86,19 +85,17 @@ export function PinPicker({ value, onChange, error }: PinPickerProps) {
         onDragPin={placePin}
         style={styles.map}
       />
-      <Row wrap>
-        <View aria-live="polite" style={styles.status}>
-          <IconText
-            icon={value ? 'check-circle' : 'map-marker-question-outline'}
-            color={value ? 'success' : 'mutedText'}
-            text={statusText}
-          />
-        </View>
-        {!value && (
-          <Button label="Confirm this spot" variant="tinted" size="small" onPress={() => placePin(pin)} />
-        )}
-      </Row>
+      <View aria-live="polite">
+        <IconText
+          icon={value ? 'check-circle' : 'map-marker-question-outline'}
+          color={value ? 'success' : 'mutedText'}
+          text={statusText}
+        />
+      </View>
       <PinArrows onMove={(offset) => placePin(addOffset(pin, offset))} />
+      {!value && (
+        <Button {...buttonProps} label="Confirm this spot" icon="check" onPress={() => placePin(pin)} />
+      )}
       <FieldError message={error} />
       {isChoosingPlace && (
         <OptionDialog
@@ -119,5 +116,4 @@ export function PinPicker({ value, onChange, error }: PinPickerProps) {
 const styles = StyleSheet.create({
   button: { flexGrow: 1 },
   map: { height: 260 },
-  status: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 });

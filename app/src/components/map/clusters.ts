@@ -5,6 +5,8 @@ import type { MapPin, Viewport } from './mapTypes';
 import { getLongitudeDegreesPerPixel, MAX_ZOOM, MIN_ZOOM } from './viewport';
 
 const CLUSTER_RADIUS_PIXELS = 56;
+// Clusters exist for whole zoom levels. This far below one, its markers still do not overlap.
+const ZOOM_TOLERANCE = 0.3;
 
 /** The area that a pin covers when it shows its name. */
 export const NAMED_PIN_SIZE = { width: 132, height: 70 };
@@ -34,7 +36,7 @@ export function buildPinIndex(pins: readonly MapPin[]): PinIndex {
 
 /** The result's length depends on the map's size, not on the number of pins. */
 export function findVisibleMarkers(index: PinIndex, { bounds, zoom }: Viewport): (MapPin | PinCluster)[] {
-  return index.getClusters(bounds, Math.round(zoom)).map(({ properties, geometry }) => {
+  return index.getClusters(bounds, Math.floor(zoom + ZOOM_TOLERANCE)).map(({ properties, geometry }) => {
     if ('pin' in properties) return properties.pin;
     const [lng = 0, lat = 0] = geometry.coordinates;
     return { lat, lng, clusterId: properties.cluster_id, pinCount: properties.point_count };

@@ -24,6 +24,6 @@
 
 @media (prefers-color-scheme: dark) {
   .village-map .leaflet-tile-pane {
-    filter: invert(1) hue-rotate(180deg) brightness(1.1) contrast(0.85);
+    filter: invert(1) hue-rotate(180deg) brightness(1.3) contrast(0.8) saturate(0.7);
   }
 }

@@ -35,5 +35,12 @@ export function useMapCamera({ pins, centre, selectedPin, size }: CameraOptions)
   });
   useEffect(() => revealSelectedPin(), [selectedPin?.lat, selectedPin?.lng]);
 
-  return { cameraRef, homeBounds, viewport, setViewport };
+  /** In a street view it returns to the selected pin, which may have moved far from `centre`. */
+  function resetView(): void {
+    cameraRef.current?.fitBounds(
+      centre && selectedPin ? getBounds([selectedPin], STREET_MARGIN_METERS) : homeBounds,
+    );
+  }
+
+  return { cameraRef, homeBounds, viewport, setViewport, resetView };
 }

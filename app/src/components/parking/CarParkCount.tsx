@@ -2,10 +2,9 @@ import type { CarPark } from '@fingerpost/domain/records/parking';
 import type { ParkingStatus } from '@fingerpost/domain/rules/parking';
 import { formatCount, formatNumber } from '@fingerpost/domain/text';
 import { formatAge } from '@fingerpost/domain/time/format';
-import { StyleSheet, View } from 'react-native';
 import { useVillageTime } from '@/hooks/useVillage';
-import { radius, useTheme } from '@/styles';
 import { Badge } from '../base/Badge';
+import { Gauge } from '../base/Gauge';
 import { IconText } from '../base/IconText';
 import { Row, Stack } from '../base/Layout';
 import { Text } from '../base/Text';
@@ -16,7 +15,6 @@ export function CarParkCount({ carPark, status }: { carPark: CarPark; status: Pa
   const { capacity, reported_at } = carPark;
   const { now } = useVillageTime();
   const tone = BAND_TONES[status.band];
-  const { solid, tint, border } = useTheme().colors.tones[tone];
 
   if (!('freeSpaces' in status)) {
     return (
@@ -41,12 +39,7 @@ export function CarParkCount({ carPark, status }: { carPark: CarPark; status: Pa
         </Text>
         {badge && <Badge {...badge} />}
       </Row>
-      <View style={[styles.track, { backgroundColor: tint, borderColor: border }]}>
-        <View
-          testID="parking-band"
-          style={[styles.band, { width: `${(100 * status.freeSpaces) / capacity}%`, backgroundColor: solid }]}
-        />
-      </View>
+      <Gauge testID="parking-band" fraction={status.freeSpaces / capacity} tone={tone} />
       <Row wrap justify="space-between">
         {reported_at && <Text variant="caption">updated {formatAge(reported_at, now)}</Text>}
         {status.state === 'stale' && (
@@ -56,8 +49,3 @@ export function CarParkCount({ carPark, status }: { carPark: CarPark; status: Pa
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  track: { height: 12, overflow: 'hidden', borderRadius: radius.pill, borderWidth: 1 },
-  band: { flex: 1, borderRadius: radius.pill },
-});

@@ -50,7 +50,7 @@ export const UsualSpacesChart = memo(function UsualSpacesChart({
           values: [freeSpaces],
           isHighlighted: hour === currentHour,
         }))}
-        height={76}
+        height={84}
         hasValueLabels={false}
       />
     </Stack>
