@@ -95,6 +95,16 @@ test('a reply and a note stay with their report while another is open', async ({
   await expect(noteField).toHaveValue('Ask the depot');
 });
 
+test('a reply survives the window narrowing to a phone’s width', async ({ page }) => {
+  await openDesk(page, staff, `/staff/reports?report=${report.id}`);
+  await page.getByRole('textbox', { name: 'Reply' }).fill('Dear Ann,');
+
+  await page.setViewportSize(PHONE_VIEWPORT);
+
+  await expect(page).toHaveURL(`/staff/reports/${report.id}`);
+  await expect(page.getByRole('textbox', { name: 'Reply' })).toHaveValue('Dear Ann,');
+});
+
 test('on a phone, Back from a report returns to the filtered queue', async ({ page }) => {
   await page.setViewportSize(PHONE_VIEWPORT);
   await openDesk(page, staff, '/staff/reports?category=pothole');
@@ -123,6 +133,15 @@ test('the job sheet has the photo, landmark and map, and markup stays text', asy
   await expect(sheet.locator('img')).toHaveJSProperty('naturalWidth', 40);
   // The zoom 17 tile that contains the report's pin.
   await expect(sheet.locator('svg image[href*="/17/120575/78631"]')).toBeAttached();
+});
+
+test('the export is saved under a name that holds its date range', async ({ page }) => {
+  await openDesk(page, staff, '/staff/reports?received_from=2026-01-01&received_to=2026-01-31');
+  const download = page.waitForEvent('download');
+
+  await page.getByRole('button', { name: 'Export' }).click();
+
+  expect((await download).suggestedFilename()).toBe('reports-2026-01-01-to-2026-01-31.csv');
 });
 
 test('an overview figure opens a list of the same length', async ({ page }) => {

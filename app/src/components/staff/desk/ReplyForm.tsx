@@ -1,5 +1,5 @@
 import type { DeskReport, ReplyTemplate } from '@fingerpost/domain/records/report-desk';
-import { REPORT_STATUS_LABELS, type ReportStatus } from '@fingerpost/domain/records/reports';
+import type { ReportStatus } from '@fingerpost/domain/records/reports';
 import { reportActionRoutes, type ReportUpdate } from '@fingerpost/domain/routes/report-actions';
 import { getStaffListRoutes } from '@fingerpost/domain/routes/staff-lists';
 import { insertTemplate, listOfferedStatuses } from '@fingerpost/domain/rules/report-replies';
@@ -13,6 +13,7 @@ import { Stack } from '../../base/Layout';
 import { Field } from '../../form/Field';
 import { FormTextField } from '../../form/FormTextField';
 import { SubmitButton } from '../../form/SubmitButton';
+import { REPORT_STATUS_BADGES } from '../../reports/reportAppearance';
 import { TemplateButtons } from './TemplateButtons';
 import { useDraftForm } from './useDraftForm';
 
@@ -26,7 +27,7 @@ interface ReplyFormProps {
 
 function getSubmitLabel(status: ReportStatus | undefined, hasReply: boolean): string {
   if (!status) return 'Send reply';
-  const statusName = REPORT_STATUS_LABELS[status].toLowerCase();
+  const statusName = REPORT_STATUS_BADGES[status].label.toLowerCase();
   return hasReply ? `Send and mark ${statusName}` : `Mark ${statusName}`;
 }
 
@@ -68,7 +69,8 @@ export function ReplyForm({ draftName, reports, onSend }: ReplyFormProps) {
             {statuses.map((status) => (
               <Chip
                 key={status}
-                label={REPORT_STATUS_LABELS[status]}
+                label={REPORT_STATUS_BADGES[status].label}
+                icon={REPORT_STATUS_BADGES[status].icon}
                 isSelected={status === chosenStatus}
                 onPress={() => toggleStatus(status)}
               />

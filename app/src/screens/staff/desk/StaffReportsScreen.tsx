@@ -1,6 +1,7 @@
 import { reportDeskRoutes } from '@fingerpost/domain/routes/report-desk';
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
+import type { View } from 'react-native';
 import { Button, IconButton } from '@/components/base/Button';
 import { DownloadButton } from '@/components/files/DownloadButton';
 import { Screen } from '@/components/screen/Screen';
@@ -9,6 +10,7 @@ import { DESK_POLLING } from '@/components/staff/desk/deskPolling';
 import { QueueToolbar } from '@/components/staff/desk/queue/QueueToolbar';
 import { ReportQueue } from '@/components/staff/desk/queue/ReportQueue';
 import { useQueueFilter } from '@/components/staff/desk/queue/useQueueFilter';
+import { moveFocusTo } from '@/device/focus';
 import { useNavigate } from '@/hooks/useNavigate';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { ScreenProps } from '@/navigation/screenTable';
@@ -21,11 +23,11 @@ export function StaffReportsScreen({ route, navigation }: ScreenProps<'StaffRepo
   const filterState = useQueueFilter({ route, navigation });
   const reports = usePagedQuery(reportDeskRoutes.list, { query: filterState.filter }, DESK_POLLING);
   const openReportId = route.params?.report;
-  const [closedReportId, setClosedReportId] = useState<string>();
+  const openRowRef = useRef<View>(null);
   const openReport = useCallback((id: string) => navigation.setParams({ report: id }), [navigation]);
 
   function closeReport(): void {
-    setClosedReportId(openReportId);
+    if (openRowRef.current) moveFocusTo(openRowRef.current);
     navigation.setParams({ report: undefined });
   }
 
@@ -42,7 +44,7 @@ export function StaffReportsScreen({ route, navigation }: ScreenProps<'StaffRepo
       query={reports}
       filterState={filterState}
       openReportId={openReportId}
-      focusedReportId={openReportId ? undefined : closedReportId}
+      openRowRef={openRowRef}
       onOpenReport={openReport}
     />
   );

@@ -1,11 +1,12 @@
 import type { DeskReport } from '@fingerpost/domain/records/report-desk';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '@/components/base/Button';
 import { IconBadge } from '@/components/base/IconBadge';
 import { Row } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
 import { REPORT_CATEGORY_APPEARANCES } from '@/components/reports/reportAppearance';
-import { useFocusRef } from '@/hooks/useFocusRef';
+import { moveFocusTo } from '@/device/focus';
 import { radius, spacing } from '@/styles';
 import { formatReportTitle } from '../deskLabels';
 
@@ -18,7 +19,11 @@ interface ReportPaneHeaderProps {
 
 /** Takes the focus on mount, which spares a keyboard user the rest of the queue. */
 export function ReportPaneHeader({ report, nextReport, onOpenReport, onClose }: ReportPaneHeaderProps) {
-  const titleRef = useFocusRef(true);
+  const titleRef = useRef<View>(null);
+  useEffect(() => {
+    if (titleRef.current) moveFocusTo(titleRef.current);
+  }, []);
+
   return (
     <Row style={styles.header}>
       <IconBadge {...REPORT_CATEGORY_APPEARANCES[report.category]} size={36} />

@@ -1,14 +1,13 @@
 import type { DeskReport } from '@fingerpost/domain/records/report-desk';
 import { formatAge } from '@fingerpost/domain/time/format';
-import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, type Ref } from 'react';
+import { StyleSheet, type View } from 'react-native';
 import { Card } from '@/components/base/Card';
 import { IconText } from '@/components/base/IconText';
 import { Row } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
 import { Checkbox } from '@/components/form/Checkbox';
-import { useFocusRef } from '@/hooks/useFocusRef';
 import { useVillageTime } from '@/hooks/useVillage';
 import { radius, spacing } from '@/styles';
 import { formatReportTitle, formatStaffName } from '../deskLabels';
@@ -18,7 +17,7 @@ interface QueueRowProps {
   report: DeskReport;
   isOpen: boolean;
   isChecked: boolean;
-  shouldFocus: boolean;
+  buttonRef?: Ref<View>;
   onOpen(id: string): void;
   onToggle(id: string): void;
 }
@@ -27,12 +26,11 @@ export const QueueRow = memo(function QueueRow({
   report,
   isOpen,
   isChecked,
-  shouldFocus,
+  buttonRef,
   onOpen,
   onToggle,
 }: QueueRowProps) {
   const { now } = useVillageTime();
-  const buttonRef = useFocusRef(shouldFocus);
   return (
     <Card gap="none" padding="none" isSelected={isOpen} style={styles.card}>
       <Checkbox

@@ -1,5 +1,6 @@
 import type { DeskReport } from '@fingerpost/domain/records/report-desk';
-import { FlatList, StyleSheet } from 'react-native';
+import type { Ref } from 'react';
+import { FlatList, StyleSheet, type View } from 'react-native';
 import { EmptyState } from '@/components/base/EmptyState';
 import { LoadMoreFooter } from '@/components/base/LoadMoreFooter';
 import { QueryView } from '@/components/base/QueryView';
@@ -14,8 +15,7 @@ interface ReportQueueProps {
   query: PagedQuery<DeskReport>;
   filterState: QueueFilterState;
   openReportId?: string;
-  /** The report whose row takes the keyboard focus. */
-  focusedReportId?: string;
+  openRowRef: Ref<View>;
   onOpenReport(id: string): void;
 }
 
@@ -23,7 +23,7 @@ export function ReportQueue({
   query,
   filterState,
   openReportId,
-  focusedReportId,
+  openRowRef,
   onOpenReport,
 }: ReportQueueProps) {
   const selection = useReportSelection(query.data ?? []);
@@ -42,6 +42,8 @@ export function ReportQueue({
     <>
       <QueueHeader filterState={filterState} selection={selection} />
       <FlatList
+        // A new filter starts at the top.
+        key={JSON.stringify(filterState.filter)}
         {...scrollProps}
         testID="report-queue"
         contentContainerStyle={[scrollProps.contentContainerStyle, styles.content]}
@@ -51,7 +53,7 @@ export function ReportQueue({
             report={item}
             isOpen={item.id === openReportId}
             isChecked={selection.selectedReports.includes(item)}
-            shouldFocus={item.id === focusedReportId}
+            buttonRef={item.id === openReportId ? openRowRef : undefined}
             onOpen={onOpenReport}
             onToggle={selection.toggleReport}
           />
