@@ -9,5 +9,5 @@ export function checkItemsAccepted(items: string[], acceptedItems: string[]): Fi
 }
 
 export function describeItems({ items, volume_m3 }: CleanupBooking): string {
-  return `${formatList(items)}, about ${volume_m3} m³`;
+  return `${formatList(items)}, about ${volume_m3}\u00a0m³`;
 }

@@ -1,17 +1,15 @@
 import { staffBookingRoutes } from '@fingerpost/domain/routes/staff-bookings';
 import { isCollectionFinished } from '@fingerpost/domain/rules/collection-date-edits';
 import { MINUTE_MS, getToday } from '@fingerpost/domain/time/calendar';
-import { Button } from '@/components/base/Button';
 import { Stack } from '@/components/base/Layout';
-import { DownloadButton } from '@/components/files/DownloadButton';
 import { Screen } from '@/components/screen/Screen';
 import { SplitView } from '@/components/screen/SplitView';
 import { CollectionDayCard } from '@/components/staff/bookings/dates/CollectionDayCard';
 import { BookingFilters } from '@/components/staff/bookings/list/BookingFilters';
 import { BookingList } from '@/components/staff/bookings/list/BookingList';
 import { DateFilterChips, DateFilterList } from '@/components/staff/bookings/list/DateFilters';
+import { HeaderActions } from '@/components/staff/bookings/list/HeaderActions';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { useNavigate } from '@/hooks/useNavigate';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { useVillageTime } from '@/hooks/useVillage';
@@ -19,10 +17,8 @@ import type { ScreenProps } from '@/navigation/screenTable';
 import { spacing, useBreakpoints } from '@/styles';
 
 const LIVE_QUERY_OPTIONS = { refetchInterval: MINUTE_MS };
-const HEADER_BUTTON_PROPS = { variant: 'inverse', size: 'small' } as const;
 
 export function StaffBookingsScreen({ navigation, route }: ScreenProps<'StaffBookings'>) {
-  const { navigateTo } = useNavigate();
   const { isDesk } = useBreakpoints();
   const today = getToday(useVillageTime());
   const filter = route.params ?? {};
@@ -59,29 +55,7 @@ export function StaffBookingsScreen({ navigation, route }: ScreenProps<'StaffBoo
       width="wide"
       queries={queries}
       isScrollable={false}
-      actions={
-        <>
-          <Button
-            {...HEADER_BUTTON_PROPS}
-            label="Lodge"
-            accessibleName="Lodge a booking"
-            icon="phone-plus-outline"
-            onPress={() => navigateTo('StaffLodgeBooking')}
-          />
-          <Button
-            {...HEADER_BUTTON_PROPS}
-            label="Dates"
-            icon="calendar-blank-outline"
-            onPress={() => navigateTo('StaffCollectionDates')}
-          />
-          <DownloadButton
-            {...HEADER_BUTTON_PROPS}
-            label="Export"
-            route={staffBookingRoutes.export}
-            input={{ query }}
-          />
-        </>
-      }
+      actions={<HeaderActions filter={query} />}
     >
       {isDesk ? (
         <SplitView
