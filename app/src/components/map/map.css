@@ -16,6 +16,13 @@
   pointer-events: none;
 }
 
+/* Overlapping the tiles by a pixel hides the seams that rounding leaves at half zoom levels. */
+.village-map.leaflet-container img.leaflet-tile {
+  min-width: 257px;
+  min-height: 257px;
+  mix-blend-mode: normal;
+}
+
 .village-map-marker {
   width: max-content;
   border-radius: 10px;
