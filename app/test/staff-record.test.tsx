@@ -8,6 +8,8 @@ import { StaffRecordScreen } from '@/screens/staff/lists/StaffRecordScreen';
 import { mockServer, renderScreen, RESIDENT, SERVER_URL } from './support/renderScreen';
 
 jest.mock('expo-file-system', () => ({ File: jest.fn() }));
+// Starting a session clears these through the file system.
+jest.mock('@/device/draftPhotos');
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
@@ -32,18 +34,21 @@ const handleUpdate = jest.fn(() => EVENT);
 const handleUpload = jest.fn(() => ({ url: PICTURE_URL }));
 const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
+function renderForm(params) {
+  return renderScreen(StaffRecordScreen, {
+    name: 'StaffRecord',
+    params,
+    profile: { ...RESIDENT, role: 'staff' },
+  });
+}
+
 function renderEventForm() {
   mockServer({
     'GET /staff/events/event-id': EVENT,
     'PATCH /staff/events/event-id': handleUpdate,
     'POST /staff/pictures': handleUpload,
   });
-  const params = { list: 'events', id: EVENT.id };
-  return renderScreen(StaffRecordScreen, {
-    name: 'StaffRecord',
-    params,
-    profile: { ...RESIDENT, role: 'staff' },
-  });
+  return renderForm({ list: 'events', id: EVENT.id });
 }
 
 function mockPickedPicture(byteCount) {
@@ -83,6 +88,28 @@ test('a picture over 10 MB is refused without an upload', async () => {
 
   expect(await screen.findByText('That picture is too large.')).toBeOnTheScreen();
   expect(handleUpload).not.toHaveBeenCalled();
+});
+
+test('saving an unchanged ground is sent, to renew its time', async () => {
+  const ground = {
+    id: 'ground-id',
+    version: 2,
+    name: 'Top Oval',
+    status: 'open',
+    note: null,
+    next_inspection_at: null,
+  };
+  const handleGroundUpdate = jest.fn(() => ground);
+  mockServer({
+    'GET /staff/grounds/ground-id': ground,
+    'PATCH /staff/grounds/ground-id': handleGroundUpdate,
+  });
+  await renderForm({ list: 'grounds', id: ground.id });
+
+  await pressButton('Save ground');
+
+  await screen.findByText(/^Saved/);
+  expect(JSON.parse(handleGroundUpdate.mock.lastCall[0].body)).toEqual({ version: 2 });
 });
 
 test('going back with unsaved text asks first', async () => {

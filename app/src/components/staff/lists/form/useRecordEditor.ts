@@ -58,7 +58,8 @@ export function useRecordEditor(listName: ListName, openedRecord: ListRecord | n
 
   async function updateRecord(base: ListRecord, values: FieldValues): Promise<ListRecord> {
     const changes = selectGroupValues(findChangedGroups(listName, base, values), values);
-    if (Object.keys(changes).length === 0) return base;
+    // Saving an unchanged ground renews the time that residents see.
+    if (Object.keys(changes).length === 0 && listName !== 'grounds') return base;
     try {
       return await update.mutateAsync({ id, body: { ...changes, version: base.version } });
     } catch (error) {
