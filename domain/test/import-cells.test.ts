@@ -141,8 +141,13 @@ describe('weekly hours', () => {
     expect(values.weekly_hours.periods).toEqual([{ weekday: 6, opens: '09:00', closes: '12:00' }]);
   });
 
+  test('mistyped weekly hours in an exported row are a problem', () => {
+    const { problems } = readRow('businesses', { ID: crypto.randomUUID(), 'Weekly hours': 'Mon 09:00-1700' });
+    expect(problems).toEqual([expect.stringContaining('cannot be read')]);
+  });
+
   test('day columns that are not exact are kept as text', () => {
-    const { values } = readRow('businesses', { Monday: '9-5', Tuesday: 'Closed' });
-    expect(values).toEqual({ weekly_hours: null, hours: 'Mon 9-5\nTue Closed' });
+    const { values } = readRow('businesses', { Monday: '9-5', Tuesday: 'Closed', Hours: 'Not holidays' });
+    expect(values).toEqual({ weekly_hours: null, hours: 'Mon 9-5\nTue Closed\nNot holidays' });
   });
 });

@@ -58,12 +58,15 @@ function readPhone(cells: Cell[], { notes }: ImportCandidate): ImportRecord {
   return { phone };
 }
 
-function readWeeklyHours(cells: Cell[], { notes }: ImportCandidate): ImportRecord {
+function readWeeklyHours(cells: Cell[], { values, notes }: ImportCandidate): ImportRecord {
   const hours = cells
     .map(({ heading, text }) => `${findWeekdayLabel(heading.toLowerCase()) ?? ''} ${text}`.trim())
     .join('\n');
   const weeklyHours = hours.length <= MAX_WEEKLY_HOURS_LENGTH && parseWeeklyHours(hours);
   if (weeklyHours) return { weekly_hours: weeklyHours };
+  // In an exported row this is a typing error, which must not replace the stored hours.
+  if (values.id)
+    throw new RowError(`${quoteText(hours)} cannot be read. Write it like Mon-Fri 9am-5pm; Sat 9am-noon.`);
   notes.push(
     'The hours are not exact times like 9am-5pm, so they are shown as text and not used for Open now.',
   );
@@ -84,6 +87,7 @@ export const FIELD_READERS: Record<string, FieldReader> = {
   address: readAddress,
   phone: readPhone,
   weekly_hours: readWeeklyHours,
+  hours: (cells, { values }) => ({ hours: [values.hours, ...getTexts(cells)].filter(Boolean).join('\n') }),
   lat: (cells) => ({ lat: readDegrees(cells) }),
   lng: (cells) => ({ lng: readDegrees(cells) }),
   active: (cells) => ({ active: readBoolean(cells) }),
