@@ -36,7 +36,6 @@ export function ReportDetails({ report }: { report: ReportWithHistory }) {
         {!!fullReport?.previous_report_id && (
           <IconText icon="link-variant" text="Follows up an earlier report" />
         )}
-        {!!fullReport?.photo_path && <ReportPhoto reportId={id} />}
       </Card>
       <Card title="Progress">
         <ReportTimeline history={report.history} />
@@ -49,6 +48,11 @@ export function ReportDetails({ report }: { report: ReportWithHistory }) {
           />
         )}
       </Card>
+      {!!fullReport?.photo_path && (
+        <Card title="Photo" gap="sm">
+          <ReportPhoto reportId={id} />
+        </Card>
+      )}
       <Card title="Location" gap="sm">
         {fullReport?.landmark ? (
           <IconText icon="map-marker-outline" text={fullReport.landmark} />
