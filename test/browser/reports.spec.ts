@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { changeReportStatus, createReport, followReport } from '../../server/test/support/reports';
 import { expect, storeSession, test } from '../support/fixtures';
 import { fillReportForm, takePhoto } from '../support/report-form';
+import { signInWithCode } from '../support/sign-in';
 
 // Exactly 20 characters, as acceptance check 5 requires.
 const DESCRIPTION = 'Deep hole in the bay';
@@ -28,11 +29,7 @@ test('Acceptance 4: report without sign-in', async ({ page, server }) => {
   await getButton(page, 'Report an issue').click();
   await expect(page.getByRole('heading', { name: 'Sign in', level: 1 })).toBeVisible();
 
-  await page.getByRole('textbox', { name: 'Email address' }).fill('new@village.example');
-  await getButton(page, 'Send me a code').click();
-  await expect.poll(() => server.mail).toHaveLength(1);
-  await page.getByRole('textbox', { name: '6-digit code' }).fill(/\d{6}/.exec(server.mail[0].subject)[0]);
-  await getButton(page, 'Sign in').click();
+  await signInWithCode(page, server, 'new@village.example');
 
   await expect(getButton(page, 'Send report')).toBeVisible();
 });
