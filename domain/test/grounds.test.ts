@@ -17,7 +17,7 @@ test('an alert gives the note and the next inspection in the village’s time', 
   const ground = buildGround({ note: 'Flooded!', next_inspection_at: '2027-03-10T22:00:00.000Z' });
   expect(buildGroundAlert([ground], TIME)).toEqual({
     title: 'Top Oval is closed',
-    lines: ['Top Oval is closed. Flooded! Next inspection tomorrow at 9 am.'],
+    lines: ['Flooded! Next inspection tomorrow at 9 am.'],
   });
 });
 

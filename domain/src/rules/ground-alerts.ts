@@ -50,18 +50,25 @@ function formatAlertTitle(grounds: Ground[]): string {
   return formatStatusSentence(group, group.length === 1 ? group[0].name : `${group.length} grounds`);
 }
 
-function formatAlertLine(grounds: NonEmptyArray<Ground>, time: VillageTime): string {
-  const names = formatList(grounds.map(({ name }) => name));
-  return [formatStatusSentence(grounds, names), grounds[0].note, formatNextInspection(grounds[0], time)]
-    .filter((sentence) => sentence !== null)
-    .map((sentence) => (/[.!?]$/.test(sentence) ? sentence : `${sentence}.`))
-    .join(' ');
+function joinSentences(sentences: string[]): string {
+  return sentences.map((sentence) => (/[.!?]$/.test(sentence) ? sentence : `${sentence}.`)).join(' ');
 }
 
-/** Grounds with the same status, note and inspection time share a line. */
+function formatDetails(ground: Ground, time: VillageTime): string[] {
+  return [ground.note, formatNextInspection(ground, time)].filter((sentence) => sentence !== null);
+}
+
+/** Grounds with the same status and details share a line. */
 export function buildGroundAlert(grounds: Ground[], time: VillageTime): GroundAlert {
-  const groups = groupItems(grounds, ({ status, note, next_inspection_at }) =>
-    [status, next_inspection_at, note].join(),
-  );
-  return { title: formatAlertTitle(grounds), lines: groups.map((group) => formatAlertLine(group, time)) };
+  const title = formatAlertTitle(grounds);
+  const groups = groupItems(grounds, (ground) => [ground.status, ...formatDetails(ground, time)].join());
+  const lines = groups.map((group) => {
+    const statusSentence = formatStatusSentence(group, formatList(group.map(({ name }) => name)));
+    const details = formatDetails(group[0], time);
+    // The title is repeated only when the line would otherwise be empty.
+    return joinSentences(
+      statusSentence === title && details.length > 0 ? details : [statusSentence, ...details],
+    );
+  });
+  return { title, lines };
 }

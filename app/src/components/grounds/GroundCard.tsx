@@ -4,7 +4,7 @@ import { formatDateTime } from '@fingerpost/domain/time/format';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useVillageTime } from '@/hooks/useVillage';
-import { spacing } from '@/styles';
+import { spacing, useBreakpoints } from '@/styles';
 import { Badge } from '../base/Badge';
 import { Card } from '../base/Card';
 import { IconBadge } from '../base/IconBadge';
@@ -23,12 +23,13 @@ interface GroundCardProps {
 
 export function GroundCard({ ground, leading, trailing, isSelected }: GroundCardProps) {
   const time = useVillageTime();
+  const { isCompact } = useBreakpoints();
   const nextInspection = formatNextInspection(ground, time);
   const badge = GROUND_STATUS_BADGES[ground.status];
   return (
     <Card testID="ground" isSelected={isSelected} style={styles.card}>
       <Row align="flex-start">
-        {leading ?? <IconBadge icon="soccer-field" tone={badge.tone} />}
+        {leading ?? (!isCompact && <IconBadge icon="soccer-field" tone={badge.tone} />)}
         <Stack fill gap="xs" style={styles.details}>
           <Row align="flex-start">
             <Stack fill gap="xs">

@@ -35,7 +35,7 @@ export function GroundStatusDialog({ onClose, ...formProps }: GroundStatusFormPr
     >
       <Text color="mutedText">{formatList(formProps.grounds.map(({ name }) => name))}</Text>
       <SegmentedControl label="Status" options={STATUS_OPTIONS} value={status} onChange={changeStatus} />
-      <FormTextField control={control} name="note" label="Note" isOptional />
+      <FormTextField control={control} name="note" label="Note" isOptional multiline />
       <DateTimeField
         label="Next inspection"
         isOptional
