@@ -29,7 +29,7 @@ export function ListRow({ title, subtitle, icon, tone, leading, trailing, childr
   const content = (
     <>
       {leading ?? (icon && <IconBadge icon={icon} tone={tone} />)}
-      <Stack fill style={{ gap: 2 }}>
+      <Stack fill style={{ rowGap: 2 }}>
         <Text variant="subheading">{title}</Text>
         {!!subtitle && <Text variant="caption">{subtitle}</Text>}
         {children}
