@@ -26,7 +26,7 @@ const config: ExpoConfig = {
   android: {
     package: identifier,
     // Without this file Android cannot issue a device push token.
-    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
