@@ -20,6 +20,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'browser', testDir: 'browser' },
+    { name: 'production', testDir: 'production' },
     { name: 'screenshots', testDir: 'screenshots' },
   ],
 });

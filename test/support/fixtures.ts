@@ -42,11 +42,21 @@ export const test = baseTest.extend({
 
   baseURL: ({ server }, provide) => provide(server.url),
 
-  page: async ({ page }, provide) => {
-    const uncaughtErrors = [];
-    page.on('pageerror', (error) => uncaughtErrors.push(error.message));
+  /** Fails any test in which the page throws, breaks the content security policy or calls another host. */
+  page: async ({ page, server }, provide) => {
+    const problems = [];
+    page.on('pageerror', (error) => problems.push(error.message));
+    page.on(
+      'console',
+      (message) => message.text().includes('Content Security Policy') && problems.push(message.text()),
+    );
+    page.on(
+      'request',
+      (request) =>
+        /^http/.test(request.url()) && !request.url().startsWith(server.url) && problems.push(request.url()),
+    );
     await provide(page);
-    expect(uncaughtErrors).toEqual([]);
+    expect(problems).toEqual([]);
   },
 });
 
