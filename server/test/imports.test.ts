@@ -1,5 +1,4 @@
 import iconv from 'iconv-lite';
-import { Client } from 'pg';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { buildSheetXml, buildWorkbook, importRows, sendImport } from './support/import-files';
 import { createRecord } from './support/records';
@@ -100,14 +99,17 @@ describe('matching', () => {
   test('the query count does not depend on the row count', async () => {
     async function countQueries(rowCount) {
       const lines = Array.from({ length: rowCount }, (_, index) => `Shop ${index},1 Main Street,${rowCount}`);
-      const query = vi.spyOn(Client.prototype, 'query');
+      const query = vi.spyOn(server.context.database.manager.dataSource.logger, 'logQuery');
       await importBusinesses(['Name,Address,Description', ...lines].join('\n'));
       const queryCount = query.mock.calls.length;
       query.mockRestore();
       return queryCount;
     }
 
-    expect(await countQueries(2)).toBe(await countQueries(200));
+    const smallCount = await countQueries(2);
+
+    expect(smallCount).toBeGreaterThan(0);
+    expect(await countQueries(200)).toBe(smallCount);
   });
 
   test('an import is one activity entry', async () => {

@@ -88,6 +88,23 @@ test('a refused file names the cause and can be replaced', async ({ page, server
   await expect(page.getByRole('button', { name: 'Import 1 service' })).toBeEnabled();
 });
 
+test('an import shows progress, and keeps its preview when the connection fails', async ({
+  page,
+  context,
+  server,
+}) => {
+  await openImport(page, server, 'services');
+  await chooseFile(page, 'Choose a file', 'services.csv', 'Name,Category\nCommunity bus,Transport');
+  const heldRoute = new Promise((resolve) => context.route(/dry_run=false/, resolve));
+  await page.getByRole('button', { name: 'Import 1 service' }).click();
+  await expect(page.getByRole('progressbar', { name: 'Importing' })).toBeVisible();
+
+  await (await heldRoute).abort();
+
+  await expect(page.getByText('We cannot tell whether the import was saved.')).toBeVisible();
+  await expect(page.getByTestId('import-row')).toContainText('Community bus');
+});
+
 test('a downloaded export previews as unchanged', async ({ page, server }) => {
   const staff = await openImport(page, server, 'businesses');
   await createRecord(staff, 'businesses', { phone: '+61 2 5550 0101' });

@@ -25,8 +25,6 @@ export class RowError extends Error {}
 
 export function getRowErrorMessage(error: unknown): string {
   if (error instanceof RowError) return error.message;
-  // Date arithmetic throws this past the year 9999.
-  if (error instanceof RangeError) return 'A date is too far in the future.';
   throw error;
 }
 

@@ -55,12 +55,14 @@ export function ColumnMatchCard({ listName, layout, fieldKeys, onChange }: Colum
                       {example || 'No values'}
                     </Text>
                   </Stack>
-                  <Badge
-                    label={fieldLabel}
-                    icon={fieldKey ? 'arrow-right' : 'minus'}
-                    tone={fieldKey ? 'success' : 'neutral'}
-                  />
-                  <Icon name="chevron-down" />
+                  <Row gap="xs" style={styles.field}>
+                    <Badge
+                      label={fieldLabel}
+                      icon={fieldKey ? 'arrow-right' : 'minus'}
+                      tone={fieldKey ? 'success' : 'neutral'}
+                    />
+                    <Icon name="chevron-down" />
+                  </Row>
                 </Row>
               </Touchable>
             </View>
@@ -84,5 +86,6 @@ export function ColumnMatchCard({ listName, layout, fieldKeys, onChange }: Colum
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TARGET_SIZE, paddingVertical: spacing.xs + 2 },
+  field: { maxWidth: '100%' },
   heading: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
 });

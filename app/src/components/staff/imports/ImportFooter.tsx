@@ -3,6 +3,7 @@ import { formatCount } from '@fingerpost/domain/text';
 import { StyleSheet, View } from 'react-native';
 import type { FileImport } from '@/hooks/useFileImport';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { NetworkError } from '@/lib/apiErrors';
 import { spacing, useBreakpoints } from '@/styles';
 import { Button, IconButton } from '../../base/Button';
 import { Callout } from '../../base/Callout';
@@ -12,11 +13,12 @@ import { StatusText } from '../../base/StatusText';
 import { ProgressBar } from './ProgressBar';
 
 function describeStatus(
-  { isApplying, isPreviewOutdated, previewError }: FileImport,
+  { isApplying, applyError, isPreviewOutdated, previewError }: FileImport,
   skipCount: number,
 ): string {
   if (isApplying) return 'Saving. Either every row is saved or none is.';
   if (isPreviewOutdated) return 'Checking the file…';
+  if (applyError instanceof NetworkError) return 'We cannot tell whether the import was saved.';
   if (previewError || skipCount === 0) return 'Nothing is saved yet.';
   return `Nothing is saved yet. ${formatCount(skipCount, 'row')} will be skipped.`;
 }

@@ -23,6 +23,8 @@ export function getSeriesDate(value: ZonedTime, start: ZonedTime): CalendarDate 
 /** Returns UNTIL as a wall-clock time in the zone of `start`. */
 function parseUntil(text: string, start: ZonedTime): string {
   const until = parseZonedTime(text, '', () => start.timeZone);
+  // Writers use the year 9999 for "never", which a zone conversion would overflow.
+  if (until.date.startsWith('9999')) return until.date;
   const time =
     start.time && until.time
       ? toClockTime(toInstant(until), start.timeZone) + until.time.slice(5)
