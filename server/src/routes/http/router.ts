@@ -1,6 +1,7 @@
 import type { Route } from '@fingerpost/domain/routes/route';
 import { validateInput } from '@fingerpost/domain/schemas/validate';
 import { idSchema } from '@fingerpost/domain/schemas/values';
+import compression from 'compression';
 import { type RequestHandler, Router } from 'express';
 import type { GenericSchema } from 'valibot';
 import { createNotFoundError, createValidationError } from '../../errors';
@@ -39,7 +40,7 @@ function createRequestHandler({ route, handle }: RouteBinding, accessControl: Ac
 }
 
 export function buildRouter(bindings: RouteBinding[], accessControl: AccessControl): Router {
-  const router = Router();
+  const router = Router().use(compression());
   // Literal paths go first, so that `/reports/nearby` is not matched as `/reports/:id`.
   const countParameters = ({ route }: RouteBinding) => route.path.split(':').length;
   for (const binding of bindings.toSorted(
