@@ -24,35 +24,4 @@ export const scenes = [
     role: 'resident',
     prepare: (page) => clickButton(page, 'Confirmed'),
   },
-  { name: 'staff-bookings', path: '/staff/bookings', role: 'staff' },
-  {
-    name: 'staff-booking-reschedule',
-    path: '/staff/bookings',
-    role: 'staff',
-    prepare: (page) => clickButton(page, 'Reschedule'),
-  },
-  { name: 'staff-booking-lodge', path: '/staff/bookings/new', role: 'staff' },
-  { name: 'staff-booking-options', path: '/staff/cleanup-options', role: 'staff' },
-  { name: 'staff-booking-dates', path: '/staff/collection-dates', role: 'staff' },
-  {
-    name: 'staff-booking-dates-add',
-    path: '/staff/collection-dates',
-    role: 'staff',
-    prepare: (page) => clickButton(page, 'Add dates'),
-  },
-  {
-    name: 'staff-booking-dates-move',
-    path: '/staff/collection-dates',
-    role: 'staff',
-    async prepare(page) {
-      await clickButton(page, 'Move all');
-      await page.getByRole('dialog').getByRole('radio').first().click();
-    },
-  },
-  {
-    name: 'staff-booking-run-sheet',
-    path: '/staff/collection-dates',
-    role: 'staff',
-    prepare: (page) => clickButton(page, 'Run sheet'),
-  },
 ];

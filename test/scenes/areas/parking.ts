@@ -1,5 +1,3 @@
-import { postReadings } from '../../../server/test/support/parking';
-
 async function showUnusualStates(page, server) {
   await server.runSql(`
     UPDATE car_parks SET free_spaces = 0 WHERE external_id = 'wharf';
@@ -8,15 +6,6 @@ async function showUnusualStates(page, server) {
     UPDATE car_parks SET reported_at = now() - interval '15 minutes' WHERE external_id = 'plaza';
   `);
   await page.reload();
-}
-
-async function openFeedIdList(page, server) {
-  await postReadings(server, [
-    { external_id: 'P7', free_spaces: 41 },
-    { external_id: 'P8', free_spaces: 120, closed: true },
-  ]);
-  await page.reload();
-  await page.getByRole('button', { name: 'Feed ID: church' }).click();
 }
 
 export const scenes = [
@@ -28,6 +17,4 @@ export const scenes = [
     prepare: (page) => page.getByRole('button', { name: 'Ferry wharf' }).click(),
   },
   { name: 'parking-empty', path: '/parking', isEmpty: true },
-  { name: 'staff-parking', path: '/staff/parking', role: 'staff', prepare: showUnusualStates },
-  { name: 'staff-parking-feed-ids', path: '/staff/parking', role: 'staff', prepare: openFeedIdList },
 ];

@@ -40,5 +40,4 @@ export const scenes = [
     prepare: (page) => page.getByRole('button', { name: /Pothole.*In progress/ }).click(),
   },
   { name: 'report-followed', path: '/reports', role: 'resident', prepare: openFollowedReport },
-  { name: 'staff-lodge-report', path: '/staff/reports/new', role: 'staff' },
 ];

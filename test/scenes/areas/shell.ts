@@ -4,7 +4,4 @@ export const scenes = [
   { name: 'more', path: '/more', role: 'staff' },
   { name: 'not-found', path: '/no-such-page' },
   { name: 'library', path: '/library?q=garden' },
-  { name: 'staff-home', path: '/staff', role: 'staff' },
-  { name: 'staff-new-install', path: '/staff', role: 'staff', isEmpty: true },
-  { name: 'staff-connections', path: '/staff/connections', role: 'staff' },
 ];

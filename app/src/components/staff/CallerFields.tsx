@@ -1,8 +1,8 @@
 import type { Caller } from '@fingerpost/domain/schemas/caller';
 import type { Control, Path } from 'react-hook-form';
-import { Card, Divider } from '../base/Card';
-import { Text } from '../base/Text';
-import { FormTextField } from '../form/FormTextField';
+import { Card, Divider } from '@/components/base/Card';
+import { Text } from '@/components/base/Text';
+import { FormTextField } from '@/components/form/FormTextField';
 
 export const EMPTY_CALLER = { email: '', name: '', phone: '' };
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, type ButtonProps } from '../base/Button';
+import { Button, type ButtonProps } from '@/components/base/Button';
 import { QrCodeDialog, type QrCodeTarget } from './QrCodeDialog';
 
 type PrintQrCodeButtonProps = QrCodeTarget & Pick<ButtonProps, 'variant' | 'size' | 'style'>;

@@ -5,13 +5,13 @@ import { useState } from 'react';
 import { Platform, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import type Svg from 'react-native-svg';
+import { Button } from '@/components/base/Button';
+import { Callout } from '@/components/base/Callout';
+import { Dialog } from '@/components/base/Dialog';
+import { Stack } from '@/components/base/Layout';
+import { Text } from '@/components/base/Text';
 import { printDocument } from '@/device/print';
 import { useVillage } from '@/hooks/useVillage';
-import { Button } from '../base/Button';
-import { Callout } from '../base/Callout';
-import { Dialog } from '../base/Dialog';
-import { Stack } from '../base/Layout';
-import { Text } from '../base/Text';
 
 const PREVIEW_SIZE = 240;
 // Phones rasterize at their pixel density. A browser would use only `PREVIEW_SIZE` pixels.

@@ -3,15 +3,15 @@ import { itemCategoriesSchema, MAX_ITEM_NAME_LENGTH } from '@fingerpost/domain/r
 import { staffBookingRoutes } from '@fingerpost/domain/routes/staff-bookings';
 import { useEffect } from 'react';
 import * as v from 'valibot';
+import { Button } from '@/components/base/Button';
+import { Card } from '@/components/base/Card';
+import { FormTextField } from '@/components/form/FormTextField';
+import { SubmitButton } from '@/components/form/SubmitButton';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { ApiError } from '@/lib/apiErrors';
 import { showToast } from '@/lib/toasts';
-import { Button } from '../../base/Button';
-import { Card } from '../../base/Card';
-import { FormTextField } from '../../form/FormTextField';
-import { SubmitButton } from '../../form/SubmitButton';
 
 const formSchema = v.object({
   ...staffBookingRoutes.saveOptions.body.entries,

@@ -2,12 +2,12 @@ import type { ListedActivityEntry } from '@fingerpost/domain/records/activity';
 import { getToday, toCalendarDate } from '@fingerpost/domain/time/calendar';
 import { formatRelativeDate, formatTime } from '@fingerpost/domain/time/format';
 import { StyleSheet } from 'react-native';
+import { Card } from '@/components/base/Card';
+import { IconBadge } from '@/components/base/IconBadge';
+import { Stack } from '@/components/base/Layout';
+import { Text } from '@/components/base/Text';
 import { useVillageTime } from '@/hooks/useVillage';
 import { spacing } from '@/styles';
-import { Card } from '../../base/Card';
-import { IconBadge } from '../../base/IconBadge';
-import { Stack } from '../../base/Layout';
-import { Text } from '../../base/Text';
 import { ACTIVITY_SUBJECTS } from './activitySubjects';
 
 /** The first entry of each day also shows the day's heading. */

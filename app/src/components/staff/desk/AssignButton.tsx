@@ -2,10 +2,10 @@ import type { DeskReport } from '@fingerpost/domain/records/report-desk';
 import { reportActionRoutes } from '@fingerpost/domain/routes/report-actions';
 import { formatCount } from '@fingerpost/domain/text';
 import { useState } from 'react';
+import { Button, type ButtonProps } from '@/components/base/Button';
+import { OptionDialog } from '@/components/form/OptionDialog';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
 import { showErrorToast, showToast } from '@/lib/toasts';
-import { Button, type ButtonProps } from '../../base/Button';
-import { OptionDialog } from '../../form/OptionDialog';
 import { useStaffOptions } from './useStaffOptions';
 
 interface AssignButtonProps extends Pick<ButtonProps, 'icon' | 'accessibleName' | 'style'> {

@@ -3,20 +3,20 @@ import { REPORT_CATEGORY_LABELS } from '@fingerpost/domain/records/reports';
 import { reportDeskRoutes } from '@fingerpost/domain/routes/report-desk';
 import { Controller, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { Button } from '@/components/base/Button';
+import { Card } from '@/components/base/Card';
+import { Grid, Stack } from '@/components/base/Layout';
+import { ListRow } from '@/components/base/ListRow';
+import { FormTextField } from '@/components/form/FormTextField';
+import { NumberField } from '@/components/form/NumberField';
+import { SubmitButton } from '@/components/form/SubmitButton';
+import { REPORT_CATEGORY_APPEARANCES } from '@/components/reports/reportAppearance';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { ApiError } from '@/lib/apiErrors';
 import { showToast } from '@/lib/toasts';
 import { useBreakpoints } from '@/styles';
-import { Button } from '../../base/Button';
-import { Card } from '../../base/Card';
-import { Grid, Stack } from '../../base/Layout';
-import { ListRow } from '../../base/ListRow';
-import { FormTextField } from '../../form/FormTextField';
-import { NumberField } from '../../form/NumberField';
-import { SubmitButton } from '../../form/SubmitButton';
-import { REPORT_CATEGORY_APPEARANCES } from '../../reports/reportAppearance';
 
 export function CategoryPoliciesForm({ policies }: { policies: CategoryPolicy[] }) {
   const { isPhone, isDesk } = useBreakpoints();

@@ -2,18 +2,18 @@ import type { PhoneListEntry } from '@fingerpost/domain/records/phone-calls';
 import { reportDeskRoutes } from '@fingerpost/domain/routes/report-desk';
 import { formatDateTime } from '@fingerpost/domain/time/format';
 import { StyleSheet } from 'react-native';
+import { Button } from '@/components/base/Button';
+import { Callout } from '@/components/base/Callout';
+import { Card } from '@/components/base/Card';
+import { Row } from '@/components/base/Layout';
+import { ListRow } from '@/components/base/ListRow';
+import { Text } from '@/components/base/Text';
 import { callPhone } from '@/device/handoff';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
 import { useVillageTime } from '@/hooks/useVillage';
 import { requestConfirmation } from '@/lib/confirmation';
 import { showErrorToast, showToast } from '@/lib/toasts';
-import { Button } from '../../base/Button';
-import { Callout } from '../../base/Callout';
-import { Card } from '../../base/Card';
-import { Row } from '../../base/Layout';
-import { ListRow } from '../../base/ListRow';
-import { Text } from '../../base/Text';
 
 export function PhoneCallCard({ call }: { call: PhoneListEntry }) {
   const { navigateTo } = useNavigate();

@@ -6,14 +6,14 @@ import { insertTemplate, listOfferedStatuses } from '@fingerpost/domain/rules/re
 import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { Chip, ChipGroup } from '@/components/base/Chip';
+import { Stack } from '@/components/base/Layout';
+import { Field } from '@/components/form/Field';
+import { FormTextField } from '@/components/form/FormTextField';
+import { SubmitButton } from '@/components/form/SubmitButton';
+import { REPORT_STATUS_BADGES } from '@/components/reports/reportAppearance';
 import { moveFocusTo } from '@/device/focus';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
-import { Chip, ChipGroup } from '../../base/Chip';
-import { Stack } from '../../base/Layout';
-import { Field } from '../../form/Field';
-import { FormTextField } from '../../form/FormTextField';
-import { SubmitButton } from '../../form/SubmitButton';
-import { REPORT_STATUS_BADGES } from '../../reports/reportAppearance';
 import { TemplateButtons } from './TemplateButtons';
 import { useDraftForm } from './useDraftForm';
 

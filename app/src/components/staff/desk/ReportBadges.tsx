@@ -1,8 +1,8 @@
 import type { DeskReport } from '@fingerpost/domain/records/report-desk';
 import { isOverdue } from '@fingerpost/domain/rules/report-targets';
+import { Badge } from '@/components/base/Badge';
+import { REPORT_STATUS_BADGES } from '@/components/reports/reportAppearance';
 import { useVillageTime } from '@/hooks/useVillage';
-import { Badge } from '../../base/Badge';
-import { REPORT_STATUS_BADGES } from '../../reports/reportAppearance';
 
 /** For use in a wrapping `Row`. */
 export function ReportBadges({ report }: { report: DeskReport }) {

@@ -1,8 +1,8 @@
 import type { DeskReport } from '@fingerpost/domain/records/report-desk';
 import { useMemo } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { type MapPin, VillageMap } from '../../map/VillageMap';
-import { REPORT_CATEGORY_APPEARANCES, REPORT_STATUS_BADGES } from '../../reports/reportAppearance';
+import { type MapPin, VillageMap } from '@/components/map/VillageMap';
+import { REPORT_CATEGORY_APPEARANCES, REPORT_STATUS_BADGES } from '@/components/reports/reportAppearance';
 import { formatReportTitle } from './deskLabels';
 
 interface ReportMapProps {

@@ -1,9 +1,9 @@
 import type { ReplyTemplate } from '@fingerpost/domain/records/report-desk';
 import type { ReportStatus } from '@fingerpost/domain/records/reports';
-import { Button } from '../../base/Button';
-import { Row } from '../../base/Layout';
-import { Field } from '../../form/Field';
-import { REPORT_STATUS_BADGES } from '../../reports/reportAppearance';
+import { Button } from '@/components/base/Button';
+import { Row } from '@/components/base/Layout';
+import { Field } from '@/components/form/Field';
+import { REPORT_STATUS_BADGES } from '@/components/reports/reportAppearance';
 
 interface TemplateButtonsProps {
   templates: ReplyTemplate[];

@@ -1,6 +1,6 @@
 import { LIST_DESCRIPTIONS } from '@fingerpost/domain/lists/descriptions';
 import { LIST_NAMES } from '@fingerpost/domain/lists/names';
-import type { IconName } from '../../base/Icon';
+import type { IconName } from '@/components/base/Icon';
 
 /** Each `subject_type` of the activity log. */
 export const ACTIVITY_SUBJECTS: { value: string; label: string; icon: IconName }[] = [

@@ -1,7 +1,7 @@
 import { staffMemberRoutes } from '@fingerpost/domain/routes/staff-members';
+import type { SelectOption } from '@/components/form/OptionDialog';
 import { useProfile } from '@/hooks/useProfile';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
-import type { SelectOption } from '../../form/OptionDialog';
 
 /** Returns an option for each staff member, the signed-in one first. */
 export function useStaffOptions(): SelectOption<string>[] {

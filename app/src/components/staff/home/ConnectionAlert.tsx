@@ -1,10 +1,10 @@
 import type { Connection } from '@fingerpost/domain/records/connections';
 import { getConnectionHealth } from '@fingerpost/domain/rules/connection-health';
 import { formatList } from '@fingerpost/domain/text';
+import { Button } from '@/components/base/Button';
+import { Callout } from '@/components/base/Callout';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useVillageTime } from '@/hooks/useVillage';
-import { Button } from '../../base/Button';
-import { Callout } from '../../base/Callout';
 import { CONNECTION_ROWS } from './ConnectionCard';
 
 export function ConnectionAlert({ connections }: { connections: Connection[] }) {

@@ -2,14 +2,14 @@ import type { Connection, ConnectionName } from '@fingerpost/domain/records/conn
 import { type ConnectionHealth, getConnectionHealth } from '@fingerpost/domain/rules/connection-health';
 import { formatDateTime } from '@fingerpost/domain/time/format';
 import { StyleSheet } from 'react-native';
+import { Badge, type BadgeProps } from '@/components/base/Badge';
+import { Callout } from '@/components/base/Callout';
+import { Card } from '@/components/base/Card';
+import type { IconName } from '@/components/base/Icon';
+import { Row } from '@/components/base/Layout';
+import { ListRow } from '@/components/base/ListRow';
+import { Text } from '@/components/base/Text';
 import { useVillageTime } from '@/hooks/useVillage';
-import { Badge, type BadgeProps } from '../../base/Badge';
-import { Callout } from '../../base/Callout';
-import { Card } from '../../base/Card';
-import type { IconName } from '../../base/Icon';
-import { Row } from '../../base/Layout';
-import { ListRow } from '../../base/ListRow';
-import { Text } from '../../base/Text';
 
 export const CONNECTION_ROWS: Record<ConnectionName, { title: string; subtitle: string; icon: IconName }> = {
   mail: { title: 'Mail', subtitle: 'Sign-in codes, receipts and updates', icon: 'email-outline' },

@@ -1,10 +1,10 @@
 import type { ListName } from '@fingerpost/domain/lists/names';
+import { Card } from '@/components/base/Card';
+import { Grid } from '@/components/base/Layout';
+import { ListRow } from '@/components/base/ListRow';
 import { useNavigate } from '@/hooks/useNavigate';
 import type { ScreenTarget } from '@/navigation/screenTable';
 import { useBreakpoints } from '@/styles';
-import { Card } from '../../base/Card';
-import { Grid } from '../../base/Layout';
-import { ListRow } from '../../base/ListRow';
 
 const STEPS: { list: ListName; title: string; subtitle: string; target?: ScreenTarget }[] = [
   { list: 'contacts', title: 'Add council contacts', subtitle: 'Include the after-hours line.' },

@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
+import { Card } from '@/components/base/Card';
+import type { IconName } from '@/components/base/Icon';
+import { IconTile } from '@/components/base/IconTile';
+import { Grid } from '@/components/base/Layout';
+import { ListRow } from '@/components/base/ListRow';
+import { Text } from '@/components/base/Text';
 import { useNavigate } from '@/hooks/useNavigate';
 import type { ScreenTarget } from '@/navigation/screenTable';
 import { useBreakpoints } from '@/styles';
-import { Card } from '../../base/Card';
-import type { IconName } from '../../base/Icon';
-import { IconTile } from '../../base/IconTile';
-import { Grid } from '../../base/Layout';
-import { ListRow } from '../../base/ListRow';
-import { Text } from '../../base/Text';
 
 type MenuItem = [label: string, icon: IconName, target: ScreenTarget];
 

@@ -1,14 +1,14 @@
 import type { overviewRoutes } from '@fingerpost/domain/routes/overview';
 import type { ReplyOf } from '@fingerpost/domain/routes/route';
 import { formatCount, formatNumber } from '@fingerpost/domain/text';
+import { Button } from '@/components/base/Button';
+import { Callout } from '@/components/base/Callout';
+import { FigureTile } from '@/components/base/FigureTile';
+import type { IconName } from '@/components/base/Icon';
+import { Grid } from '@/components/base/Layout';
 import { useNavigate } from '@/hooks/useNavigate';
 import type { ScreenTarget } from '@/navigation/screenTable';
 import { type Tone, useBreakpoints } from '@/styles';
-import { Button } from '../../base/Button';
-import { Callout } from '../../base/Callout';
-import { FigureTile } from '../../base/FigureTile';
-import type { IconName } from '../../base/Icon';
-import { Grid } from '../../base/Layout';
 
 type Workload = ReplyOf<typeof overviewRoutes.getWorkload>;
 

@@ -3,9 +3,9 @@ import type { DateRange } from '@fingerpost/domain/records/imports';
 import { calendarDateSchema } from '@fingerpost/domain/schemas/values';
 import { useState } from 'react';
 import * as v from 'valibot';
-import { Card } from '../../base/Card';
-import { Text } from '../../base/Text';
-import { DateField } from '../../form/DateField';
+import { Card } from '@/components/base/Card';
+import { Text } from '@/components/base/Text';
+import { DateField } from '@/components/form/DateField';
 
 interface RangeDateFieldProps {
   label: string;

@@ -2,14 +2,14 @@ import { getListFields } from '@fingerpost/domain/lists/descriptions';
 import type { ImportListName, SpreadsheetLayout } from '@fingerpost/domain/records/imports';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/base/Badge';
+import { Card, Divider } from '@/components/base/Card';
+import { Icon } from '@/components/base/Icon';
+import { Row, Stack } from '@/components/base/Layout';
+import { Text } from '@/components/base/Text';
+import { Touchable } from '@/components/base/Touchable';
+import { OptionDialog, type SelectOption } from '@/components/form/OptionDialog';
 import { MIN_TARGET_SIZE, spacing } from '@/styles';
-import { Badge } from '../../base/Badge';
-import { Card, Divider } from '../../base/Card';
-import { Icon } from '../../base/Icon';
-import { Row, Stack } from '../../base/Layout';
-import { Text } from '../../base/Text';
-import { Touchable } from '../../base/Touchable';
-import { OptionDialog, type SelectOption } from '../../form/OptionDialog';
 
 interface ColumnMatchCardProps {
   listName: ImportListName;

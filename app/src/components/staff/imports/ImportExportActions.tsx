@@ -1,9 +1,9 @@
 import type { ListName } from '@fingerpost/domain/lists/names';
 import { isImportListName } from '@fingerpost/domain/records/imports';
 import { getExportRoute } from '@fingerpost/domain/routes/imports';
+import { Button } from '@/components/base/Button';
+import { DownloadButton } from '@/components/files/DownloadButton';
 import { useNavigate } from '@/hooks/useNavigate';
-import { Button } from '../../base/Button';
-import { DownloadButton } from '../../files/DownloadButton';
 
 /** The `actions` of a staff list's header. */
 export function ImportExportActions({ listName }: { listName: ListName }) {

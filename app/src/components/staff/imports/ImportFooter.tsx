@@ -1,15 +1,15 @@
 import { countActions, formatRecordCount } from '@fingerpost/domain/imports/summary';
 import { formatCount } from '@fingerpost/domain/text';
 import { StyleSheet, View } from 'react-native';
+import { Button, IconButton } from '@/components/base/Button';
+import { Callout } from '@/components/base/Callout';
+import { Card } from '@/components/base/Card';
+import { Row } from '@/components/base/Layout';
+import { StatusText } from '@/components/base/StatusText';
 import type { FileImport } from '@/hooks/useFileImport';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { NetworkError } from '@/lib/apiErrors';
 import { spacing, useBreakpoints } from '@/styles';
-import { Button, IconButton } from '../../base/Button';
-import { Callout } from '../../base/Callout';
-import { Card } from '../../base/Card';
-import { Row } from '../../base/Layout';
-import { StatusText } from '../../base/StatusText';
 import { ProgressBar } from './ProgressBar';
 
 function describeStatus(

@@ -1,13 +1,13 @@
 import type { ImportListName } from '@fingerpost/domain/records/imports';
 import { getExportRoute } from '@fingerpost/domain/routes/imports';
 import { StyleSheet } from 'react-native';
+import { Button } from '@/components/base/Button';
+import { Card } from '@/components/base/Card';
+import { EmptyState } from '@/components/base/EmptyState';
+import { Grid } from '@/components/base/Layout';
+import { ListRow } from '@/components/base/ListRow';
+import { DownloadButton } from '@/components/files/DownloadButton';
 import { useBreakpoints } from '@/styles';
-import { Button } from '../../base/Button';
-import { Card } from '../../base/Card';
-import { EmptyState } from '../../base/EmptyState';
-import { Grid } from '../../base/Layout';
-import { ListRow } from '../../base/ListRow';
-import { DownloadButton } from '../../files/DownloadButton';
 
 const LIST_TEXTS: Record<ImportListName, { files: string; matching: string }> = {
   businesses: {

@@ -1,13 +1,13 @@
 import { resolveDateRange } from '@fingerpost/domain/imports/date-range';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { SegmentedControl } from '@/components/base/SegmentedControl';
+import { Skeleton } from '@/components/base/Skeleton';
+import { getColumnStyle, getScrollProps } from '@/components/screen/Screen';
+import { SplitView } from '@/components/screen/SplitView';
 import type { FileImport } from '@/hooks/useFileImport';
 import { useVillageTime } from '@/hooks/useVillage';
 import { spacing, useBreakpoints } from '@/styles';
-import { SegmentedControl } from '../../base/SegmentedControl';
-import { Skeleton } from '../../base/Skeleton';
-import { getColumnStyle, getScrollProps } from '../../screen/Screen';
-import { SplitView } from '../../screen/SplitView';
 import { CalendarRangeCard } from './CalendarRangeCard';
 import { ImportRowList } from './ImportRowList';
 import { PreviewError } from './PreviewError';

@@ -1,14 +1,14 @@
 import { describeOutcome, formatRecordCount, isMissingPin } from '@fingerpost/domain/imports/summary';
 import type { ImportListName, ImportRow } from '@fingerpost/domain/records/imports';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/base/Button';
+import { Callout } from '@/components/base/Callout';
+import { Card } from '@/components/base/Card';
+import { EmptyState } from '@/components/base/EmptyState';
+import { Row, Stack } from '@/components/base/Layout';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useBreakpoints } from '@/styles';
-import { Button } from '../../base/Button';
-import { Callout } from '../../base/Callout';
-import { Card } from '../../base/Card';
-import { EmptyState } from '../../base/EmptyState';
-import { Row, Stack } from '../../base/Layout';
 import { ImportRowList } from './ImportRowList';
 
 interface ImportResultProps {

@@ -3,12 +3,12 @@ import { isMissingPin } from '@fingerpost/domain/imports/summary';
 import type { ImportListName, ImportRow } from '@fingerpost/domain/records/imports';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { Badge } from '@/components/base/Badge';
+import { Card } from '@/components/base/Card';
+import { IconText } from '@/components/base/IconText';
+import { Row } from '@/components/base/Layout';
+import { Text } from '@/components/base/Text';
 import { useVillage } from '@/hooks/useVillage';
-import { Badge } from '../../base/Badge';
-import { Card } from '../../base/Card';
-import { IconText } from '../../base/IconText';
-import { Row } from '../../base/Layout';
-import { Text } from '../../base/Text';
 import { ACTION_BADGES } from './actionBadges';
 
 interface ImportRowCardProps {

@@ -3,11 +3,11 @@ import type { ImportListName, ImportRow } from '@fingerpost/domain/records/impor
 import { formatNumber } from '@fingerpost/domain/text';
 import { type ReactNode, useMemo, useState } from 'react';
 import { FlatList, type StyleProp, type ViewStyle } from 'react-native';
-import { Chip, ChipGroup } from '../../base/Chip';
-import { EmptyState } from '../../base/EmptyState';
-import { Stack } from '../../base/Layout';
-import { Section } from '../../base/Section';
-import { getScrollProps } from '../../screen/Screen';
+import { Chip, ChipGroup } from '@/components/base/Chip';
+import { EmptyState } from '@/components/base/EmptyState';
+import { Stack } from '@/components/base/Layout';
+import { Section } from '@/components/base/Section';
+import { getScrollProps } from '@/components/screen/Screen';
 import { ACTION_BADGES } from './actionBadges';
 import { ImportRowCard } from './ImportRowCard';
 

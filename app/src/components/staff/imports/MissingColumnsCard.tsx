@@ -2,11 +2,11 @@ import { getListFields } from '@fingerpost/domain/lists/descriptions';
 import type { Field, FieldKind } from '@fingerpost/domain/lists/field';
 import type { ImportListName } from '@fingerpost/domain/records/imports';
 import { useState } from 'react';
-import { Button } from '../../base/Button';
-import { Card } from '../../base/Card';
-import { Text } from '../../base/Text';
-import { OptionDialog } from '../../form/OptionDialog';
-import { TextField } from '../../form/TextField';
+import { Button } from '@/components/base/Button';
+import { Card } from '@/components/base/Card';
+import { Text } from '@/components/base/Text';
+import { OptionDialog } from '@/components/form/OptionDialog';
+import { TextField } from '@/components/form/TextField';
 
 const HINTS: Partial<Record<FieldKind, string>> = {
   boolean: 'Yes or no.',

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
+import { Button } from '@/components/base/Button';
+import { EmptyState } from '@/components/base/EmptyState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { ApiError } from '@/lib/apiErrors';
-import { Button } from '../../base/Button';
-import { EmptyState } from '../../base/EmptyState';
 
 export function PreviewError({ error, onRetry }: { error: Error; onRetry(): void }) {
   const isRefusal = error instanceof ApiError && error.status < 500;

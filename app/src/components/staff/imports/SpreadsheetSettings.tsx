@@ -1,9 +1,9 @@
 import type { DateOrder, ImportListName, SpreadsheetLayout } from '@fingerpost/domain/records/imports';
+import { Card } from '@/components/base/Card';
+import { type Option, SegmentedControl } from '@/components/base/SegmentedControl';
+import { Text } from '@/components/base/Text';
+import { SelectField } from '@/components/form/SelectField';
 import type { ImportOptions } from '@/hooks/useFileImport';
-import { Card } from '../../base/Card';
-import { type Option, SegmentedControl } from '../../base/SegmentedControl';
-import { Text } from '../../base/Text';
-import { SelectField } from '../../form/SelectField';
 import { ColumnMatchCard } from './ColumnMatchCard';
 import { MissingColumnsCard } from './MissingColumnsCard';
 

@@ -1,5 +1,5 @@
 import type { ImportAction } from '@fingerpost/domain/records/imports';
-import type { BadgeProps } from '../../base/Badge';
+import type { BadgeProps } from '@/components/base/Badge';
 
 export const ACTION_BADGES: Record<ImportAction, BadgeProps> = {
   create: { label: 'New', icon: 'plus', tone: 'success' },

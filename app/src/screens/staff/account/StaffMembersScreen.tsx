@@ -1,11 +1,11 @@
 import { staffMemberRoutes } from '@fingerpost/domain/routes/staff-members';
 import { formatCount } from '@fingerpost/domain/text';
 import { Fragment } from 'react';
-import { AddStaffMemberCard } from '@/components/account/AddStaffMemberCard';
-import { StaffMemberRow } from '@/components/account/StaffMemberRow';
 import { Card, Divider } from '@/components/base/Card';
 import { QueryView } from '@/components/base/QueryView';
 import { Screen } from '@/components/screen/Screen';
+import { AddStaffMemberCard } from '@/components/staff/account/AddStaffMemberCard';
+import { StaffMemberRow } from '@/components/staff/account/StaffMemberRow';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 
 export function StaffMembersScreen() {

@@ -1,12 +1,12 @@
 import { retentionRoutes } from '@fingerpost/domain/routes/retention';
 import { formatRetentionPeriod } from '@fingerpost/domain/rules/retention';
 import { useState } from 'react';
-import { RetentionFigures } from '@/components/account/RetentionFigures';
-import { RetentionPeriodCard } from '@/components/account/RetentionPeriodCard';
 import { Button } from '@/components/base/Button';
 import { Callout } from '@/components/base/Callout';
 import { QueryView } from '@/components/base/QueryView';
 import { Screen } from '@/components/screen/Screen';
+import { RetentionFigures } from '@/components/staff/account/RetentionFigures';
+import { RetentionPeriodCard } from '@/components/staff/account/RetentionPeriodCard';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { useVillage } from '@/hooks/useVillage';

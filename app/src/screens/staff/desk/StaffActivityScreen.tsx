@@ -7,8 +7,8 @@ import { QueryView } from '@/components/base/QueryView';
 import { getScrollProps, Screen } from '@/components/screen/Screen';
 import { ActivityRow } from '@/components/staff/desk/ActivityRow';
 import { ACTIVITY_SUBJECTS } from '@/components/staff/desk/activitySubjects';
-import { FilterMenu } from '@/components/staff/desk/FilterMenu';
 import { useStaffOptions } from '@/components/staff/desk/useStaffOptions';
+import { FilterMenu } from '@/components/staff/filters/FilterMenu';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { ScreenProps } from '@/navigation/screenTable';
 

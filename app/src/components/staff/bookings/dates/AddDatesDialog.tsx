@@ -2,11 +2,11 @@ import { collectionDateList } from '@fingerpost/domain/lists/collection-date-lis
 import { staffBookingRoutes } from '@fingerpost/domain/routes/staff-bookings';
 import { formatCount } from '@fingerpost/domain/text';
 import { Controller } from 'react-hook-form';
+import { NumberField } from '@/components/form/NumberField';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { showToast } from '@/lib/toasts';
-import { NumberField } from '../../../form/NumberField';
-import { FormDialog } from '../FormDialog';
+import { FormDialog } from '../../FormDialog';
 import { FutureDateField } from './FutureDateField';
 
 const NUMBER_FIELDS = [

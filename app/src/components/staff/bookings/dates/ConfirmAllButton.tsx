@@ -1,9 +1,9 @@
 import { staffBookingRoutes } from '@fingerpost/domain/routes/staff-bookings';
 import { formatCount } from '@fingerpost/domain/text';
+import { Button } from '@/components/base/Button';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
 import { requestConfirmation } from '@/lib/confirmation';
 import { showErrorToast, showToast } from '@/lib/toasts';
-import { Button } from '../../../base/Button';
 
 export function ConfirmAllButton({
   collectionDateId,

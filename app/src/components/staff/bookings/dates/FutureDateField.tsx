@@ -1,7 +1,7 @@
 import { addDays, getToday } from '@fingerpost/domain/time/calendar';
 import { type Control, type Path, useController } from 'react-hook-form';
+import { DateField } from '@/components/form/DateField';
 import { useVillageTime } from '@/hooks/useVillage';
-import { DateField } from '../../../form/DateField';
 
 /** Edits a form's `date`, with a picker that starts from tomorrow. */
 export function FutureDateField<Values extends { date: string }, Output>({

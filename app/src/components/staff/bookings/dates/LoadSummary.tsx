@@ -1,13 +1,13 @@
 import type { CollectionLoad } from '@fingerpost/domain/records/bookings';
 import { getToday } from '@fingerpost/domain/time/calendar';
 import { formatRelativeDate } from '@fingerpost/domain/time/format';
+import { Badge } from '@/components/base/Badge';
+import { DateBlock } from '@/components/base/DateBlock';
+import { Gauge } from '@/components/base/Gauge';
+import { Row, Stack } from '@/components/base/Layout';
+import { ListRow } from '@/components/base/ListRow';
 import { useVillageTime } from '@/hooks/useVillage';
 import { spacing } from '@/styles';
-import { Badge } from '../../../base/Badge';
-import { DateBlock } from '../../../base/DateBlock';
-import { Gauge } from '../../../base/Gauge';
-import { Row, Stack } from '../../../base/Layout';
-import { ListRow } from '../../../base/ListRow';
 
 export function describeLoad({ booked, slots, open_volume_m3 }: CollectionLoad): string {
   if (slots === 0) return 'Closed to bookings';

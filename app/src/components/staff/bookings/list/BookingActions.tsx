@@ -1,10 +1,10 @@
 import type { StaffBooking } from '@fingerpost/domain/records/bookings';
 import { staffBookingRoutes } from '@fingerpost/domain/routes/staff-bookings';
 import { useState } from 'react';
+import { Button } from '@/components/base/Button';
+import { Row } from '@/components/base/Layout';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
 import { showErrorToast, showToast } from '@/lib/toasts';
-import { Button } from '../../../base/Button';
-import { Row } from '../../../base/Layout';
 import { useCollectBooking } from '../useCollectBooking';
 import { CancelDialog } from './CancelDialog';
 import { RescheduleDialog } from './RescheduleDialog';

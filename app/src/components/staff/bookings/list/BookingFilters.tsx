@@ -1,12 +1,12 @@
 import { BOOKING_STATUS_LABELS, BOOKING_STATUSES } from '@fingerpost/domain/records/bookings';
 import type { BookingFilter } from '@fingerpost/domain/routes/staff-bookings';
 import { useState } from 'react';
+import { IconButton } from '@/components/base/Button';
+import { Chip, ChipGroup } from '@/components/base/Chip';
+import { Grid, Row, Stack } from '@/components/base/Layout';
+import { DateField } from '@/components/form/DateField';
+import { SearchField } from '@/components/form/SearchField';
 import { useBreakpoints } from '@/styles';
-import { IconButton } from '../../../base/Button';
-import { Chip, ChipGroup } from '../../../base/Chip';
-import { Grid, Row, Stack } from '../../../base/Layout';
-import { DateField } from '../../../form/DateField';
-import { SearchField } from '../../../form/SearchField';
 
 interface BookingFiltersProps {
   filter: BookingFilter;

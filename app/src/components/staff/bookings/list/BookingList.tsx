@@ -2,14 +2,14 @@ import type { StaffBooking } from '@fingerpost/domain/records/bookings';
 import { formatCount } from '@fingerpost/domain/text';
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
+import { EmptyState } from '@/components/base/EmptyState';
+import { Stack } from '@/components/base/Layout';
+import { LoadMoreFooter } from '@/components/base/LoadMoreFooter';
+import { QueryView } from '@/components/base/QueryView';
+import { StatusText } from '@/components/base/StatusText';
+import { getScrollProps } from '@/components/screen/Screen';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import type { QueryState } from '@/hooks/useRouteQuery';
-import { EmptyState } from '../../../base/EmptyState';
-import { Stack } from '../../../base/Layout';
-import { LoadMoreFooter } from '../../../base/LoadMoreFooter';
-import { QueryView } from '../../../base/QueryView';
-import { StatusText } from '../../../base/StatusText';
-import { getScrollProps } from '../../../screen/Screen';
 import { StaffBookingCard } from './StaffBookingCard';
 
 interface BookingListProps {

@@ -1,10 +1,10 @@
 import type { StaffBooking } from '@fingerpost/domain/records/bookings';
 import { staffBookingRoutes } from '@fingerpost/domain/routes/staff-bookings';
+import { FormTextField } from '@/components/form/FormTextField';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { showToast } from '@/lib/toasts';
-import { FormTextField } from '../../../form/FormTextField';
-import { FormDialog } from '../FormDialog';
+import { FormDialog } from '../../FormDialog';
 
 export function CancelDialog({
   booking: { id, reference },

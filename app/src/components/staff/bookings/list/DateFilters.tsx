@@ -2,10 +2,10 @@ import type { CollectionLoad } from '@fingerpost/domain/records/bookings';
 import { formatCount } from '@fingerpost/domain/text';
 import { formatDate } from '@fingerpost/domain/time/format';
 import { FlatList } from 'react-native';
-import { Card } from '../../../base/Card';
-import { Chip, ChipGroup } from '../../../base/Chip';
-import { ListRow } from '../../../base/ListRow';
-import { getScrollProps } from '../../../screen/Screen';
+import { Card } from '@/components/base/Card';
+import { Chip, ChipGroup } from '@/components/base/Chip';
+import { ListRow } from '@/components/base/ListRow';
+import { getScrollProps } from '@/components/screen/Screen';
 import { LoadSummary } from '../dates/LoadSummary';
 
 const MAX_CHIP_COUNT = 8;

@@ -1,9 +1,9 @@
 import { type BookingFilter, staffBookingRoutes } from '@fingerpost/domain/routes/staff-bookings';
+import { Button } from '@/components/base/Button';
+import type { IconName } from '@/components/base/Icon';
+import { DownloadButton } from '@/components/files/DownloadButton';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useBreakpoints } from '@/styles';
-import { Button } from '../../../base/Button';
-import type { IconName } from '../../../base/Icon';
-import { DownloadButton } from '../../../files/DownloadButton';
 
 export function HeaderActions({ filter }: { filter: BookingFilter }) {
   const { navigateTo } = useNavigate();

@@ -3,15 +3,15 @@ import { staffBookingRoutes } from '@fingerpost/domain/routes/staff-bookings';
 import { formatDate } from '@fingerpost/domain/time/format';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
+import { Text } from '@/components/base/Text';
+import { Checkbox } from '@/components/form/Checkbox';
+import { FieldError } from '@/components/form/Field';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { showToast } from '@/lib/toasts';
-import { Text } from '../../../base/Text';
-import { Checkbox } from '../../../form/Checkbox';
-import { FieldError } from '../../../form/Field';
+import { FormDialog } from '../../FormDialog';
 import { describeLoad } from '../dates/LoadSummary';
 import { useMoveTargets } from '../dates/useMoveTargets';
-import { FormDialog } from '../FormDialog';
 
 export function RescheduleDialog({ booking, onClose }: { booking: StaffBooking; onClose(): void }) {
   const { form, createSubmitHandler } = useSchemaForm(staffBookingRoutes.reschedule.body, {

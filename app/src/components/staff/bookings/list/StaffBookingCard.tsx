@@ -5,12 +5,12 @@ import { isBookingOpen } from '@fingerpost/domain/rules/booking-status';
 import { formatAddress } from '@fingerpost/domain/rules/street-address';
 import { formatDate } from '@fingerpost/domain/time/format';
 import { StyleSheet } from 'react-native';
-import { Badge } from '../../../base/Badge';
-import { Card } from '../../../base/Card';
-import { IconText } from '../../../base/IconText';
-import { Row, Stack } from '../../../base/Layout';
-import { Text } from '../../../base/Text';
-import { BOOKING_BADGES } from '../../../bookings/bookingBadges';
+import { Badge } from '@/components/base/Badge';
+import { Card } from '@/components/base/Card';
+import { IconText } from '@/components/base/IconText';
+import { Row, Stack } from '@/components/base/Layout';
+import { Text } from '@/components/base/Text';
+import { BOOKING_BADGES } from '@/components/bookings/bookingBadges';
 import { BookingActions } from './BookingActions';
 
 export function StaffBookingCard({ booking }: { booking: StaffBooking }) {

@@ -1,8 +1,8 @@
 import type { BookingStatus, RunSheet } from '@fingerpost/domain/records/bookings';
 import { formatCount } from '@fingerpost/domain/text';
-import { Card } from '../../../base/Card';
-import { Gauge } from '../../../base/Gauge';
-import { ListRow } from '../../../base/ListRow';
+import { Card } from '@/components/base/Card';
+import { Gauge } from '@/components/base/Gauge';
+import { ListRow } from '@/components/base/ListRow';
 import { ConfirmAllButton } from '../dates/ConfirmAllButton';
 
 const listStops = ({ streets }: RunSheet) => streets.flatMap((street) => street.bookings);

@@ -1,8 +1,8 @@
 import type { RunSheet, StaffBooking } from '@fingerpost/domain/records/bookings';
 import { describeItems } from '@fingerpost/domain/rules/booking-items';
 import { formatAddress } from '@fingerpost/domain/rules/street-address';
-import { Card } from '../../../base/Card';
-import { Checkbox } from '../../../form/Checkbox';
+import { Card } from '@/components/base/Card';
+import { Checkbox } from '@/components/form/Checkbox';
 import { useCollectBooking } from '../useCollectBooking';
 
 function StopCheckbox({ booking }: { booking: StaffBooking }) {

@@ -1,10 +1,10 @@
 import { staffMemberRoutes } from '@fingerpost/domain/routes/staff-members';
+import { Card } from '@/components/base/Card';
+import { FormTextField } from '@/components/form/FormTextField';
+import { SubmitButton } from '@/components/form/SubmitButton';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { showToast } from '@/lib/toasts';
-import { Card } from '../base/Card';
-import { FormTextField } from '../form/FormTextField';
-import { SubmitButton } from '../form/SubmitButton';
 
 export function AddStaffMemberCard() {
   const { form, createSubmitHandler } = useSchemaForm(staffMemberRoutes.add.body, { email: '' });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { Chip } from '../../base/Chip';
-import { OptionDialog, type SelectOption } from '../../form/OptionDialog';
+import { Chip } from '@/components/base/Chip';
+import { OptionDialog, type SelectOption } from '@/components/form/OptionDialog';
 
 interface FilterMenuProps<Value> {
   title: string;

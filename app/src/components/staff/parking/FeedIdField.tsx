@@ -1,8 +1,8 @@
 import type { ParkingSource } from '@fingerpost/domain/records/parking';
 import { formatNumber } from '@fingerpost/domain/text';
 import { formatAge } from '@fingerpost/domain/time/format';
+import { SelectField } from '@/components/form/SelectField';
 import { useVillageTime } from '@/hooks/useVillage';
-import { SelectField } from '../form/SelectField';
 
 interface FeedIdFieldProps {
   value: string | null;

@@ -1,8 +1,8 @@
 import type { GroundStatus } from '@fingerpost/domain/records/grounds';
 import { StyleSheet } from 'react-native';
-import { Button } from '../base/Button';
-import { Row } from '../base/Layout';
-import { GROUND_STATUS_BADGES } from './groundStatusBadges';
+import { Button } from '@/components/base/Button';
+import { Row } from '@/components/base/Layout';
+import { GROUND_STATUS_BADGES } from '@/components/grounds/groundStatusBadges';
 
 interface GroundSelectionBarProps {
   /** With none ticked, the buttons apply to every ground. */

@@ -1,9 +1,9 @@
 import type { RetentionPreview } from '@fingerpost/domain/routes/retention';
 import { formatCount } from '@fingerpost/domain/text';
 import { formatDate } from '@fingerpost/domain/time/format';
-import { Card } from '../base/Card';
-import { ListRow } from '../base/ListRow';
-import { Text } from '../base/Text';
+import { Card } from '@/components/base/Card';
+import { ListRow } from '@/components/base/ListRow';
+import { Text } from '@/components/base/Text';
 
 export function RetentionFigures({ preview }: { preview: RetentionPreview }) {
   const { cutoff_date, report_count, photo_count, booking_count } = preview;

@@ -1,13 +1,13 @@
 import type { StaffMember } from '@fingerpost/domain/records/account';
 import { staffMemberRoutes } from '@fingerpost/domain/routes/staff-members';
+import { IconButton } from '@/components/base/Button';
+import { Row, Stack } from '@/components/base/Layout';
+import { Text } from '@/components/base/Text';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useProfile } from '@/hooks/useProfile';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
 import { requestConfirmation } from '@/lib/confirmation';
 import { showErrorToast, showToast } from '@/lib/toasts';
-import { IconButton } from '../base/Button';
-import { Row, Stack } from '../base/Layout';
-import { Text } from '../base/Text';
 
 export function StaffMemberRow({ member, isOnlyMember }: { member: StaffMember; isOnlyMember: boolean }) {
   const { id, email } = member;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import type { Control, FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Dialog } from '../../base/Dialog';
-import { SubmitButton } from '../../form/SubmitButton';
+import { Dialog } from '@/components/base/Dialog';
+import { SubmitButton } from '@/components/form/SubmitButton';
 
 interface FormDialogProps<Values extends FieldValues, Output> {
   title: string;

@@ -3,12 +3,12 @@ import { getStaffListRoutes } from '@fingerpost/domain/routes/staff-lists';
 import { createIntegerSchema } from '@fingerpost/domain/schemas/values';
 import { Controller } from 'react-hook-form';
 import * as v from 'valibot';
+import { Dialog } from '@/components/base/Dialog';
+import { NumberField } from '@/components/form/NumberField';
+import { SubmitButton } from '@/components/form/SubmitButton';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { showToast } from '@/lib/toasts';
-import { Dialog } from '../base/Dialog';
-import { NumberField } from '../form/NumberField';
-import { SubmitButton } from '../form/SubmitButton';
 
 export function CountDialog({ carPark, onClose }: { carPark: CarPark; onClose(): void }) {
   const update = useRouteMutation(getStaffListRoutes('car-parks').update);

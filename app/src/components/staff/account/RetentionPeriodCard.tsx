@@ -1,7 +1,7 @@
 import { formatRetentionPeriod } from '@fingerpost/domain/rules/retention';
-import { Card } from '../base/Card';
-import { Chip, ChipGroup } from '../base/Chip';
-import { Text } from '../base/Text';
+import { Card } from '@/components/base/Card';
+import { Chip, ChipGroup } from '@/components/base/Chip';
+import { Text } from '@/components/base/Text';
 
 const MONTH_OPTIONS = [null, 3, 6, 12, 24, 60, 84, 120];
 
