@@ -11,7 +11,8 @@ import { Text } from '../base/Text';
 
 export function CatalogueBrowser({ url, onClose }: { url: string; onClose(): void }) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const safeArea = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
   const webView = useRef<WebView>(null);
   const [canGoBack, setCanGoBack] = useState(false);
 
@@ -23,7 +24,7 @@ export function CatalogueBrowser({ url, onClose }: { url: string; onClose(): voi
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={() => (canGoBack ? webView.current?.goBack() : onClose())}
     >
-      <View style={[styles.container, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <View onAccessibilityEscape={onClose} style={[styles.container, safeArea]}>
         <Row style={styles.bar}>
           <Text variant="heading" headingLevel={1} fill>
             Library catalogue
