@@ -1,7 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { DownloadedFile } from '@/lib/apiClient';
+import { getDownloadDirectory } from './temporaryFiles';
 
 export interface PickedFile {
   name: string;
@@ -11,8 +12,8 @@ export interface PickedFile {
 
 /** Opens the share sheet, which offers to save the file or send it. */
 export async function saveFile({ bytes, contentType, fileName }: DownloadedFile): Promise<void> {
-  const file = new File(Paths.cache, fileName);
-  file.create({ overwrite: true });
+  const file = new File(getDownloadDirectory(), fileName);
+  file.create({ intermediates: true, overwrite: true });
   file.write(bytes);
   // Android matches apps by the bare media type, without its charset parameter.
   await shareAsync(file.uri, { mimeType: contentType.split(';')[0], dialogTitle: fileName });

@@ -1,4 +1,14 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
+
+/** Holds the files given to the share sheet, whose target app may read them after the sheet has closed. */
+export function getDownloadDirectory(): Directory {
+  return new Directory(Paths.cache, 'downloads');
+}
+
+export function deleteDownloads(): void {
+  const directory = getDownloadDirectory();
+  if (directory.exists) directory.delete();
+}
 
 export async function getFileSize(uri: string): Promise<number> {
   return new File(uri).size;

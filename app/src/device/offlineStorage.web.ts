@@ -1,0 +1,1 @@
+export { default as offlineStorage } from '@react-native-async-storage/async-storage';
