@@ -12,6 +12,18 @@
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/icons/icon-192.png" />
     <style>
+      :root {
+        --page: #f5f8f4;
+        --focus-ring: #17402a;
+        --hover-brightness: 0.97;
+      }
+      @media (prefers-color-scheme: dark) {
+        :root {
+          --page: #0e1611;
+          --focus-ring: #f6ce5b;
+          --hover-brightness: 1.12;
+        }
+      }
       html,
       body,
       #root {
@@ -20,14 +32,33 @@
       body {
         margin: 0;
         overflow: hidden;
-        background: #f5f8f4;
+        background: var(--page);
       }
       #root {
         display: flex;
       }
-      @media (prefers-color-scheme: dark) {
-        body {
-          background: #0e1611;
+      /* Two rings, so that one of them contrasts with any background. */
+      body :focus-visible {
+        outline: 2px solid var(--focus-ring);
+        outline-offset: 2px;
+        box-shadow: 0 0 0 2px var(--page);
+      }
+      /* A scroll view fills a parent that would clip an outer ring. */
+      body div:not([role]):focus-visible {
+        outline-offset: -2px;
+        box-shadow: none;
+      }
+      /* Headings and panes take the focus only to orient a screen reader. */
+      body [tabindex='-1']:focus-visible {
+        outline: none;
+        box-shadow: none;
+      }
+      @media (hover: hover) {
+        :is(button, [role='tab'], [role='link'], [aria-checked]):hover {
+          filter: brightness(var(--hover-brightness));
+        }
+        :is(button, [role='tab'], [role='link']):hover {
+          background-image: linear-gradient(#7bc88018, #7bc88018);
         }
       }
     </style>

@@ -1,5 +1,6 @@
 import { openScene, SCENES } from '../scenes';
 import { test } from '../support/fixtures';
+import { switchToLargeText } from '../support/large-text';
 import { DESK_VIEWPORT, PHONE_VIEWPORT } from '../support/viewports';
 
 // Lets map tiles, pictures and a theme change finish painting.
@@ -18,6 +19,11 @@ for (const viewport of [PHONE_VIEWPORT, DESK_VIEWPORT]) {
         await page.waitForTimeout(PAINT_DELAY_MS);
         await page.screenshot({ path: `screenshots/${scene.name}-${viewport.width}-${colorScheme}.png` });
       }
+      if (viewport !== PHONE_VIEWPORT) return;
+      await page.emulateMedia({ colorScheme: 'light' });
+      await switchToLargeText(page, page.viewportSize().height);
+      await page.waitForTimeout(PAINT_DELAY_MS);
+      await page.screenshot({ path: `screenshots/${scene.name}-320-large-text.png` });
     });
   }
 }

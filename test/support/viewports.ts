@@ -1,2 +1,3 @@
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const DESK_VIEWPORT = { width: 1280, height: 800 };
+export const SMALL_PHONE_VIEWPORT = { width: 320, height: 640 };

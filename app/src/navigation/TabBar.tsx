@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/base/Icon';
 import { Logo } from '@/components/base/Logo';
@@ -30,7 +30,8 @@ function TabList({ activeTab, isVertical = false }: TabBarProps & { isVertical?:
         return (
           <Touchable
             key={name}
-            role="tab"
+            // iOS has no trait for a tab, which VoiceOver would read as plain text.
+            role={Platform.OS === 'ios' ? 'button' : 'tab'}
             aria-label={name}
             aria-selected={isActive}
             onPress={() => navigateTo(name)}
@@ -44,11 +45,10 @@ function TabList({ activeTab, isVertical = false }: TabBarProps & { isVertical?:
               />
             </View>
             <Text
-              variant="smallLabel"
+              variant="tabLabel"
               color={isActive ? 'accentText' : 'mutedText'}
               numberOfLines={1}
               maxFontSizeMultiplier={1.1}
-              style={styles.label}
             >
               {name}
             </Text>
@@ -116,5 +116,4 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     backgroundColor: colors.transparent,
   },
   activeIconPill: { backgroundColor: colors.action },
-  label: { fontSize: 11 },
 }));

@@ -1,4 +1,5 @@
 export { CONTENT_WIDTHS, useBreakpoints } from './breakpoints';
+export { getFontScale } from './fontScale';
 export {
   type ColorName,
   createStyles,
@@ -12,4 +13,4 @@ export {
 export type { Tone } from './tokens/colors';
 export { radius } from './tokens/radius';
 export { MIN_TARGET_SIZE, spacing, type SpacingName } from './tokens/spacing';
-export { FONT_NAMES, type TextVariant, typography } from './tokens/typography';
+export { FONT_NAMES, getTextStyle, MAX_FONT_SCALES, type TextVariant, typography } from './tokens/typography';

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { radius, spacing, type Tone, useTheme } from '@/styles';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Layout';
@@ -23,9 +24,15 @@ interface CalloutProps extends Pick<ViewProps, 'role' | 'style' | 'children'> {
 /** A tinted message. Give it `role="alert"` when it appears in response to an action. */
 export function Callout({ tone, icon, title, message, action, children, role, style }: CalloutProps) {
   const { tint, border } = useTheme().colors.tones[tone];
+  useAnnouncement(role && [title, message].filter(Boolean).join('. '));
   return (
-    <Row role={role} style={[styles.callout, { backgroundColor: tint, borderColor: border }, style]}>
-      <Row fill align="flex-start">
+    <Row
+      wrap
+      role={role}
+      aria-live={role && 'polite'}
+      style={[styles.callout, { backgroundColor: tint, borderColor: border }, style]}
+    >
+      <Row align="flex-start" style={styles.content}>
         <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'information'} color={tone} />
         <Stack fill gap="xs">
           {!!title && (
@@ -33,7 +40,7 @@ export function Callout({ tone, icon, title, message, action, children, role, st
               {title}
             </Text>
           )}
-          {!!message && <Text style={styles.message}>{message}</Text>}
+          {!!message && <Text variant="smallBody">{message}</Text>}
           {children}
         </Stack>
       </Row>
@@ -49,5 +56,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderWidth: 1,
   },
-  message: { fontSize: 14, lineHeight: 20 },
+  content: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
 });

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, radius, spacing } from '@/styles';
+import { createStyles, radius, spacing, useBreakpoints } from '@/styles';
 import { IconButton } from './Button';
-import { Row } from './Layout';
-import { Text } from './Text';
+import { SCROLL_KEYBOARD_PROPS } from './keyboardProps';
+import { Row, Stack } from './Layout';
+import { FIXED_BAR_MAX_FONT_SCALE, MaxFontScaleContext, Text } from './Text';
 
 interface DialogProps {
   title: string;
@@ -18,6 +19,7 @@ interface DialogProps {
 export function Dialog({ title, onClose, actions, children }: DialogProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isCompact } = useBreakpoints();
   return (
     <Modal
       transparent
@@ -27,7 +29,7 @@ export function Dialog({ title, onClose, actions, children }: DialogProps) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={styles.scrim}>
         <View
           style={[
             styles.dialog,
@@ -35,22 +37,24 @@ export function Dialog({ title, onClose, actions, children }: DialogProps) {
           ]}
         >
           <Row style={styles.inset}>
-            <Text variant="heading" headingLevel={2} fill>
+            <Text variant="heading" headingLevel={2} fill maxFontSizeMultiplier={FIXED_BAR_MAX_FONT_SCALE}>
               {title}
             </Text>
             <IconButton label="Close" icon="close" onPress={onClose} />
           </Row>
           <ScrollView
+            {...SCROLL_KEYBOARD_PROPS}
             keyboardShouldPersistTaps="handled"
             style={styles.scroller}
             contentContainerStyle={[styles.inset, styles.body]}
           >
-            {children}
+            {/* A dialog that a fixed bar opens would otherwise inherit the bar's limit. */}
+            <MaxFontScaleContext value={undefined}>{children}</MaxFontScaleContext>
           </ScrollView>
           {actions && (
-            <Row wrap justify="flex-end" style={styles.inset}>
-              {actions}
-            </Row>
+            <Stack gap="sm" style={[styles.inset, !isCompact && styles.actionRow]}>
+              <MaxFontScaleContext value={FIXED_BAR_MAX_FONT_SCALE}>{actions}</MaxFontScaleContext>
+            </Stack>
           )}
         </View>
       </KeyboardAvoidingView>
@@ -79,6 +83,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     boxShadow: shadows.floating,
   },
   inset: { paddingHorizontal: spacing.md + spacing.xs },
+  actionRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   scroller: { flexGrow: 0 },
   body: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 }));

@@ -6,7 +6,7 @@ import { IconBadge } from './IconBadge';
 import { Stack } from './Layout';
 import { Text } from './Text';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   icon: IconName;
   title: string;
   /** Says what to do next. */
@@ -33,6 +33,6 @@ export function EmptyState({ icon, title, message, tone, children }: EmptyStateP
 }
 
 const styles = StyleSheet.create({
-  container: { padding: spacing.lg, maxWidth: '100%' },
+  container: { paddingVertical: spacing.lg, paddingHorizontal: spacing.sm, maxWidth: '100%' },
   text: { width: '100%', maxWidth: 380 },
 });

@@ -1,6 +1,6 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
-import { spacing, type SpacingName } from '@/styles';
+import { spacing, type SpacingName, useBreakpoints } from '@/styles';
 
 export interface StackProps extends ViewProps {
   gap?: SpacingName;
@@ -14,11 +14,7 @@ export function Stack({ gap = 'md', align, justify, fill, style, ...props }: Sta
   return (
     <View
       {...props}
-      style={[
-        fill && styles.fill,
-        { rowGap: spacing[gap], columnGap: spacing[gap], alignItems: align, justifyContent: justify },
-        style,
-      ]}
+      style={[fill && styles.fill, gapStyles[gap], { alignItems: align, justifyContent: justify }, style]}
     />
   );
 }
@@ -27,7 +23,7 @@ export function Row({ wrap, style, ...props }: StackProps & { wrap?: boolean }) 
   return <Stack gap="sm" align="center" {...props} style={[styles.row, wrap && styles.wrap, style]} />;
 }
 
-/** Lays children out in equal columns. A child with `flexGrow: 1` fills its row's height. */
+/** Lays children out in equal columns, or in one at large text. A child with `flexGrow: 1` fills its row's height. */
 export function Grid({
   columns,
   gap = 'sm',
@@ -37,6 +33,7 @@ export function Grid({
   gap?: SpacingName;
   children: ReactNode;
 }) {
+  const columnCount = useBreakpoints().isLargeText ? 1 : columns;
   const cellPadding = spacing[gap] / 2;
   return (
     <View style={[styles.row, styles.wrap, { margin: -cellPadding }]}>
@@ -46,7 +43,7 @@ export function Grid({
           // Rounded down, since widths that sum to slightly over 100% wrap early.
           <View
             key={child.key}
-            style={{ width: `${Math.floor(10_000 / columns) / 100}%`, padding: cellPadding }}
+            style={{ width: `${Math.floor(10_000 / columnCount) / 100}%`, padding: cellPadding }}
           >
             {child}
           </View>
@@ -54,6 +51,10 @@ export function Grid({
     </View>
   );
 }
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(spacing).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

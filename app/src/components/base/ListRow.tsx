@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MIN_TARGET_SIZE, radius, spacing, type Tone } from '@/styles';
+import { MIN_TARGET_SIZE, radius, spacing, type Tone, useBreakpoints } from '@/styles';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Stack } from './Layout';
@@ -22,14 +22,17 @@ interface ListRowProps {
 }
 
 export function Chevron() {
+  if (useBreakpoints().isLargeText) return null;
   return <Icon name="chevron-right" size={22} color="mutedText" />;
 }
 
 export function ListRow({ title, subtitle, icon, tone, leading, trailing, children, onPress }: ListRowProps) {
+  const { isLargeText } = useBreakpoints();
+  const style = [styles.row, isLargeText && styles.column];
   const content = (
     <>
       {leading ?? (icon && <IconBadge icon={icon} tone={tone} />)}
-      <Stack fill style={{ rowGap: 2 }}>
+      <Stack fill={!isLargeText} style={[styles.text, isLargeText && styles.fullWidth]}>
         <Text variant="subheading">{title}</Text>
         {!!subtitle && <Text variant="caption">{subtitle}</Text>}
         {children}
@@ -37,9 +40,9 @@ export function ListRow({ title, subtitle, icon, tone, leading, trailing, childr
       {trailing ?? (onPress && <Chevron />)}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={style}>{content}</View>;
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable onPress={onPress} style={style}>
       {content}
     </Touchable>
   );
@@ -53,4 +56,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TARGET_SIZE,
     borderRadius: radius.control,
   },
+  column: { flexDirection: 'column', alignItems: 'flex-start' },
+  text: { gap: 2 },
+  fullWidth: { width: '100%' },
 });

@@ -1,6 +1,11 @@
-import type { Ref } from 'react';
+import { createContext, type Ref, use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { type ColorName, type TextVariant, typography, useColor } from '@/styles';
+import { type ColorName, getTextStyle, MAX_FONT_SCALES, type TextVariant, useColor } from '@/styles';
+
+/** The default `maxFontSizeMultiplier`. Fixed bars set it, so that large text leaves room for the content. */
+export const MaxFontScaleContext = createContext<number | undefined>(undefined);
+
+export const FIXED_BAR_MAX_FONT_SCALE = 1.3;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -17,13 +22,15 @@ export function Text({ variant = 'body', color, align, headingLevel, fill, style
   const textColor = useColor(
     color ?? (variant === 'caption' ? 'mutedText' : variant === 'eyebrow' ? 'accentText' : 'text'),
   );
+  const maxScale = props.maxFontSizeMultiplier ?? use(MaxFontScaleContext) ?? MAX_FONT_SCALES[variant];
   return (
     <NativeText
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...props}
+      maxFontSizeMultiplier={maxScale}
       style={[
         styles.text,
-        styles[variant],
+        getTextStyle(variant, maxScale),
         fill && styles.fill,
         { color: textColor, textAlign: align },
         style,
@@ -33,7 +40,6 @@ export function Text({ variant = 'body', color, align, headingLevel, fill, style
 }
 
 const styles = StyleSheet.create({
-  ...typography,
   text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   fill: { flex: 1 },
 });

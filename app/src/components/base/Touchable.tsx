@@ -1,4 +1,4 @@
-import { type KeyboardEvent, type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import {
   AccessibilityInfo,
   Animated,
@@ -10,28 +10,24 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
+import { getControlKeyboardProps } from './keyboardProps';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   onPress(): void;
+  /** For a radio whose selection has a side effect: arrow keys then move only the focus. */
+  isSelectionManual?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
   ref?: Ref<View>;
 }
 
 /** The base of every control: a button by default, dimmed while pressed or disabled. */
-export function Touchable({ role = 'button', onPress, style, ...props }: TouchableProps) {
-  // react-native-web activates only buttons with Space; checkboxes, radios, switches and tabs need it too.
-  function handleKeyDown(event: KeyboardEvent): void {
-    if (event.key !== ' ' || role === 'button' || props.disabled) return;
-    event.preventDefault();
-    onPress();
-  }
-
+export function Touchable({ role = 'button', onPress, isSelectionManual, style, ...props }: TouchableProps) {
   return (
     <Pressable
       role={role}
       {...props}
-      {...(Platform.OS === 'web' && { onKeyDown: handleKeyDown })}
+      {...getControlKeyboardProps({ role, onPress, isSelectionManual })}
       onPress={() => onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
     />

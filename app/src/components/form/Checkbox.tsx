@@ -3,14 +3,14 @@ import { MIN_TARGET_SIZE, radius, spacing } from '@/styles';
 import { Icon, type IconName } from '../base/Icon';
 import { Stack } from '../base/Layout';
 import { Text } from '../base/Text';
-import { Touchable } from '../base/Touchable';
+import { Touchable, type TouchableProps } from '../base/Touchable';
 
 const ICONS: Record<'checkbox' | 'radio', { checked: IconName; unchecked: IconName }> = {
   checkbox: { checked: 'checkbox-marked', unchecked: 'checkbox-blank-outline' },
   radio: { checked: 'radiobox-marked', unchecked: 'radiobox-blank' },
 };
 
-interface CheckboxProps {
+interface CheckboxProps extends Pick<TouchableProps, 'disabled' | 'isSelectionManual'> {
   label: string;
   description?: string;
   isChecked: boolean;
@@ -18,7 +18,6 @@ interface CheckboxProps {
   role?: keyof typeof ICONS;
   /** Shows only the box; `label` remains its accessible name. */
   isLabelHidden?: boolean;
-  disabled?: boolean;
 }
 
 export function Checkbox({
@@ -28,7 +27,7 @@ export function Checkbox({
   onChange,
   role = 'checkbox',
   isLabelHidden,
-  disabled,
+  ...touchableProps
 }: CheckboxProps) {
   return (
     <Touchable
@@ -36,7 +35,7 @@ export function Checkbox({
       aria-label={label}
       aria-checked={isChecked}
       accessibilityHint={description}
-      disabled={disabled}
+      {...touchableProps}
       onPress={() => onChange(!isChecked)}
       style={styles.row}
     >

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@fingerpost/domain/records/common';
+import { useId } from 'react';
 import { IconButton } from '../base/Button';
 import { Row, Stack } from '../base/Layout';
 import { DateTimeInput } from './DateTimeInput';
@@ -13,8 +14,9 @@ interface DateFieldProps extends FieldProps {
 }
 
 export function DateField({ value, onChange, minDate, ...fieldProps }: DateFieldProps) {
+  const descriptionId = useId();
   return (
-    <Field {...fieldProps} hint={fieldProps.hint ?? describeDate(value)}>
+    <Field {...fieldProps} descriptionId={descriptionId} hint={fieldProps.hint ?? describeDate(value)}>
       <Row>
         <Stack fill>
           <DateTimeInput
@@ -23,6 +25,7 @@ export function DateField({ value, onChange, minDate, ...fieldProps }: DateField
             value={value}
             onChange={onChange}
             minDate={minDate}
+            descriptionId={descriptionId}
             isInvalid={Boolean(fieldProps.error)}
           />
         </Stack>

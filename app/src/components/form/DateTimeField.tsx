@@ -1,7 +1,7 @@
 import type { CalendarDate, ClockTime, Timestamp } from '@fingerpost/domain/records/common';
 import { calendarDateSchema } from '@fingerpost/domain/schemas/values';
 import { toCalendarDate, toClockTime, toTimestamp } from '@fingerpost/domain/time/calendar';
-import { useState } from 'react';
+import { useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
 import { useVillage } from '@/hooks/useVillage';
@@ -41,6 +41,7 @@ interface DateTimeFieldProps extends FieldProps {
 /** Edits an instant as a date and a time in the village's zone. */
 export function DateTimeField({ value, onChange, minDate, ...fieldProps }: DateTimeFieldProps) {
   const timeZone = useVillage().time_zone;
+  const descriptionId = useId();
   const [enteredParts, setEnteredParts] = useState(EMPTY_PARTS);
   const parts = joinParts(enteredParts, timeZone) === value ? enteredParts : splitTimestamp(value, timeZone);
   const { label, error, isOptional } = fieldProps;
@@ -51,7 +52,7 @@ export function DateTimeField({ value, onChange, minDate, ...fieldProps }: DateT
   }
 
   return (
-    <Field {...fieldProps} hint={fieldProps.hint ?? describeDate(parts.date)}>
+    <Field {...fieldProps} descriptionId={descriptionId} hint={fieldProps.hint ?? describeDate(parts.date)}>
       <Row wrap>
         {(['date', 'time'] as const).map((mode) => (
           <View key={mode} style={styles[mode]}>
@@ -61,6 +62,7 @@ export function DateTimeField({ value, onChange, minDate, ...fieldProps }: DateT
               value={parts[mode]}
               onChange={(part) => updateParts({ ...parts, [mode]: part })}
               minDate={mode === 'date' ? minDate : undefined}
+              descriptionId={descriptionId}
               isInvalid={Boolean(error)}
             />
           </View>

@@ -5,13 +5,22 @@ import { useControlStyles } from './Field';
 // Without a maximum, browsers accept six-digit years.
 const MAX_DATE = '2199-12-31';
 
-export function DateTimeInput({ mode, label, value, onChange, minDate, isInvalid }: DateTimeInputProps) {
+export function DateTimeInput({
+  mode,
+  label,
+  value,
+  onChange,
+  minDate,
+  descriptionId,
+  isInvalid,
+}: DateTimeInputProps) {
   const styles = useControlStyles();
   const { paddingHorizontal, paddingVertical, ...boxStyle } = StyleSheet.flatten(styles.box);
   return (
     <input
       type={mode}
       aria-label={label}
+      aria-describedby={descriptionId}
       aria-invalid={isInvalid}
       {...(mode === 'date' && { min: minDate, max: MAX_DATE })}
       value={value ?? ''}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { createStyles, radius, spacing, typography } from '@/styles';
+import { createStyles, getTextStyle, radius, spacing, typography } from '@/styles';
 import { IconText } from '../base/IconText';
 import { Stack } from '../base/Layout';
 import { Text } from '../base/Text';
@@ -13,8 +13,14 @@ export interface FieldProps {
   isOptional?: boolean;
 }
 
+interface FieldLayoutProps extends FieldProps {
+  /** The ID of the error or else the hint, for the control's `aria-describedby`. */
+  descriptionId?: string;
+  children: ReactNode;
+}
+
 /** The label, hint and error around a control. */
-export function Field({ label, hint, error, isOptional, children }: FieldProps & { children: ReactNode }) {
+export function Field({ label, hint, error, isOptional, descriptionId, children }: FieldLayoutProps) {
   return (
     <Stack gap="xs">
       <Text variant="label">
@@ -22,17 +28,21 @@ export function Field({ label, hint, error, isOptional, children }: FieldProps &
         {isOptional && <Text variant="caption"> (optional)</Text>}
       </Text>
       {children}
-      <FieldError message={error} />
-      {!!hint && <Text variant="caption">{hint}</Text>}
+      <FieldError id={descriptionId} message={error} />
+      {!!hint && (
+        <Text id={error ? undefined : descriptionId} variant="caption">
+          {hint}
+        </Text>
+      )}
     </Stack>
   );
 }
 
-export function FieldError({ message }: { message: string | undefined }) {
+export function FieldError({ id, message }: { id?: string; message: string | undefined }) {
   useAnnouncement(message);
   if (!message) return null;
   return (
-    <View role="alert" aria-live="polite">
+    <View id={id} role="alert" aria-live="polite">
       <IconText icon="alert-circle" text={message} color="danger" />
     </View>
   );
@@ -52,5 +62,9 @@ export const useControlStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   invalid: { borderColor: colors.tones.danger.solid },
   // A line height misplaces the text of a single-line input on iOS.
-  text: { fontFamily: typography.body.fontFamily, fontSize: typography.body.fontSize, color: colors.text },
+  text: {
+    fontFamily: typography.body.fontFamily,
+    fontSize: getTextStyle('body').fontSize,
+    color: colors.text,
+  },
 }));

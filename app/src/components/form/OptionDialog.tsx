@@ -46,6 +46,7 @@ export function OptionDialog<Value>({ title, options, value, onSelect, onClose }
           <Checkbox
             key={index}
             role="radio"
+            isSelectionManual
             label={option.label}
             description={option.description}
             isChecked={option.value === value}

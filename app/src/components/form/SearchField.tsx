@@ -1,7 +1,8 @@
 import { TextInput, type TextInputProps, View } from 'react-native';
-import { createStyles, MIN_TARGET_SIZE, radius, useTheme } from '@/styles';
+import { createStyles, getTextStyle, MIN_TARGET_SIZE, radius, useTheme } from '@/styles';
 import { IconButton } from '../base/Button';
 import { Icon } from '../base/Icon';
+import { FIXED_BAR_MAX_FONT_SCALE } from '../base/Text';
 import { useControlStyles } from './Field';
 
 interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
@@ -25,6 +26,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
+        maxFontSizeMultiplier={FIXED_BAR_MAX_FONT_SCALE}
         maxLength={200}
         {...inputProps}
         style={[controlStyles.box, controlStyles.text, styles.input]}
@@ -47,7 +49,11 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
 
 const useStyles = createStyles(() => ({
   container: { justifyContent: 'center' },
-  input: { paddingHorizontal: MIN_TARGET_SIZE, borderRadius: radius.card },
+  input: {
+    paddingHorizontal: MIN_TARGET_SIZE,
+    borderRadius: radius.card,
+    fontSize: getTextStyle('body', FIXED_BAR_MAX_FONT_SCALE).fontSize,
+  },
   icon: { position: 'absolute', left: 14, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 2 },
 }));

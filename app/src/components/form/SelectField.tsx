@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useId, useState } from 'react';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
@@ -21,16 +21,19 @@ export function SelectField<Value>({
 }: SelectFieldProps<Value>) {
   const styles = useControlStyles();
   const [isOpen, setIsOpen] = useState(false);
+  const descriptionId = useId();
   const selectedLabel = options.find((option) => option.value === value)?.label;
   return (
-    <Field {...fieldProps}>
+    <Field {...fieldProps} descriptionId={descriptionId}>
       <Touchable
         aria-label={`${fieldProps.label}: ${selectedLabel ?? placeholder}`}
+        aria-describedby={descriptionId}
+        accessibilityHint={fieldProps.error ?? fieldProps.hint}
         aria-expanded={isOpen}
         onPress={() => setIsOpen(true)}
         style={[styles.box, styles.row, !!fieldProps.error && styles.invalid]}
       >
-        <Text fill numberOfLines={1} color={selectedLabel ? 'text' : 'placeholderText'}>
+        <Text fill color={selectedLabel ? 'text' : 'placeholderText'}>
           {selectedLabel ?? placeholder}
         </Text>
         <Icon name="chevron-down" />

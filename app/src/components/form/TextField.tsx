@@ -1,6 +1,6 @@
-import type { Ref } from 'react';
+import { type Ref, useId } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { typography, useTheme } from '@/styles';
+import { getTextStyle, useTheme } from '@/styles';
 import { Field, type FieldProps, useControlStyles } from './Field';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
@@ -10,12 +10,14 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
 export function TextField({ label, hint, error, isOptional, ...inputProps }: TextFieldProps) {
   const controlStyles = useControlStyles();
   const { colors } = useTheme();
+  const descriptionId = useId();
   const isVerbatim = inputProps.inputMode === 'email' || inputProps.inputMode === 'url';
   return (
-    <Field label={label} hint={hint} error={error} isOptional={isOptional}>
+    <Field label={label} hint={hint} error={error} isOptional={isOptional} descriptionId={descriptionId}>
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
+        aria-describedby={descriptionId}
         accessibilityHint={error ?? hint}
         placeholderTextColor={colors.placeholderText}
         {...(isVerbatim && { autoCapitalize: 'none', autoCorrect: false })}
@@ -32,5 +34,5 @@ export function TextField({ label, hint, error, isOptional, ...inputProps }: Tex
 }
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: 112, lineHeight: typography.body.lineHeight, textAlignVertical: 'top' },
+  multiline: { minHeight: 112, lineHeight: getTextStyle('body').lineHeight, textAlignVertical: 'top' },
 });

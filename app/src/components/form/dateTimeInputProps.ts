@@ -8,5 +8,6 @@ export interface DateTimeInputProps {
   value: CalendarDate | ClockTime | null;
   onChange(value: CalendarDate | ClockTime | null): void;
   minDate?: CalendarDate;
+  descriptionId?: string;
   isInvalid?: boolean;
 }

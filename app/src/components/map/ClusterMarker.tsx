@@ -19,7 +19,7 @@ export function ClusterMarker({ cluster, onPress }: { cluster: PinCluster; onPre
       <View style={styles.disc}>
         {/* The icon distinguishes a number of pins from a car park's count. */}
         <Icon name="map-marker-multiple" size={13} color="paleGreen" />
-        <Text variant="smallLabel" color="white" allowFontScaling={false}>
+        <Text variant="smallLabel" color="white" maxFontSizeMultiplier={1}>
           {count}
         </Text>
       </View>

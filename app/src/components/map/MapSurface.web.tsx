@@ -102,7 +102,7 @@ export function MapSurface(props: MapSurfaceProps) {
         {children}
       </MapContainer>
       {!!village.map_attribution && (
-        <Text variant="caption" style={styles.attribution}>
+        <Text variant="caption" maxFontSizeMultiplier={1} style={styles.attribution}>
           {village.map_attribution}
         </Text>
       )}

@@ -27,14 +27,14 @@ export function PinMarker({ pin, isNameShown, ...markerProps }: PinMarkerProps) 
     >
       <View style={styles.pin}>
         {isNameShown && (
-          <Text variant="smallLabel" numberOfLines={1} allowFontScaling={false} style={styles.name}>
+          <Text variant="smallLabel" numberOfLines={1} maxFontSizeMultiplier={1} style={styles.name}>
             {name}
           </Text>
         )}
         <View style={[styles.head, { borderColor: outlineColor, backgroundColor: isSelected ? text : tint }]}>
           {icon && <Icon name={icon} size={18} color={contentColor} />}
           {!!label && (
-            <Text variant="label" color={contentColor} allowFontScaling={false}>
+            <Text variant="label" color={contentColor} maxFontSizeMultiplier={1}>
               {label}
             </Text>
           )}

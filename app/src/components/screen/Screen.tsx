@@ -4,7 +4,11 @@ import { ScrollView, type ScrollViewProps, StyleSheet, View, type ViewStyle } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { QueryState } from '@/hooks/useRouteQuery';
 import { CONTENT_WIDTHS, spacing, useBreakpoints } from '@/styles';
+import { SCROLL_KEYBOARD_PROPS } from '../base/keyboardProps';
 import { Stack } from '../base/Layout';
+import { FIXED_BAR_MAX_FONT_SCALE, MaxFontScaleContext } from '../base/Text';
+import { FixedBar } from './FixedBar';
+import { FocusScope } from './FocusScope';
 import { OfflineBanner } from './OfflineBanner';
 import { PullToRefresh } from './PullToRefresh';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -28,7 +32,10 @@ export function getScrollProps(
   gap: number = spacing.sm,
 ) {
   return {
+    ...SCROLL_KEYBOARD_PROPS,
     keyboardShouldPersistTaps: 'handled',
+    // Android closes a clipped row's dialog and reloads its map.
+    removeClippedSubviews: false,
     contentContainerStyle: [getColumnStyle(width), styles.scrollContent, { gap }],
     refreshControl: queries.length > 0 ? <PullToRefresh queries={queries} /> : undefined,
   } satisfies ScrollViewProps;
@@ -63,25 +70,28 @@ export function Screen({
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
-    <View style={[styles.fill, { paddingTop: insets.top + (isDesk ? spacing.md : spacing.sm) }]}>
+    <FocusScope style={[styles.fill, { paddingTop: insets.top + (isDesk ? spacing.md : spacing.sm) }]}>
       <Stack gap="sm" style={[getColumnStyle(width), styles.header]}>
-        <ScreenHeader {...headerProps} />
-        <OfflineBanner queries={queries} />
-        {toolbar}
+        <MaxFontScaleContext value={FIXED_BAR_MAX_FONT_SCALE}>
+          <ScreenHeader {...headerProps} />
+          <OfflineBanner queries={queries} />
+        </MaxFontScaleContext>
       </Stack>
+      {toolbar && <FixedBar contentStyle={[getColumnStyle(width), styles.toolbar]}>{toolbar}</FixedBar>}
       {isScrollable ? (
         <ScrollView {...getScrollProps(queries, width, spacing.md)}>{children}</ScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {footer && <View style={[getColumnStyle(width), styles.footer]}>{footer}</View>}
-    </View>
+      {footer && <FixedBar contentStyle={[getColumnStyle(width), styles.footer]}>{footer}</FixedBar>}
+    </FocusScope>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { zIndex: 1 },
+  toolbar: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   scrollContent: { paddingTop: spacing.md, paddingBottom: spacing.lg },
   footer: { paddingVertical: spacing.sm },
 });

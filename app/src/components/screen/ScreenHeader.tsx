@@ -36,22 +36,11 @@ export function ScreenHeader({ title, subtitle, appearance = 'default', actions 
           />
         )}
         <Stack fill gap="none" style={styles.titles}>
-          <Text
-            variant="title"
-            headingLevel={1}
-            color={isStaff ? 'white' : 'text'}
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.5}
-          >
+          <Text variant="title" headingLevel={1} color={isStaff ? 'white' : 'text'} numberOfLines={2}>
             {title}
           </Text>
           {!!subtitle && (
-            <Text
-              variant="caption"
-              color={isStaff ? 'paleGreen' : 'mutedText'}
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.5}
-            >
+            <Text variant="caption" color={isStaff ? 'paleGreen' : 'mutedText'} numberOfLines={2}>
               {subtitle}
             </Text>
           )}

@@ -12,6 +12,7 @@ import { NoticeBanner } from '@/components/home/NoticeBanner';
 import { ParkingSummaryCard } from '@/components/home/ParkingSummaryCard';
 import { PreviewSection } from '@/components/home/PreviewSection';
 import { UpcomingEventCard } from '@/components/home/UpcomingEventCard';
+import { FocusScope } from '@/components/screen/FocusScope';
 import { OfflineBanner } from '@/components/screen/OfflineBanner';
 import { getScrollProps } from '@/components/screen/Screen';
 import { useNavigate } from '@/hooks/useNavigate';
@@ -54,7 +55,7 @@ export function HomeScreen() {
   );
 
   return (
-    <Stack fill style={{ paddingTop: insets.top }}>
+    <FocusScope style={{ flex: 1, paddingTop: insets.top }}>
       <ScrollView {...getScrollProps(queries, 'wide', spacing.md)}>
         <OfflineBanner queries={queries} />
         <View>
@@ -95,7 +96,7 @@ export function HomeScreen() {
           />
         </Grid>
       </ScrollView>
-    </Stack>
+    </FocusScope>
   );
 }
 

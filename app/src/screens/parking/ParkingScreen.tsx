@@ -80,8 +80,6 @@ export function ParkingScreen() {
           <FlatList
             {...getScrollProps([query], 'wide')}
             ref={listRef}
-            // Clipping would detach the Android map, which then reloads when it scrolls back.
-            removeClippedSubviews={false}
             data={orderedCarParks}
             ListHeaderComponent={header}
             ListEmptyComponent={

@@ -1,4 +1,5 @@
-import { Platform, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
+import { toScalableSize } from '../fontScale';
 
 export const FONT_NAMES = {
   heading: 'Poppins-SemiBold',
@@ -19,9 +20,39 @@ export const typography = {
   subheading: { ...headingFont, fontSize: 16, lineHeight: 22 },
   label: { ...headingFont, fontSize: 14, lineHeight: 20 },
   smallLabel: { ...headingFont, fontSize: 12, lineHeight: 18 },
+  tabLabel: { ...headingFont, fontSize: 11, lineHeight: 18 },
   eyebrow: { ...headingFont, fontSize: 11, lineHeight: 16, letterSpacing: 0.9, textTransform: 'uppercase' },
   body: { ...bodyFont, fontSize: 16, lineHeight: 24 },
+  smallBody: { ...bodyFont, fontSize: 14, lineHeight: 20 },
   caption: { ...bodyFont, fontSize: 13, lineHeight: 18 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** Text that is already large grows less, as in the platforms' own type scales. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  hero: 1.3,
+  display: 1.3,
+  title: 1.7,
+  heading: 1.8,
+};
+
+const textStyles = new Map<string, TextStyle>();
+
+/** The style of `variant`, with sizes that follow the user's text size up to `maxScale`. */
+export function getTextStyle(variant: TextVariant, maxScale?: number): TextStyle {
+  const key = `${variant}:${maxScale}`;
+  const cachedStyle = textStyles.get(key);
+  if (cachedStyle) return cachedStyle;
+
+  const { fontSize, lineHeight, ...font } = typography[variant];
+  const { style } = StyleSheet.create({
+    style: {
+      ...font,
+      fontSize: toScalableSize(fontSize, maxScale),
+      lineHeight: toScalableSize(lineHeight, maxScale),
+    },
+  });
+  textStyles.set(key, style);
+  return style;
+}

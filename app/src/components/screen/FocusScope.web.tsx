@@ -1,0 +1,32 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+/** A screen's root. It focuses the heading on arrival and, on Back, the control that led away. */
+export function FocusScope(props: ViewProps) {
+  const rootRef = useRef<HTMLDivElement>(null);
+  const lastFocusedRef = useRef<HTMLElement>(null);
+
+  useFocusEffect(
+    useCallback(() => {
+      const heading = rootRef.current?.querySelector('h1');
+      heading?.setAttribute('tabindex', '-1');
+      const target = lastFocusedRef.current?.isConnected ? lastFocusedRef.current : heading;
+      target?.focus({ preventScroll: true });
+    }, []),
+  );
+
+  return (
+    <div
+      ref={rootRef}
+      style={{ display: 'contents' }}
+      onFocus={({ target }) => (lastFocusedRef.current = target)}
+      onBlur={({ relatedTarget }) => {
+        // A screen that was left through the tab bar starts at its heading again.
+        if (relatedTarget?.role === 'tab') lastFocusedRef.current = null;
+      }}
+    >
+      <View {...props} />
+    </div>
+  );
+}
