@@ -1,3 +1,4 @@
+import type { PublicBusiness } from '@fingerpost/domain/records/guide';
 import { groupByCategory } from '@fingerpost/domain/rules/categories';
 import { isOpenAt } from '@fingerpost/domain/rules/opening-hours';
 import { useCallback, useMemo, useState } from 'react';
@@ -5,7 +6,7 @@ import { buildSearchTerms } from '@/lib/search/searchTerms';
 import { useLocalTime } from './useLocalTime';
 import { useNearestFirst } from './useNearestFirst';
 import { useSavedIds } from './useSavedIds';
-import { useSearchableList } from './useSearchableList';
+import type { SearchableList } from './useSearchableList';
 
 interface DirectoryFilters {
   searchText: string;
@@ -30,9 +31,8 @@ function intersectItems<Item>(items: Item[], otherItems: Item[]): Item[] {
 }
 
 /** The Directory's filters, and the businesses that pass them, in display order. */
-export function useDirectory() {
+export function useDirectory({ query, records: businesses, index }: SearchableList<PublicBusiness>) {
   const [filters, setFilters] = useState(NO_FILTERS);
-  const { query, records: businesses, index } = useSearchableList('businesses');
   const { savedIds } = useSavedIds('businesses');
   const nearestFirst = useNearestFirst(businesses);
   const localTime = useLocalTime();

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type FlatList, type FlatListProps, Platform } from 'react-native';
 
 const BROWSING_WINDOW_SIZE = 9;
@@ -7,9 +7,11 @@ const BROWSING_WINDOW_SIZE = 9;
 export function useResultListProps<Item>(resetKey: unknown) {
   const ref = useRef<FlatList<Item>>(null);
   const [isBrowsing, setIsBrowsing] = useState(false);
-  useEffect(() => {
-    ref.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [resetKey]);
+  const scrollToTop = useEffectEvent(() => {
+    // Scrolling forces a layout on the web, even when the list is already at its top.
+    if (isBrowsing) ref.current?.scrollToOffset({ offset: 0, animated: false });
+  });
+  useEffect(() => scrollToTop(), [resetKey]);
 
   const listProps = {
     // Until the user scrolls or tabs into the list only its visible rows exist, and index keys reuse them.

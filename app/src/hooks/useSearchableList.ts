@@ -1,13 +1,22 @@
 import type { PublicRecords } from '@fingerpost/domain/lists/names';
 import { useEffect, useMemo } from 'react';
 import { SEARCH_FIELDS, type SearchableListName } from '@/lib/search/searchFields';
-import { createSearchIndex } from '@/lib/search/searchIndex';
+import { createSearchIndex, type SearchIndex } from '@/lib/search/searchIndex';
 import { usePublicList } from './usePublicList';
+import type { QueryState } from './useRouteQuery';
 
 const NO_RECORDS: never[] = [];
 
+export interface SearchableList<Item> {
+  query: QueryState<Item[]>;
+  records: Item[];
+  index: SearchIndex<Item>;
+}
+
 /** Reads a public list with its search index, which is prepared in the background. */
-export function useSearchableList<Name extends SearchableListName>(listName: Name) {
+export function useSearchableList<Name extends SearchableListName>(
+  listName: Name,
+): SearchableList<PublicRecords[Name]> {
   const query = usePublicList(listName);
   const records: PublicRecords[Name][] = query.data ?? NO_RECORDS;
   const index = useMemo(() => createSearchIndex(records, SEARCH_FIELDS[listName]), [records, listName]);

@@ -43,7 +43,7 @@ export function SearchResults({ searchText, sources, queries }: SearchResultsPro
     <FlatList
       {...getScrollProps(queries, 'narrow', spacing.md)}
       {...resultListProps}
-      initialNumToRender={2}
+      initialNumToRender={1}
       data={groups}
       renderItem={({ item: { title, sizeKey, results, matchCount } }) => (
         <SearchResultGroup

@@ -1,8 +1,8 @@
 import { createSpellChecker } from './spelling';
 import { splitWords, toSearchText } from './words';
 
-const PREPARATION_BATCH_SIZE = 200;
-const PREPARATION_INTERVAL_MS = 16;
+const PREPARATION_BATCH_SIZE = 50;
+const PREPARATION_INTERVAL_MS = 4;
 
 /** The rank of one term. A match's rank is the sum over its terms, and lower ranks are listed first. */
 const RANKS = { titleStart: 0, title: 1, keywords: 2, details: 4, none: Infinity };
@@ -67,15 +67,17 @@ export function createSearchIndex<Item>(items: Item[], fields: SearchFields<Item
   }
 
   function getRank(entry: Entry<Item>, { pattern, isTitleOnly }: SearchTerm): number {
-    const titleOffset = readTitle(entry).search(pattern);
-    if (titleOffset >= 0) return titleOffset === 0 ? RANKS.titleStart : RANKS.title;
+    const title = readTitle(entry);
+    if (pattern.test(title)) return title.search(pattern) === 0 ? RANKS.titleStart : RANKS.title;
     if (isTitleOnly) return RANKS.none;
     if (pattern.test(readKeywords(entry))) return RANKS.keywords;
     return pattern.test(readDetails(entry)) ? RANKS.details : RANKS.none;
   }
 
   function getTotalRank(entry: Entry<Item>, terms: SearchTerm[]): number {
-    return terms.reduce((rank, term) => (rank === RANKS.none ? rank : rank + getRank(entry, term)), 0);
+    let rank = 0;
+    for (const term of terms) if (rank !== RANKS.none) rank += getRank(entry, term);
+    return rank;
   }
 
   return {
@@ -93,10 +95,12 @@ export function createSearchIndex<Item>(items: Item[], fields: SearchFields<Item
     },
     findMatches(terms) {
       if (terms.length === 0) return [];
-      return entries
-        .map((entry) => ({ item: entry.item, rank: getTotalRank(entry, terms) }))
-        .filter(({ rank }) => rank !== RANKS.none)
-        .sort((first, second) => first.rank - second.rank);
+      const matches = [];
+      for (const entry of entries) {
+        const rank = getTotalRank(entry, terms);
+        if (rank !== RANKS.none) matches.push({ item: entry.item, rank });
+      }
+      return matches.sort((first, second) => first.rank - second.rank);
     },
   };
 }

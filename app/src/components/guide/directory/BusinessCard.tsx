@@ -2,6 +2,7 @@ import type { PublicBusiness } from '@fingerpost/domain/records/guide';
 import type { LocalTime } from '@fingerpost/domain/rules/opening-hours';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { spacing } from '@/styles';
 import { Badge } from '../../base/Badge';
 import { Card } from '../../base/Card';
@@ -11,6 +12,8 @@ import { Picture } from '../../base/Picture';
 import { Text } from '../../base/Text';
 import { OpeningStatusText } from '../business/OpeningStatusText';
 import { getCategoryAppearance } from '../categoryAppearance';
+
+const PICTURE_DELAY_MS = 400;
 
 interface BusinessCardProps {
   business: PublicBusiness;
@@ -29,6 +32,8 @@ export const BusinessCard = memo(function BusinessCard({
   isSelected,
   onOpen,
 }: BusinessCardProps) {
+  // Each keystroke gives the row another business, so its picture is not downloaded until typing pauses.
+  const isSettled = useDebouncedValue(business.id, PICTURE_DELAY_MS) === business.id;
   return (
     <Card
       onPress={() => onOpen(business.id)}
@@ -40,7 +45,11 @@ export const BusinessCard = memo(function BusinessCard({
         title={business.name}
         subtitle={`${business.category} · ${business.address}`}
         leading={
-          <Picture url={business.photo_url} {...getCategoryAppearance(business.category)} width={68} />
+          <Picture
+            url={isSettled ? business.photo_url : null}
+            {...getCategoryAppearance(business.category)}
+            width={68}
+          />
         }
       >
         <Row wrap gap="xs" style={styles.facts}>

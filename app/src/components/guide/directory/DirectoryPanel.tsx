@@ -1,0 +1,82 @@
+import type { PublicBusiness, PublicOffer } from '@fingerpost/domain/records/guide';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDirectory } from '@/hooks/useDirectory';
+import { useOpenRecord } from '@/hooks/useOpenRecord';
+import type { QueryState } from '@/hooks/useRouteQuery';
+import type { SearchableList } from '@/hooks/useSearchableList';
+import { spacing } from '@/styles';
+import { Stack } from '../../base/Layout';
+import { QueryView } from '../../base/QueryView';
+import { getColumnStyle } from '../../screen/Screen';
+import { SplitView } from '../../screen/SplitView';
+import { BusinessCard } from './BusinessCard';
+import { BusinessPane } from './BusinessPane';
+import { DirectoryFilters } from './DirectoryFilters';
+import { DirectoryList } from './DirectoryList';
+import { DirectoryMap } from './DirectoryMap';
+import { DIRECTORY_LIST_WIDTH, DirectoryToolbar } from './DirectoryToolbar';
+import type { DirectoryView } from './ViewSwitch';
+
+interface DirectoryPanelProps {
+  businesses: SearchableList<PublicBusiness>;
+  offers: QueryState<PublicOffer[]>;
+  view: DirectoryView;
+  selectedId: string | undefined;
+  onDeselect(): void;
+}
+
+/** The filters and their results. The filters are state here, so that a keystroke re-renders nothing else. */
+export function DirectoryPanel({ businesses, offers, view, selectedId, onDeselect }: DirectoryPanelProps) {
+  const directory = useDirectory(businesses);
+  const openBusiness = useOpenRecord('BusinessDetail');
+  const businessIdsWithOffer = useMemo(
+    () => new Set(offers.data?.map((offer) => offer.business_id)),
+    [offers.data],
+  );
+  const selectedBusiness = selectedId && businesses.records.find(({ id }) => id === selectedId);
+
+  const renderBusiness = (business: PublicBusiness) => (
+    <BusinessCard
+      business={business}
+      localTime={directory.localTime}
+      hasOffer={businessIdsWithOffer.has(business.id)}
+      distanceLabel={directory.nearestFirst.getDistanceLabel(business)}
+      isSelected={business.id === selectedId}
+      onOpen={openBusiness}
+    />
+  );
+  const map = <DirectoryMap businesses={directory.results} renderBusiness={renderBusiness} />;
+
+  return (
+    <>
+      <DirectoryToolbar directory={directory} />
+      {view === 'map' ? (
+        <Stack fill gap="sm" style={[getColumnStyle('wide'), styles.mapView]}>
+          <DirectoryFilters directory={directory} />
+          <QueryView query={businesses.query}>{() => map}</QueryView>
+        </Stack>
+      ) : (
+        <SplitView
+          listWidth={DIRECTORY_LIST_WIDTH}
+          list={
+            <DirectoryList
+              directory={directory}
+              queries={[businesses.query, offers]}
+              renderBusiness={renderBusiness}
+            />
+          }
+          detail={
+            selectedBusiness ? (
+              <BusinessPane key={selectedBusiness.id} business={selectedBusiness} onClose={onDeselect} />
+            ) : (
+              businesses.query.data && map
+            )
+          }
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ mapView: { paddingBottom: spacing.sm } });
