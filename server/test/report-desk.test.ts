@@ -28,8 +28,8 @@ async function readAsStaff(path) {
   return (await staff.get(`/api/staff/${path}`).expect(200)).body;
 }
 
-function addNote(report, text) {
-  return staff.post(`/api/staff/reports/${report.id}/notes`).send({ text });
+function addNote(report, text, id) {
+  return staff.post(`/api/staff/reports/${report.id}/notes`).send({ text, id });
 }
 
 describe('report detail', () => {
@@ -91,6 +91,21 @@ describe('private notes', () => {
     await addNote(report, 'Gate code 4821').expect(201);
 
     expect(await readReporterView()).toEqual(viewBeforeNote);
+  });
+
+  test('a retry with the same id saves one note', async () => {
+    const [report, id] = [await createReport(resident), randomUUID()];
+
+    await Promise.all([1, 2].map(() => addNote(report, 'Gate code', id).expect(201)));
+
+    expect((await readAsStaff(`reports/${report.id}`)).notes).toMatchObject([{ id }]);
+  });
+
+  test('an id reused for other text is a conflict', async () => {
+    const [report, id] = [await createReport(resident), randomUUID()];
+    await addNote(report, 'Gate code', id);
+
+    expect((await addNote(report, 'Other text', id)).body.code).toBe('id_in_use');
   });
 
   test('a note on an unknown report is a 404', async () => {

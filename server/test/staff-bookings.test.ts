@@ -71,8 +71,15 @@ describe('status changes', () => {
     expect(server.mail.at(-1).text).toContain('The pile holds <b>asbestos</b>.');
   });
 
-  test('a cancellation needs a reason', async () => {
+  test('a blank reason is refused', async () => {
     expect((await changeBooking('cancel', { reason: ' ' })).body.fields).toHaveProperty('reason');
+  });
+
+  test('a cancellation with no body tells the resident whom to ask', async () => {
+    await changeBooking('cancel').expect(200);
+    await server.runJobs();
+
+    expect(server.mail.at(-1).text).toContain('contact the council');
   });
 
   test('confirm all changes only the requested bookings of its date', async () => {
@@ -223,6 +230,12 @@ describe('the list and its export', () => {
     await createBooking(resident, saturday, { address: '5 O’Connell Rd' });
 
     expect(await listBookings({ q })).toHaveLength(expectedCount);
+  });
+
+  test('the status booked omits cancelled bookings', async () => {
+    await insertCancelledBookings(1);
+
+    expect(await listBookings({ status: 'booked' })).toMatchObject([{ id: booking.id }]);
   });
 
   test('the export holds each filtered booking once, across batches', async () => {

@@ -121,7 +121,11 @@ export function bindStaffBookingRoutes(context: MemoryContext): RouteBinding[] {
 
   return [
     bindRoute(staffBookingRoutes.list, ({ query: { status, collection_date_id } }) => ({
-      items: findBookings(store, { status, collection_date_id }).map(toStaffBooking),
+      items: findBookings(store, { collection_date_id })
+        .filter((booking) =>
+          status === 'booked' ? booking.status !== 'cancelled' : !status || booking.status === status,
+        )
+        .map(toStaffBooking),
       next: null,
     })),
     bindRoute(staffBookingRoutes.confirm, ({ id }) => changeStatus(id, 'confirmed')),

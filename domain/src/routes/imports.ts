@@ -2,8 +2,16 @@ import * as v from 'valibot';
 import { LIMITS } from '../limits';
 import { LIST_NAMES, type ListName } from '../lists/names';
 import { DATE_ORDERS, IMPORT_LIST_NAMES, type ImportListName, type ImportReply } from '../records/imports';
+import { createParameterSchema } from '../schemas/query-parameter';
 import { calendarDateSchema } from '../schemas/values';
 import { describeJsonReply, FILE_REPLY, type Route } from './route';
+
+const runOptionsSchema = v.object({
+  // A blank value is refused, since treating `?dry_run` as absent would apply the import.
+  dry_run: v.optional(v.picklist(['true', 'false'])),
+  from: createParameterSchema(calendarDateSchema),
+  to: createParameterSchema(calendarDateSchema),
+});
 
 const spreadsheetOptionsSchema = v.object({
   sheet: v.optional(v.string()),
@@ -21,12 +29,9 @@ export function getImportRoute(listName: ImportListName) {
     method: 'POST',
     path: `/staff/imports/${listName}`,
     access: 'staff',
-    query: v.object({
-      dry_run: v.optional(v.picklist(['true', 'false'])),
-      from: v.optional(calendarDateSchema),
-      to: v.optional(calendarDateSchema),
-    }),
-    body: spreadsheetOptionsSchema,
+    query: runOptionsSchema,
+    // A `dry_run` part that was ignored would apply the import, so the body takes the query's options too.
+    body: v.object({ ...runOptionsSchema.entries, ...spreadsheetOptionsSchema.entries }),
     upload: { field: 'file', maxBytes: LIMITS.importBytes },
     reply: describeJsonReply<ImportReply>(),
   } as const satisfies Route;

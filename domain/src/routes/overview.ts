@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import type { ListedActivityEntry } from '../records/activity';
 import type { Page } from '../records/common';
 import type { Overview, Workload } from '../records/overview';
+import { createParameterSchema } from '../schemas/query-parameter';
 import { createTextSchema } from '../schemas/text';
 import { idSchema } from '../schemas/values';
 import { defineRoutes, describeJsonReply } from './route';
@@ -22,10 +23,7 @@ export const overviewRoutes = defineRoutes({
     path: '/staff/overview',
     access: 'staff',
     query: v.object({
-      weeks: v.optional(
-        v.picklist(OVERVIEW_WEEK_COUNTS, 'Choose 4, 12 or 52 weeks.'),
-        DEFAULT_OVERVIEW_WEEK_COUNT,
-      ),
+      weeks: createParameterSchema(v.picklist(OVERVIEW_WEEK_COUNTS)),
     }),
     reply: describeJsonReply<Overview>(),
   },
@@ -34,10 +32,10 @@ export const overviewRoutes = defineRoutes({
     path: '/staff/activity',
     access: 'staff',
     query: v.object({
-      actor_id: v.optional(idSchema),
-      subject_type: v.optional(createTextSchema(40)),
-      subject_id: v.optional(idSchema),
-      cursor: v.optional(v.pipe(v.string(), v.regex(/^\d{1,10}$/))),
+      actor_id: createParameterSchema(idSchema),
+      subject_type: createParameterSchema(createTextSchema(40)),
+      subject_id: createParameterSchema(idSchema),
+      cursor: createParameterSchema(v.pipe(v.string(), v.regex(/^\d{1,10}$/))),
     }),
     reply: describeJsonReply<Page<ListedActivityEntry>>(),
   },

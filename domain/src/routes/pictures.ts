@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { LIMITS } from '../limits';
 import { PICTURE_WIDTHS } from '../rules/picture-size';
+import { createParameterSchema } from '../schemas/query-parameter';
 import { defineRoutes, describeJsonReply, FILE_REPLY } from './route';
 
 export const pictureRoutes = defineRoutes({
@@ -16,7 +17,7 @@ export const pictureRoutes = defineRoutes({
     method: 'GET',
     path: '/pictures/:id',
     access: 'public',
-    query: v.object({ width: v.optional(v.picklist(PICTURE_WIDTHS.map(String))) }),
+    query: v.object({ width: createParameterSchema(v.picklist(PICTURE_WIDTHS.map(String))) }),
     reply: FILE_REPLY,
   },
 });

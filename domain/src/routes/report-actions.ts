@@ -76,13 +76,6 @@ export const reportActionRoutes = defineRoutes({
     ),
     reply: describeJsonReply<ManagedReport[]>(),
   },
-  assign: {
-    method: 'POST',
-    path: '/staff/reports/:id/assignee',
-    access: 'staff',
-    body: v.object({ assignee_id: v.nullable(idSchema) }),
-    reply: reportReply,
-  },
   markDuplicate: {
     method: 'POST',
     path: '/staff/reports/:id/duplicate',

@@ -3,6 +3,7 @@ import type { Page } from '../records/common';
 import type { PhoneListEntry } from '../records/phone-calls';
 import type { CategoryPolicy, DeskReport, DeskReportDetail, ReportNote } from '../records/report-desk';
 import { REPORT_CATEGORIES } from '../records/reports';
+import { createParameterSchema } from '../schemas/query-parameter';
 import { reportFilterSchema } from '../schemas/report-filter';
 import { allowBlank, createRequiredTextSchema, emailSchema } from '../schemas/text';
 import { createIntegerSchema, idSchema, versionSchema } from '../schemas/values';
@@ -17,12 +18,19 @@ const categoryPolicySchema = v.object({
 
 export type CategoryPolicyUpdate = v.InferOutput<typeof categoryPolicySchema>;
 
+const newNoteSchema = v.object({
+  id: v.optional(idSchema),
+  text: createRequiredTextSchema(2000, 'Write the note first.'),
+});
+
+export type NewReportNote = v.InferOutput<typeof newNoteSchema>;
+
 export const reportDeskRoutes = defineRoutes({
   list: {
     method: 'GET',
     path: '/staff/reports',
     access: 'staff',
-    query: v.object({ ...reportFilterSchema.entries, cursor: v.optional(idSchema) }),
+    query: v.object({ ...reportFilterSchema.entries, cursor: createParameterSchema(idSchema) }),
     reply: describeJsonReply<Page<DeskReport>>(),
   },
   count: {
@@ -49,7 +57,7 @@ export const reportDeskRoutes = defineRoutes({
     method: 'POST',
     path: '/staff/reports/:id/notes',
     access: 'staff',
-    body: v.object({ text: createRequiredTextSchema(2000, 'Write the note first.') }),
+    body: newNoteSchema,
     status: 201,
     reply: describeJsonReply<ReportNote>(),
   },

@@ -10,6 +10,7 @@ import type { Page } from '../records/common';
 import type { CouncilOptions } from '../records/village';
 import { MAX_SLOTS } from '../rules/collection-dates';
 import { callerSchema } from '../schemas/caller';
+import { createParameterSchema } from '../schemas/query-parameter';
 import { createRequiredTextSchema, createTextSchema } from '../schemas/text';
 import {
   booleanSchema,
@@ -22,13 +23,14 @@ import { collectionDateIdSchema, itemCategoriesSchema, newBookingSchema } from '
 import { defineRoutes, describeJsonReply, FILE_REPLY } from './route';
 
 const bookingFilterSchema = v.object({
-  status: v.optional(v.picklist(BOOKING_STATUSES)),
-  collection_date_id: v.optional(idSchema),
+  /** `booked` is every status but `cancelled`, as in `CollectionDate.booked`. */
+  status: createParameterSchema(v.picklist([...BOOKING_STATUSES, 'booked'])),
+  collection_date_id: createParameterSchema(idSchema),
   /** `from` and `to` bound the collection date, inclusively. */
-  from: v.optional(calendarDateSchema),
-  to: v.optional(calendarDateSchema),
+  from: createParameterSchema(calendarDateSchema),
+  to: createParameterSchema(calendarDateSchema),
   /** A reference, or part of an address. */
-  q: v.optional(createTextSchema(200)),
+  q: createParameterSchema(createTextSchema(200)),
 });
 
 export type BookingFilter = v.InferOutput<typeof bookingFilterSchema>;
@@ -56,7 +58,10 @@ export const staffBookingRoutes = defineRoutes({
   list: {
     ...STAFF_GET,
     path: '/staff/bookings',
-    query: v.object({ ...bookingFilterSchema.entries, cursor: v.optional(createRequiredTextSchema(30)) }),
+    query: v.object({
+      ...bookingFilterSchema.entries,
+      cursor: createParameterSchema(createRequiredTextSchema(30)),
+    }),
     reply: describeJsonReply<Page<StaffBooking>>(),
   },
   export: { ...STAFF_GET, path: '/staff/bookings.csv', query: bookingFilterSchema, reply: FILE_REPLY },
@@ -72,7 +77,10 @@ export const staffBookingRoutes = defineRoutes({
   cancel: {
     ...STAFF_POST,
     path: '/staff/bookings/:id/cancel',
-    body: v.object({ reason: createRequiredTextSchema(500, 'Say why, so that the resident knows.') }),
+    // The form always sends `reason`, so it must be filled in. A script may omit it.
+    body: v.object({
+      reason: v.optional(createRequiredTextSchema(500, 'Say why, so that the resident knows.')),
+    }),
     reply: bookingReply,
   },
   reschedule: {

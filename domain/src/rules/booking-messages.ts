@@ -26,7 +26,7 @@ const HEADLINES = {
   }),
   cancelled: ({ reference, address, cancellation_reason }, date) => ({
     subject: `Your cleanup ${reference} has been cancelled`,
-    summary: `The council cancelled the cleanup at ${address} on ${date}. Reason: ${cancellation_reason}`,
+    summary: `The council cancelled the cleanup at ${address} on ${date}. ${cancellation_reason ? `Reason: ${cancellation_reason}` : 'Please contact the council to ask why.'}`,
   }),
 } satisfies Record<string, (booking: CleanupBooking, date: string) => { subject: string; summary: string }>;
 

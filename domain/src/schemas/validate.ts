@@ -6,10 +6,14 @@ export type ValidationResult<Output> =
   { isValid: true; value: Output } | { isValid: false; errors: FieldErrors };
 
 /** Replaces valibot's default messages, which name types and echo the input. */
+function describeIssue({ input, type, expected }: v.BaseIssue<unknown>): string {
+  if (input === undefined) return REQUIRED_MESSAGE;
+  return type === 'picklist' ? `Use one of ${expected}.` : 'This is not a value that can be used here.';
+}
+
 export const VALIDATION_CONFIG: v.Config<v.BaseIssue<unknown>> = {
   abortPipeEarly: true,
-  message: (issue) =>
-    issue.input === undefined ? REQUIRED_MESSAGE : 'This is not a value that can be used here.',
+  message: describeIssue,
 };
 
 /** Returns the first message for each field, keyed by its dotted path. The key `input` is the whole value. */

@@ -4,7 +4,6 @@ import { getExportRoute, getImportRoute } from '@fingerpost/domain/routes/import
 import { getToday } from '@fingerpost/domain/time/calendar';
 import { getVillageTime, type ServiceContext } from '../services/context';
 import { CSV_CONTENT_TYPE } from '../services/csv';
-import { encodeJson } from '../services/encoded-json';
 import { readImportFile } from '../services/imports/import-file';
 import { exportList } from '../services/imports/list-export';
 import { applyImport, previewImport } from '../services/imports/list-import';
@@ -15,17 +14,17 @@ export function bindImportRoutes(context: ServiceContext): RouteBinding[] {
   return [
     ...IMPORT_LIST_NAMES.map((listName) =>
       bindRoute(getImportRoute(listName), async ({ actor, file, query, body }) => {
-        const options = { ...query, ...body };
+        const options = { ...body, ...query };
         const importFile = await readImportFile(
           listName,
           requireFile(file).data,
           options,
           getVillageTime(context),
         );
-        const rows = await (query.dry_run === 'true'
+        const rows = await (options.dry_run === 'true'
           ? previewImport(context, importFile)
           : applyImport(context, actor, importFile));
-        return encodeJson({ spreadsheet: importFile.spreadsheet, calendar: importFile.calendar, rows });
+        return { spreadsheet: importFile.spreadsheet, calendar: importFile.calendar, rows };
       }),
     ),
     ...LIST_NAMES.map((listName) =>

@@ -10,7 +10,6 @@ export function bindReportActionRoutes(context: ServiceContext): RouteBinding[] 
     bindRoute(reportActionRoutes.changeStatus, ({ actor, id, body }) =>
       updateReport(context, actor, id, body),
     ),
-    bindRoute(reportActionRoutes.assign, ({ actor, id, body }) => updateReport(context, actor, id, body)),
     bindRoute(reportActionRoutes.changeMany, ({ actor, body }) =>
       updateReports(context, actor, body.ids, body),
     ),

@@ -2,8 +2,9 @@ import { reportDeskRoutes } from '@fingerpost/domain/routes/report-desk';
 import type { ServiceContext } from '../services/context';
 import { listCategoryPolicies, saveCategoryPolicies } from '../services/desk/category-policies';
 import { completePhoneCall, listPhoneCalls } from '../services/desk/phone-calls';
-import { addReportNote, getDeskReport } from '../services/desk/report-detail';
+import { getDeskReport } from '../services/desk/report-detail';
 import { exportReports } from '../services/desk/report-export';
+import { addReportNote } from '../services/desk/report-notes';
 import { countDeskReports, listDeskReports } from '../services/desk/report-queue';
 import { bindRoute, type RouteBinding } from './http/binding';
 
@@ -13,9 +14,7 @@ export function bindReportDeskRoutes(context: ServiceContext): RouteBinding[] {
     bindRoute(reportDeskRoutes.count, ({ query }) => countDeskReports(context, query)),
     bindRoute(reportDeskRoutes.exportCsv, ({ query }) => exportReports(context, query)),
     bindRoute(reportDeskRoutes.get, ({ actor, id }) => getDeskReport(context, actor, id)),
-    bindRoute(reportDeskRoutes.addNote, ({ actor, id, body }) =>
-      addReportNote(context, actor, id, body.text),
-    ),
+    bindRoute(reportDeskRoutes.addNote, ({ actor, id, body }) => addReportNote(context, actor, id, body)),
     bindRoute(reportDeskRoutes.listPolicies, () => listCategoryPolicies(context)),
     bindRoute(reportDeskRoutes.updatePolicies, ({ actor, body }) =>
       saveCategoryPolicies(context, actor, body.policies),

@@ -5,12 +5,16 @@ interface StoredRequest {
   request_hash: string | null;
 }
 
-/** Accepts a reused record id only as a retry: the same owner sending the same content. */
-export function assertSameRequest(stored: StoredRequest, received: StoredRequest): void {
-  if (stored.user_id === received.user_id && stored.request_hash === received.request_hash) return;
-  throw new ServiceError(
+export function createIdInUseError(): ServiceError {
+  return new ServiceError(
     'conflict',
     'id_in_use',
     'This could not be sent, because it clashes with something sent before.',
   );
+}
+
+/** Accepts a reused record id only as a retry: the same owner sending the same content. */
+export function assertSameRequest(stored: StoredRequest, received: StoredRequest): void {
+  const isRetry = stored.user_id === received.user_id && stored.request_hash === received.request_hash;
+  if (!isRetry) throw createIdInUseError();
 }

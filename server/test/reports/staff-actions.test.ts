@@ -16,7 +16,7 @@ beforeEach(async () => {
 
 const postStatus = (body) => staff.post(`/api/staff/reports/${report.id}/status`).send(body);
 const postAssignee = (assignee_id) =>
-  staff.post(`/api/staff/reports/${report.id}/assignee`).send({ assignee_id });
+  staff.post('/api/staff/reports/batch').send({ ids: [report.id], assignee_id });
 const postBatch = (reports, update) =>
   staff.post('/api/staff/reports/batch').send({ ids: reports.map(({ id }) => id), ...update });
 
@@ -111,8 +111,8 @@ describe('a reply without a status change', () => {
 
 describe('assignment', () => {
   test('can be set and cleared', async () => {
-    expect((await postAssignee(staff.profile.id)).body.assignee_id).toBe(staff.profile.id);
-    expect((await postAssignee(null)).body.assignee_id).toBeNull();
+    expect((await postAssignee(staff.profile.id)).body[0].assignee_id).toBe(staff.profile.id);
+    expect((await postAssignee(null)).body[0].assignee_id).toBeNull();
   });
 
   test('to a resident is refused', async () => {

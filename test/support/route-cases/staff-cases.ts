@@ -84,8 +84,6 @@ const REPORT_CASES = {
   'POST /staff/reports': { body: { ...REPORT_DEFAULTS, caller: CALLER } },
   'POST /staff/reports/:id/status': prepareReport({ status: 'acknowledged', note: 'Thank you.' }),
   'POST /staff/reports/:id/notes': prepareReport({ text: 'Needs traffic control.' }),
-  'POST /staff/reports/:id/assignee': (actors) =>
-    prepareReport({ assignee_id: actors.staff.profile.id })(actors),
   'POST /staff/reports/:id/duplicate': async (actors) =>
     prepareReport({ original_id: (await createReport(actors.staff)).id })(actors),
   'DELETE /staff/reports/:id/duplicate': async ({ resident, staff }) =>

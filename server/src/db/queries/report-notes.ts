@@ -1,4 +1,5 @@
 import type { DeskReportDetail, ReportNote } from '@fingerpost/domain/records/report-desk';
+import { reportNoteEntity } from '../entities/desk';
 import type { Executor, Transaction } from '../executor';
 
 export function findReportNotes({ manager }: Executor, reportId: string): Promise<DeskReportDetail['notes']> {
@@ -10,14 +11,16 @@ export function findReportNotes({ manager }: Executor, reportId: string): Promis
   );
 }
 
-export async function insertReportNote(
-  { manager, actor, now }: Transaction,
-  reportId: string,
-  text: string,
-): Promise<ReportNote> {
-  const [note] = await manager.query<[ReportNote]>(
-    'INSERT INTO report_notes (report_id, author_id, text, at) VALUES ($1, $2, $3, $4) RETURNING *',
-    [reportId, actor?.id, text, now],
+export function findReportNote({ manager }: Executor, id: string): Promise<ReportNote | null> {
+  return manager.findOneBy(reportNoteEntity, { id });
+}
+
+/** Returns false when `note.id` is in use. */
+export async function insertReportNote({ manager }: Transaction, note: ReportNote): Promise<boolean> {
+  const rows = await manager.query<unknown[]>(
+    `INSERT INTO report_notes SELECT * FROM json_populate_record(NULL::report_notes, $1)
+     ON CONFLICT (id) DO NOTHING RETURNING id`,
+    [JSON.stringify(note)],
   );
-  return note;
+  return rows.length > 0;
 }

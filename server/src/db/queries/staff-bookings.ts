@@ -23,7 +23,7 @@ const SELECT_STAFF_BOOKINGS = `
     ${buildThirdBookingFlag('resident_key')} AS is_third_for_resident
   FROM ${BOOKINGS_WITH_DATES}`;
 
-const MATCHES_FILTER = `($1::text IS NULL OR status = $1)
+const MATCHES_FILTER = `($1::text IS NULL OR status = $1 OR ($1 = 'booked' AND status <> 'cancelled'))
   AND ($2::uuid IS NULL OR collection_date_id = $2)
   AND ($3::date IS NULL OR date >= $3)
   AND ($4::date IS NULL OR date <= $4)

@@ -1,21 +1,14 @@
 import type { Profile } from '@fingerpost/domain/records/account';
-import type { DeskReportDetail, ReportNote, ReportSummary } from '@fingerpost/domain/records/report-desk';
+import type { DeskReportDetail, ReportSummary } from '@fingerpost/domain/records/report-desk';
 import { NEARBY_RADIUS_METERS, selectNearbyReports } from '@fingerpost/domain/rules/report-submission';
 import { getDueTime } from '@fingerpost/domain/rules/report-targets';
 import type { Executor } from '../../db/executor';
-import { recordActivity } from '../../db/queries/activity';
 import { findCategoryPolicies } from '../../db/queries/category-policies';
-import { findReportNotes, insertReportNote } from '../../db/queries/report-notes';
+import { findReportNotes } from '../../db/queries/report-notes';
 import { type DeskReportRow, findDeskReport, findRelatedReports } from '../../db/queries/report-queue';
 import { findOpenReportsAround, findReportHistory } from '../../db/queries/reports';
 import { createNotFoundError } from '../../errors';
 import type { ServiceContext } from '../context';
-
-async function requireDeskReport(executor: Executor, id: string): Promise<DeskReportRow> {
-  const report = await findDeskReport(executor, id);
-  if (!report) throw createNotFoundError('report');
-  return report;
-}
 
 async function findNearbyReports(
   executor: Executor,
@@ -42,7 +35,8 @@ export async function getDeskReport(
   actor: Profile,
   id: string,
 ): Promise<DeskReportDetail> {
-  const report = await requireDeskReport(database, id);
+  const report = await findDeskReport(database, id);
+  if (!report) throw createNotFoundError('report');
   const [policies, history, notes, relatedReports, nearbyReports] = await Promise.all([
     findCategoryPolicies(database),
     findReportHistory(database, id),
@@ -58,23 +52,4 @@ export async function getDeskReport(
     related_reports: relatedReports,
     nearby_reports: nearbyReports,
   };
-}
-
-export function addReportNote(
-  { database }: ServiceContext,
-  actor: Profile,
-  reportId: string,
-  text: string,
-): Promise<ReportNote> {
-  return database.runTransaction(actor, async (transaction) => {
-    const { reference } = await requireDeskReport(transaction, reportId);
-    await recordActivity(transaction, [
-      {
-        subject_type: 'reports',
-        subject_id: reportId,
-        summary: `Added a private note to ${reference}`,
-      },
-    ]);
-    return insertReportNote(transaction, reportId, text);
-  });
 }
