@@ -15,7 +15,7 @@
       :root {
         --page: #f5f8f4;
         --focus-ring: #17402a;
-        --hover-brightness: 0.97;
+        --hover-brightness: 0.98;
       }
       @media (prefers-color-scheme: dark) {
         :root {
@@ -37,11 +37,18 @@
       #root {
         display: flex;
       }
+      /* Keeps a focused control and its label clear of the bars. */
+      :is(input, textarea, [tabindex='0']) {
+        scroll-margin-block: 40px;
+      }
       /* Two rings, so that one of them contrasts with any background. */
       body :focus-visible {
         outline: 2px solid var(--focus-ring);
         outline-offset: 2px;
         box-shadow: 0 0 0 2px var(--page);
+      }
+      body :is(input, textarea):focus-visible {
+        outline-offset: 0;
       }
       /* A scroll view fills a parent that would clip an outer ring. */
       body div:not([role]):focus-visible {
@@ -58,7 +65,7 @@
           filter: brightness(var(--hover-brightness));
         }
         :is(button, [role='tab'], [role='link']):hover {
-          background-image: linear-gradient(#7bc88018, #7bc88018);
+          background-image: linear-gradient(#7bc88012, #7bc88012);
         }
       }
     </style>

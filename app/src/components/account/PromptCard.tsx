@@ -21,5 +21,5 @@ export function PromptCard({ children, ...explanation }: ComponentProps<typeof E
 
 const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: 440, alignSelf: 'center', paddingVertical: spacing.sm },
-  explanation: { margin: -spacing.md },
+  explanation: { marginVertical: -spacing.md, marginHorizontal: -spacing.sm },
 });

@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     paddingHorizontal: spacing.sm,
     paddingVertical: 2,
-    borderRadius: radius.pill,
+    borderRadius: radius.bar,
     borderWidth: 1,
   },
 });

@@ -4,9 +4,9 @@ import { createStyles, MIN_TARGET_SIZE, radius, spacing, useBreakpoints } from '
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-interface ChipProps {
+interface ChipProps extends Pick<TouchableProps, 'ref'> {
   label: string;
   isSelected: boolean;
   onPress(): void;
@@ -15,13 +15,14 @@ interface ChipProps {
   role?: 'checkbox' | 'radio' | 'button';
 }
 
-export function Chip({ label, isSelected, onPress, icon, role = 'checkbox' }: ChipProps) {
+export function Chip({ ref, label, isSelected, onPress, icon, role = 'checkbox' }: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'onAction' : 'accentText';
   const shownIcon = isSelected && role === 'checkbox' ? 'check' : icon;
   return (
     <Touchable
-      role={role}
+      ref={ref}
+role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
@@ -79,7 +80,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   pill: {
     minHeight: 36,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.sm + spacing.xs,
     borderRadius: radius.bar,
     borderWidth: 1,
     borderColor: colors.border,

@@ -34,6 +34,8 @@ const useStyles = createStyles(({ colors, shadows, isDark }) => ({
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.sm,
     borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.translucentWhite,
     backgroundColor: isDark ? colors.roofGreen : colors.leafGreen,
     boxShadow: shadows.card,
   },

@@ -1,4 +1,4 @@
-import { Children, isValidElement, type ReactNode } from 'react';
+import { Children, isValidElement, type Ref } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { spacing, type SpacingName, useBreakpoints } from '@/styles';
 
@@ -8,6 +8,7 @@ export interface StackProps extends ViewProps {
   justify?: ViewStyle['justifyContent'];
   /** Takes the parent's remaining space. */
   fill?: boolean;
+  ref?: Ref<View>;
 }
 
 export function Stack({ gap = 'md', align, justify, fill, style, ...props }: StackProps) {
@@ -23,20 +24,16 @@ export function Row({ wrap, style, ...props }: StackProps & { wrap?: boolean }) 
   return <Stack gap="sm" align="center" {...props} style={[styles.row, wrap && styles.wrap, style]} />;
 }
 
-/** Lays children out in equal columns, or in one at large text. A child with `flexGrow: 1` fills its row's height. */
-export function Grid({
-  columns,
-  gap = 'sm',
-  children,
-}: {
+interface GridProps extends Pick<StackProps, 'gap' | 'fill' | 'children'> {
   columns: number;
-  gap?: SpacingName;
-  children: ReactNode;
-}) {
+}
+
+/** Lays children out in equal columns, or in one at large text. A child with `flexGrow: 1` fills its row's height. */
+export function Grid({ columns, gap = 'sm', fill, children }: GridProps) {
   const columnCount = useBreakpoints().isLargeText ? 1 : columns;
   const cellPadding = spacing[gap] / 2;
   return (
-    <View style={[styles.row, styles.wrap, { margin: -cellPadding }]}>
+    <View style={[styles.row, styles.wrap, fill && styles.fill, { alignContent: 'stretch', margin: -cellPadding }]}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((child) => (

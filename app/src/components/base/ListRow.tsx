@@ -31,7 +31,7 @@ export function ListRow({ title, subtitle, icon, tone, leading, trailing, childr
   const style = [styles.row, isLargeText && styles.column];
   const content = (
     <>
-      {leading ?? (icon && <IconBadge icon={icon} tone={tone} />)}
+      {leading ?? (icon && !isLargeText && <IconBadge icon={icon} tone={tone} />)}
       <Stack fill={!isLargeText} style={[styles.text, isLargeText && styles.fullWidth]}>
         <Text variant="subheading">{title}</Text>
         {!!subtitle && <Text variant="caption">{subtitle}</Text>}

@@ -40,7 +40,7 @@ export function GroundCard({ ground, leading, trailing, isSelected }: GroundCard
             </Stack>
             {trailing}
           </Row>
-          {!!ground.note && <Text>{ground.note}</Text>}
+          {!!ground.note && <Text variant="smallBody">{ground.note}</Text>}
           {nextInspection && <IconText icon="clipboard-check-outline" text={nextInspection} color="text" />}
           <IconText icon="clock-outline" text={`Updated ${formatDateTime(ground.updated_at, time)}`} />
         </Stack>

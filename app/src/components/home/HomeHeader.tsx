@@ -3,10 +3,10 @@ import { formatDate } from '@fingerpost/domain/time/format';
 import { View } from 'react-native';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useVillage, useVillageTime } from '@/hooks/useVillage';
-import { createStyles, radius, spacing, useBreakpoints } from '@/styles';
-import { Button, IconButton } from '../base/Button';
+import { createStyles, radius, spacing } from '@/styles';
 import { Row, Stack } from '../base/Layout';
 import { Text } from '../base/Text';
+import { HeaderButton } from '../screen/HeaderButton';
 import { Skyline } from './Skyline';
 
 /** How far the content below overlaps the header. */
@@ -17,7 +17,6 @@ export function HomeHeader() {
   const village = useVillage();
   const today = getToday(useVillageTime());
   const { navigateTo } = useNavigate();
-  const SearchButton = useBreakpoints().isPhone ? IconButton : Button;
 
   return (
     <View style={styles.header}>
@@ -34,7 +33,7 @@ export function HomeHeader() {
             Your guide from {village.council_name}
           </Text>
         </Stack>
-        <SearchButton
+        <HeaderButton
           label={`Search ${village.name}`}
           icon="magnify"
           variant="secondary"

@@ -6,6 +6,7 @@ import {
 } from '@fingerpost/domain/routes/library';
 import { formatCount } from '@fingerpost/domain/text';
 import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { ApiError } from '@/lib/apiErrors';
 import { Button } from '../base/Button';
@@ -21,11 +22,12 @@ export function LibraryResults({ query, onOpen }: { query: string; onOpen(url: s
     timeoutMs: LIMITS.gatewayTimeoutMs,
   });
   const { data: items, error } = search;
+  useAnnouncement(error ? CATALOGUE_UNAVAILABLE_MESSAGE : undefined);
 
   if (error) {
     const isRateLimited = error instanceof ApiError && error.code === 'rate_limited';
     return (
-      <View role="alert">
+      <View role="alert" aria-live="polite">
         <EmptyState
           icon="alert-circle-outline"
           tone="warning"

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@fingerpost/domain/records/common';
 import { addOffset, describePosition, type Place, sortByDistance } from '@fingerpost/domain/rules/geography';
-import { useState } from 'react';
+import { type Ref, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isMapAvailable } from '@/device/mapAvailability';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -9,8 +9,8 @@ import { useVillage } from '@/hooks/useVillage';
 import { Button } from '../base/Button';
 import { Callout } from '../base/Callout';
 import { IconText } from '../base/IconText';
-import { Row, Stack } from '../base/Layout';
-import { FieldError } from '../form/Field';
+import { Row } from '../base/Layout';
+import { ChoiceGroup } from '../form/ChoiceGroup';
 import { OptionDialog } from '../form/OptionDialog';
 import { PinArrows } from './PinArrows';
 import { usePlaces } from './usePlaces';
@@ -21,6 +21,8 @@ interface PinPickerProps {
   value: Coordinates | null;
   onChange(value: Coordinates): void;
   error?: string;
+  /** The whole picker, which a form focuses when the pin is refused. */
+  ref?: Ref<View>;
 }
 
 function describePin(position: Coordinates | null, landmarks: Place[]): string {
@@ -31,7 +33,7 @@ function describePin(position: Coordinates | null, landmarks: Place[]): string {
     : 'Not placed yet. The arrows start from the village centre.';
 }
 
-export function PinPicker({ value, onChange, error }: PinPickerProps) {
+export function PinPicker({ value, onChange, error, ref }: PinPickerProps) {
   const villageCenter = useVillage().centre;
   const places = usePlaces();
   const { lat, lng } = value ?? villageCenter;
@@ -60,7 +62,7 @@ export function PinPicker({ value, onChange, error }: PinPickerProps) {
 
   const buttonProps = { variant: 'secondary', size: 'small', style: styles.button } as const;
   return (
-    <Stack gap="sm">
+    <ChoiceGroup ref={ref} role="group" tabIndex={-1} label="Location" error={error} gap="sm">
       <Row wrap>
         <Button
           {...buttonProps}
@@ -96,7 +98,6 @@ export function PinPicker({ value, onChange, error }: PinPickerProps) {
       {!value && (
         <Button {...buttonProps} label="Confirm this spot" icon="check" onPress={() => placePin(pin)} />
       )}
-      <FieldError message={error} />
       {isChoosingPlace && (
         <OptionDialog
           title="Choose a place"
@@ -109,7 +110,7 @@ export function PinPicker({ value, onChange, error }: PinPickerProps) {
           onClose={() => setIsChoosingPlace(false)}
         />
       )}
-    </Stack>
+    </ChoiceGroup>
   );
 }
 

@@ -3,7 +3,7 @@ import { capitalizeText } from '@fingerpost/domain/text';
 import { formatDateTime } from '@fingerpost/domain/time/format';
 import { View } from 'react-native';
 import { useVillageTime } from '@/hooks/useVillage';
-import { createStyles, radius, spacing } from '@/styles';
+import { createStyles, radius, spacing, useBreakpoints } from '@/styles';
 import type { BadgeProps } from '../base/Badge';
 import { IconBadge } from '../base/IconBadge';
 import { Row, Stack } from '../base/Layout';
@@ -15,6 +15,7 @@ const REPLY_BADGE: BadgeProps = { label: 'Update', icon: 'message-text', tone: '
 /** A report's status changes and staff's replies, oldest first. */
 export function ReportTimeline({ history }: { history: ReportEvent[] }) {
   const styles = useStyles();
+  const { isLargeText } = useBreakpoints();
   const time = useVillageTime();
   return (
     <View role="list" aria-label="Status history">
@@ -23,9 +24,9 @@ export function ReportTimeline({ history }: { history: ReportEvent[] }) {
         const { label, icon, tone } = isReply ? REPLY_BADGE : REPORT_STATUS_BADGES[event.status];
         const isLast = index === history.length - 1;
         return (
-          <Row key={event.id} role="listitem" align="stretch" gap="md">
+          <Row key={event.id} role="listitem" align="stretch" gap={isLargeText ? 'sm' : 'md'}>
             <Stack gap="none" align="center">
-              <IconBadge icon={icon} tone={tone} size={36} />
+              <IconBadge icon={icon} tone={tone} size={isLargeText ? 24 : 36} />
               {!isLast && <View style={styles.connector} />}
             </Stack>
             <Stack fill gap="none" style={!isLast && styles.spaced}>

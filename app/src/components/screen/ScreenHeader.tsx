@@ -2,7 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useGoBack } from '@/hooks/useGoBack';
 import { isTabName } from '@/navigation/screenTable';
-import { createStyles, MIN_TARGET_SIZE, radius, spacing } from '@/styles';
+import { createStyles, MIN_TARGET_SIZE, radius, spacing, useBreakpoints } from '@/styles';
 import { IconButton } from '../base/Button';
 import { Row, Stack } from '../base/Layout';
 import { Logo } from '../base/Logo';
@@ -20,14 +20,15 @@ export function ScreenHeader({ title, subtitle, appearance = 'default', actions 
   const styles = useStyles();
   const goBack = useGoBack();
   const isTab = isTabName(useRoute().name);
+  // At desk width the side rail has the logo.
+  const hasLogo = !useBreakpoints().isDesk && isTab;
   const isStaff = appearance === 'staff';
 
   return (
     <Row wrap style={[styles.bar, isStaff && styles.staffBar]}>
       <Row style={styles.titleGroup}>
-        {isTab ? (
-          <Logo size={MIN_TARGET_SIZE} />
-        ) : (
+        {hasLogo && <Logo size={MIN_TARGET_SIZE} />}
+{!isTab && (
           <IconButton
             label="Back"
             icon="arrow-left"
@@ -69,7 +70,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     borderColor: colors.deepGreen,
     backgroundColor: colors.deepGreen,
   },
-  titleGroup: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
-  titles: { paddingLeft: spacing.xs },
+  titleGroup: { flexGrow: 1, flexShrink: 1, flexBasis: 160, minHeight: MIN_TARGET_SIZE, gap: spacing.xs },
+  titles: { paddingLeft: spacing.sm },
   actions: { flexShrink: 1 },
 }));

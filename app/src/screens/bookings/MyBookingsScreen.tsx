@@ -9,6 +9,7 @@ import { Section } from '@/components/base/Section';
 import { BookingCard } from '@/components/bookings/BookingCard';
 import { Screen } from '@/components/screen/Screen';
 import { useNavigate } from '@/hooks/useNavigate';
+import { HeaderButton } from '@/components/screen/HeaderButton';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { useBreakpoints } from '@/styles';
 
@@ -28,7 +29,6 @@ function BookingSection({ title, bookings }: { title: string; bookings: CleanupB
 
 export function MyBookingsScreen() {
   const { navigateTo } = useNavigate();
-  const { isPhone } = useBreakpoints();
   const query = useRouteQuery(bookingRoutes.list, {});
   const hasBookings = Boolean(query.data?.length);
   const newBookingProps = {
@@ -42,13 +42,12 @@ export function MyBookingsScreen() {
       title="My bookings"
       width="wide"
       queries={[query]}
-      actions={hasBookings && !isPhone && <Button {...newBookingProps} size="small" />}
+      actions={hasBookings && <HeaderButton {...newBookingProps} />}
     >
       <QueryView query={query}>
         {(bookings) =>
           hasBookings ? (
             <>
-              {isPhone && <Button {...newBookingProps} />}
               <BookingSection title="Open" bookings={bookings.filter(isBookingOpen).reverse()} />
               <BookingSection
                 title="History"

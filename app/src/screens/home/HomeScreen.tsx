@@ -39,18 +39,10 @@ export function HomeScreen() {
           {(records) => <GroundsSummaryCard grounds={records} />}
         </QueryView>
       </Stack>
-      <Row fill={isDesk} align="stretch">
-        <Stack fill>
-          <IconTile
-            label="Report an issue"
-            icon="map-marker-alert-outline"
-            onPress={() => navigateTo('NewReport')}
-          />
-        </Stack>
-        <Stack fill>
-          <IconTile label="Book a cleanup" icon="truck-outline" onPress={() => navigateTo('NewBooking')} />
-        </Stack>
-      </Row>
+      <Grid columns={2} fill={isDesk}>
+<IconTile label="Report an issue" icon="map-marker-alert-outline" onPress={() => navigateTo('NewReport')} />
+<IconTile label="Book a cleanup" icon="truck-outline" onPress={() => navigateTo('NewBooking')} />
+</Grid>
     </>
   );
 

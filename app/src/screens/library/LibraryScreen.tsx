@@ -1,5 +1,5 @@
 import { EMPTY_QUERY_MESSAGE } from '@fingerpost/domain/routes/library';
-import { useState } from 'react';
+import { useId, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
@@ -22,12 +22,16 @@ export function LibraryScreen({ route, navigation }: ScreenProps<'Library'>) {
   const submittedQuery = route.params?.q?.trim() ?? '';
   const [typedQuery, setTypedQuery] = useState(submittedQuery);
   const [isQueryMissing, setIsQueryMissing] = useState(false);
+  // Keys the results, so that searching for the same words retries after an error.
+  const [submitCount, setSubmitCount] = useState(0);
+  const errorId = useId();
 
   function submitQuery(): void {
     const query = typedQuery.trim();
     setIsQueryMissing(query === '');
     if (query === '' || !isOnline) return;
     Keyboard.dismiss();
+    setSubmitCount(submitCount + 1);
     navigation.setParams({ q: query });
     if (library.mode === 'link') openPage(library.search_url.replace('{q}', encodeURIComponent(query)));
   }
@@ -57,14 +61,16 @@ export function LibraryScreen({ route, navigation }: ScreenProps<'Library'>) {
               <SearchField
                 label="Search the catalogue"
                 placeholder="Title or author"
-                value={typedQuery}
+                aria-invalid={isQueryMissing}
+aria-describedby={errorId}
+value={typedQuery}
                 onChangeText={setTypedQuery}
                 onSubmitEditing={submitQuery}
               />
             </Stack>
             <Button label="Search" size="small" disabled={!isOnline} onPress={submitQuery} />
           </Row>
-          {isQueryMissing && <FieldError message={EMPTY_QUERY_MESSAGE} />}
+          {isQueryMissing && <FieldError id={errorId} message={EMPTY_QUERY_MESSAGE} />}
         </>
       }
     >
@@ -76,7 +82,7 @@ export function LibraryScreen({ route, navigation }: ScreenProps<'Library'>) {
           message="Try again once you are back online."
         />
       )}
-      {isOnline && hasResults && <LibraryResults query={submittedQuery} onOpen={openPage} />}
+      {isOnline && hasResults && <LibraryResults key={submitCount} query={submittedQuery} onOpen={openPage} />}
       {isOnline && !hasResults && (
         <EmptyState
           icon="bookshelf"

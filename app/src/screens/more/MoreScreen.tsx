@@ -7,6 +7,7 @@ import { Screen } from '@/components/screen/Screen';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useProfile } from '@/hooks/useProfile';
 import type { ScreenTarget } from '@/navigation/screenTable';
+import { useBreakpoints } from '@/styles';
 
 const TILES: { label: string; icon: IconName; target: ScreenTarget }[] = [
   { label: 'Community services', icon: 'hand-heart-outline', target: ['Services'] },
@@ -21,10 +22,11 @@ const TILES: { label: string; icon: IconName; target: ScreenTarget }[] = [
 
 export function MoreScreen() {
   const { navigateTo } = useNavigate();
+  const { isPhone } = useBreakpoints();
   const profile = useProfile();
   return (
-    <Screen title="More">
-      <Grid columns={2}>
+    <Screen title="More" width="wide">
+      <Grid columns={isPhone ? 2 : 4}>
         {TILES.map(({ label, icon, target }) => (
           <IconTile key={label} label={label} icon={icon} onPress={() => navigateTo(...target)} />
         ))}

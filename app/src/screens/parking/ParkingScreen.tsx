@@ -2,9 +2,8 @@ import type { CarPark } from '@fingerpost/domain/records/parking';
 import { useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Callout } from '@/components/base/Callout';
-import { EmptyState } from '@/components/base/EmptyState';
+import { ListPlaceholder } from '@/components/base/ListPlaceholder';
 import { Row, Stack } from '@/components/base/Layout';
-import { QueryView } from '@/components/base/QueryView';
 import { Text } from '@/components/base/Text';
 import { NearestFirstChip } from '@/components/map/NearestFirstChip';
 import { VillageMap } from '@/components/map/VillageMap';
@@ -83,15 +82,11 @@ export function ParkingScreen() {
             data={orderedCarParks}
             ListHeaderComponent={header}
             ListEmptyComponent={
-              <QueryView query={query}>
-                {() => (
-                  <EmptyState
+              <ListPlaceholder query={query}
                     icon="parking"
                     title="No car parks listed"
                     message="Free spaces will show here once the council adds its car parks."
                   />
-                )}
-              </QueryView>
             }
             renderItem={({ item: carPark }) => (
               <CarParkCard

@@ -1,7 +1,7 @@
 import { reportRoutes } from '@fingerpost/domain/routes/reports';
 import { omitMergedOriginals } from '@fingerpost/domain/rules/report-views';
-import { FlatList, ScrollView } from 'react-native';
-import { Button, IconButton } from '@/components/base/Button';
+import { FlatList } from 'react-native';
+import { Button } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
 import { QueryView } from '@/components/base/QueryView';
 import { ReportCard } from '@/components/reports/ReportCard';
@@ -9,23 +9,22 @@ import { ReportDetails } from '@/components/reports/ReportDetails';
 import { getScrollProps, Screen } from '@/components/screen/Screen';
 import { SplitView } from '@/components/screen/SplitView';
 import { useNavigate } from '@/hooks/useNavigate';
+import { DetailPane } from '@/components/guide/DetailPane';
+import { useOpenRecord } from '@/hooks/useOpenRecord';
+import { HeaderButton } from '@/components/screen/HeaderButton';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import type { ScreenProps } from '@/navigation/screenTable';
 import { useBreakpoints } from '@/styles';
 
-function DetailPane({ id }: { id: string }) {
+function SelectedReport({ id }: { id: string }) {
   const query = useRouteQuery(reportRoutes.get, { id });
-  return (
-    // Focusable, so that it scrolls by keyboard when it holds no control.
-    <ScrollView role="region" aria-label="Selected report" tabIndex={0}>
-      <QueryView query={query}>{(report) => <ReportDetails report={report} />}</QueryView>
-    </ScrollView>
-  );
+  return <QueryView query={query}>{(report) => <ReportDetails report={report} />}</QueryView>;
 }
 
-export function MyReportsScreen({ navigation, route }: ScreenProps<'MyReports'>) {
+export function MyReportsScreen({ route }: ScreenProps<'MyReports'>) {
   const { navigateTo } = useNavigate();
   const { isDesk } = useBreakpoints();
+  const openReport = useOpenRecord('ReportDetail');
   const query = useRouteQuery(reportRoutes.list, {});
   const reports = omitMergedOriginals(query.data ?? []);
   const selectedReport = reports.find(({ id }) => id === route.params?.selected) ?? reports[0];
@@ -35,25 +34,13 @@ export function MyReportsScreen({ navigation, route }: ScreenProps<'MyReports'>)
     onPress: () => navigateTo('NewReport'),
   } as const;
 
-  function openReport(id: string): void {
-    if (isDesk) navigation.setParams({ selected: id });
-    else navigateTo('ReportDetail', { id });
-  }
-
   return (
     <Screen
       title="My reports"
       width="wide"
       queries={[query]}
       isScrollable={!selectedReport}
-      actions={
-        selectedReport &&
-        (isDesk ? (
-          <Button {...newReportProps} size="small" />
-        ) : (
-          <IconButton {...newReportProps} variant="primary" />
-        ))
-      }
+      actions={selectedReport && <HeaderButton {...newReportProps} />}
     >
       {selectedReport ? (
         <SplitView
@@ -70,7 +57,7 @@ export function MyReportsScreen({ navigation, route }: ScreenProps<'MyReports'>)
               )}
             />
           }
-          detail={<DetailPane key={selectedReport.id} id={selectedReport.id} />}
+          detail={<DetailPane key={selectedReport.id} label="Selected report" shouldTakeFocus={selectedReport.id === route.params?.selected}><SelectedReport id={selectedReport.id} /></DetailPane>}
         />
       ) : (
         <QueryView query={query}>

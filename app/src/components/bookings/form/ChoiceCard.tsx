@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { createStyles, radius, spacing } from '@/styles';
 import { Icon } from '../../base/Icon';
 import { ListRow } from '../../base/ListRow';
-import { Touchable } from '../../base/Touchable';
+import { Touchable, type TouchableProps } from '../../base/Touchable';
 
-interface ChoiceCardProps {
+interface ChoiceCardProps extends Pick<TouchableProps, 'ref'> {
   title: string;
   description: string;
   /** Replaces `title` for screen readers, which cannot see `picture`. */
@@ -15,6 +15,7 @@ interface ChoiceCardProps {
 }
 
 export function ChoiceCard({
+ref,
   title,
   description,
   accessibleTitle = title,
@@ -25,7 +26,8 @@ export function ChoiceCard({
   const styles = useStyles();
   return (
     <Touchable
-      role="radio"
+      ref={ref}
+role="radio"
       aria-label={`${accessibleTitle}, ${description}`}
       aria-checked={isSelected}
       onPress={onSelect}

@@ -3,7 +3,6 @@ import { formatCount } from '@fingerpost/domain/text';
 import { getToday } from '@fingerpost/domain/time/calendar';
 import { formatDate } from '@fingerpost/domain/time/format';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useNavigate } from '@/hooks/useNavigate';
 import { usePublicList } from '@/hooks/usePublicList';
 import { useVillageTime } from '@/hooks/useVillage';
@@ -14,7 +13,7 @@ import { EmptyState } from '../../base/EmptyState';
 import { Grid } from '../../base/Layout';
 import { QueryView } from '../../base/QueryView';
 import { Skeleton } from '../../base/Skeleton';
-import { FieldError } from '../../form/Field';
+import { ChoiceGroup } from '../../form/ChoiceGroup';
 import { ChoiceCard } from './ChoiceCard';
 import { useBookingField } from './useBookingField';
 
@@ -34,7 +33,7 @@ function NoDatesAvailable() {
 }
 
 function DateCards({ dates }: { dates: CollectionDate[] }) {
-  const { value, onChange, error } = useBookingField('collection_date_id');
+  const { ref, value, onChange, error } = useBookingField('collection_date_id');
   const { isPhone } = useBreakpoints();
   const currentYear = getToday(useVillageTime()).slice(0, 4);
   const [shownCount, setShownCount] = useState(() =>
@@ -43,11 +42,12 @@ function DateCards({ dates }: { dates: CollectionDate[] }) {
 
   return (
     <>
-      <View role="radiogroup" aria-label="Collection date">
+      <ChoiceGroup label="Collection date" error={error}>
         <Grid columns={isPhone ? 1 : 2}>
-          {dates.slice(0, shownCount).map(({ id, date, slots, booked }) => (
+          {dates.slice(0, shownCount).map(({ id, date, slots, booked }, index) => (
             <ChoiceCard
               key={id}
+ref={index === 0 ? ref : undefined}
               title={
                 formatDate(date, 'weekday') + (date.startsWith(currentYear) ? '' : `, ${date.slice(0, 4)}`)
               }
@@ -59,8 +59,7 @@ function DateCards({ dates }: { dates: CollectionDate[] }) {
             />
           ))}
         </Grid>
-      </View>
-      <FieldError message={error} />
+      </ChoiceGroup>
       {dates.length > shownCount && (
         <Button
           label="Show later dates"

@@ -1,10 +1,12 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '@/styles';
 import { useVillage } from '@/hooks/useVillage';
-import { Chip, ChipGroup } from '../../base/Chip';
-import { FieldError } from '../../form/Field';
+import { Chip } from '../../base/Chip';
+import { ChoiceGroup } from '../../form/ChoiceGroup';
 import { useBookingField } from './useBookingField';
 
 export function ItemChoices() {
-  const { value: selectedItems, onChange, error } = useBookingField('items');
+  const { ref, value: selectedItems, onChange, error } = useBookingField('items');
   // A draft may hold a category that staff have since removed, which must stay here to be deselected.
   const items = [...new Set([...useVillage().cleanup_items, ...selectedItems])];
 
@@ -17,19 +19,19 @@ export function ItemChoices() {
   }
 
   return (
-    <>
-      <ChipGroup label="Items">
-        {items.map((item) => (
+    <ChoiceGroup role="group" label="Items" error={error} style={styles.chips}>
+        {items.map((item, index) => (
           <Chip
             key={item}
+ref={index === 0 ? ref : undefined}
             label={item}
             icon="plus"
             isSelected={selectedItems.includes(item)}
             onPress={() => toggleItem(item)}
           />
         ))}
-      </ChipGroup>
-      <FieldError message={error} />
-    </>
+      </ChoiceGroup>
   );
 }
+
+const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm } });

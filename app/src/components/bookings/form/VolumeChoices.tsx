@@ -1,8 +1,7 @@
 import { formatCount } from '@fingerpost/domain/text';
 import { View } from 'react-native';
 import { createStyles, radius, spacing } from '@/styles';
-import { Stack } from '../../base/Layout';
-import { FieldError } from '../../form/Field';
+import { ChoiceGroup } from '../../form/ChoiceGroup';
 import { ChoiceCard } from './ChoiceCard';
 import { useBookingField } from './useBookingField';
 
@@ -27,13 +26,13 @@ function BoxPile({ boxCount }: { boxCount: number }) {
 }
 
 export function VolumeChoices() {
-  const { value, onChange, error } = useBookingField('volume_m3');
+  const { ref, value, onChange, error } = useBookingField('volume_m3');
   return (
-    <>
-      <Stack role="radiogroup" aria-label="Estimated volume" gap="sm">
-        {VOLUMES.map(({ volume, example }) => (
+    <ChoiceGroup label="Estimated volume" error={error} gap="sm">
+        {VOLUMES.map(({ volume, example }, index) => (
           <ChoiceCard
             key={volume}
+ref={index === 0 ? ref : undefined}
             title={formatCount(volume, 'cubic metre')}
             description={example}
             picture={<BoxPile boxCount={volume} />}
@@ -41,9 +40,7 @@ export function VolumeChoices() {
             onSelect={() => onChange(volume)}
           />
         ))}
-      </Stack>
-      <FieldError message={error} />
-    </>
+      </ChoiceGroup>
   );
 }
 

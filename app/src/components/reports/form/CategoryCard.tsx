@@ -8,7 +8,7 @@ import { Icon } from '../../base/Icon';
 import { IconBadge } from '../../base/IconBadge';
 import { Text } from '../../base/Text';
 import { SpringTouchable } from '../../base/Touchable';
-import { FieldError } from '../../form/Field';
+import { ChoiceGroup } from '../../form/ChoiceGroup';
 import { REPORT_CATEGORY_APPEARANCES } from '../reportAppearance';
 
 export function CategoryCard() {
@@ -20,7 +20,7 @@ export function CategoryCard() {
 
   return (
     <Card title="What kind of issue?">
-      <View role="radiogroup" aria-label="Category" style={styles.grid}>
+      <ChoiceGroup label="Category" error={fieldState.error?.message} style={styles.grid}>
         {REPORT_CATEGORIES.map((category, index) => (
           <SpringTouchable
             key={category}
@@ -44,16 +44,15 @@ export function CategoryCard() {
             )}
           </SpringTouchable>
         ))}
-      </View>
-      <FieldError message={fieldState.error?.message} />
+      </ChoiceGroup>
     </Card>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', margin: -spacing.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   // Three to a row, unless large text needs a wider tile.
-  cell: { minWidth: '33.3%', padding: spacing.xs },
+  cell: { flexGrow: 1, minWidth: '33.3%', padding: spacing.xs },
   tile: {
     alignItems: 'center',
     gap: spacing.xs,

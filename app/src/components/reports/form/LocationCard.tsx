@@ -13,17 +13,17 @@ export function usePin(): Coordinates | null {
 
 export function LocationCard() {
   const { control } = useFormContext<NewReportInput>();
-  const latitude = useController({ control, name: 'lat' });
-  const longitude = useController({ control, name: 'lng' });
+  const { field: { ref, onChange: setLatitude }, fieldState } = useController({ control, name: 'lat' });
+  const setLongitude = useController({ control, name: 'lng' }).field.onChange;
 
   function placePin({ lat, lng }: Coordinates): void {
-    latitude.field.onChange(lat);
-    longitude.field.onChange(lng);
+    setLatitude(lat);
+    setLongitude(lng);
   }
 
   return (
     <Card title="Where is it?">
-      <PinPicker value={usePin()} onChange={placePin} error={latitude.fieldState.error?.message} />
+      <PinPicker ref={ref} value={usePin()} onChange={placePin} error={fieldState.error?.message} />
       <FormTextField
         control={control}
         name="landmark"

@@ -12,7 +12,7 @@ import { Button } from '../../base/Button';
 import { Card, Divider } from '../../base/Card';
 import { IconText } from '../../base/IconText';
 import { Stack } from '../../base/Layout';
-import { Text } from '../../base/Text';
+import { Callout } from '../../base/Callout';
 import { NearestPlace } from '../NearestPlace';
 import { ReportHeading } from '../ReportHeading';
 import { usePin } from './LocationCard';
@@ -64,10 +64,7 @@ export function NearbyReports({ onFollowed }: FollowProps) {
   if (reports.length === 0) return null;
   return (
     <Card title="Already reported?" gap="sm">
-      <Text variant="caption" role="alert">
-        The council has {formatCount(reports.length, 'open report')} like this near your pin. If yours is
-        something else, send it below.
-      </Text>
+      <Callout role="alert" tone="info" message={`The council has ${formatCount(reports.length, 'open report')} like this near your pin. If yours is something else, send it below.`} />
       {reports.map((report) => (
         <NearbyReportRow key={report.id} report={report} onFollowed={onFollowed} />
       ))}

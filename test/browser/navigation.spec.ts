@@ -1,0 +1,43 @@
+import { createRecord } from '../../server/test/support/records';
+import { expect, test } from '../support/fixtures';
+
+const getTitle = (page) => page.getByRole('heading', { level: 1 });
+
+test('the focus moves to a new screen’s heading, and returns on Back', async ({ page }) => {
+  await page.goto('/more');
+  const tile = page.getByRole('button', { name: 'Contact council' });
+
+  await tile.press('Enter');
+  await expect(page.getByRole('heading', { name: 'Contact council' })).toBeFocused();
+
+  await page.getByRole('button', { name: 'Back' }).press('Enter');
+  await expect(tile).toBeFocused();
+});
+
+test('each screen survives a reload, Back and Forward', async ({ page, server }) => {
+  await createRecord(await server.signInStaff(), 'businesses', { name: 'Corner Bakery' });
+  await page.goto('/more');
+  await page.getByRole('tab', { name: 'Directory' }).click();
+  await page.getByRole('button', { name: 'Corner Bakery' }).click();
+
+  for (const [action, expectedTitle] of [
+    ['goBack', 'Directory'],
+    ['goBack', 'More'],
+    ['goForward', 'Directory'],
+    ['goForward', 'Corner Bakery'],
+    ['reload', 'Corner Bakery'],
+    ['goBack', 'Directory'],
+    ['goForward', 'Corner Bakery'],
+  ]) {
+    await page[action]();
+    await expect(getTitle(page)).toHaveText(expectedTitle);
+  }
+});
+
+test('arrow keys select within a radio group and wrap at its ends', async ({ page }) => {
+  await page.goto('/events');
+
+  await page.getByRole('radio', { name: 'All' }).press('ArrowLeft');
+
+  await expect(page.getByRole('radio', { name: 'Saved', checked: true })).toBeFocused();
+});
