@@ -8,15 +8,19 @@ const POLL_INTERVAL_MS = 1_000;
 
 /** Receives the pushes that the dev server's recorder holds for this device. */
 export function createLocalPushGateway(serverUrl: string): PushGateway {
+  const getToken = () => readStoredJson<string>(TOKEN_KEY);
+
   async function takePushes(): Promise<RecordedPush[]> {
-    const token = await readStoredJson<string>(TOKEN_KEY);
+    const token = await getToken();
     if (!token) return [];
     return (await fetch(`${serverUrl}/dev/api/pushes/take?token=${token}`, { method: 'POST' })).json();
   }
 
   return {
+    getToken,
+
     async register() {
-      const token = (await readStoredJson<string>(TOKEN_KEY)) ?? `android:local-${randomUUID()}`;
+      const token = (await getToken()) ?? `android:local-${randomUUID()}`;
       await writeStoredJson(TOKEN_KEY, token);
       return token;
     },

@@ -14,6 +14,11 @@ function toReceivedPush(
   };
 }
 
+async function readDeviceToken(): Promise<string> {
+  const { type, data } = await Notifications.getDevicePushTokenAsync();
+  return `${type}:${data}`;
+}
+
 export const devicePushGateway: PushGateway = {
   async register() {
     // Android 13 shows the permission prompt only once a channel exists.
@@ -22,9 +27,12 @@ export const devicePushGateway: PushGateway = {
       importance: Notifications.AndroidImportance.DEFAULT,
     });
     const { granted } = await Notifications.requestPermissionsAsync();
-    if (!granted) return null;
-    const { type, data } = await Notifications.getDevicePushTokenAsync();
-    return `${type}:${data}`;
+    return granted ? readDeviceToken() : null;
+  },
+
+  async getToken() {
+    const { granted } = await Notifications.getPermissionsAsync();
+    return granted ? readDeviceToken() : null;
   },
 
   onReceive(handler) {

@@ -10,6 +10,8 @@ export interface ReceivedPush {
 export interface PushGateway {
   /** Requests permission and returns the device's token, or null when refused or unsupported. */
   register(): Promise<string | null>;
+  /** Returns the current token without prompting, or null when notifications are not allowed. */
+  getToken(): Promise<string | null>;
   /** Returns the function that unsubscribes. */
   onReceive(handler: (push: ReceivedPush) => void): () => void;
 }

@@ -1,4 +1,4 @@
-import { saveProfileChanges } from '@/lib/profileRequests';
+import { savePushToken } from '@/lib/profileRequests';
 import { useAppServices } from './useAppServices';
 
 export function usePushRegistration() {
@@ -8,7 +8,7 @@ export function usePushRegistration() {
   async function requestPush(): Promise<boolean> {
     try {
       const pushToken = await services.pushGateway.register();
-      if (pushToken) await saveProfileChanges(services, { push_token: pushToken });
+      if (pushToken) await savePushToken(services, pushToken);
       return pushToken !== null;
     } catch {
       // Push is optional: a profile without a token is notified by email.

@@ -1,5 +1,7 @@
 import { buildRoutePath, type ReplyOf, type Route } from '@fingerpost/domain/routes/route';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient, queryOptions } from '@tanstack/react-query';
+import { offlineStorage } from '@/device/offlineStorage';
 import type { ApiClient, CallInput } from './apiClient';
 import { createPersister } from './queryPersister';
 import { PRIVATE_KEY_PREFIX } from './storage';
@@ -8,8 +10,8 @@ export const PRIVATE_QUERIES = { queryKey: ['private'] };
 
 // Staff replies hold residents' details, so they are never written to the device.
 const PERSISTERS: Partial<Record<Route['access'], ReturnType<typeof createPersister>>> = {
-  public: createPersister('cache'),
-  signedIn: createPersister(`${PRIVATE_KEY_PREFIX}cache`),
+  public: createPersister('cache', offlineStorage),
+  signedIn: createPersister(`${PRIVATE_KEY_PREFIX}cache`, AsyncStorage),
 };
 
 export function createQueryClient(): QueryClient {

@@ -1,18 +1,18 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
+import type { OfflineStorage } from '@/device/offlineStorage';
 
 /** Returns a persister that answers a query's first fetch from storage, then refreshes it. */
-export function createPersister(keyPrefix: string) {
+export function createPersister(keyPrefix: string, storage: OfflineStorage) {
   const { persisterFn } = experimental_createQueryPersister({
     prefix: keyPrefix,
     maxAge: Infinity,
     // The library's own refetch is an unhandled rejection while offline.
     refetchOnRestore: false,
     storage: {
-      getItem: (key) => AsyncStorage.getItem(key),
-      removeItem: (key) => AsyncStorage.removeItem(key),
+      getItem: (key) => storage.getItem(key),
+      removeItem: (key) => storage.removeItem(key),
       // When storage is full, no offline copy is better than an outdated one.
-      setItem: (key, value) => AsyncStorage.setItem(key, value).catch(() => AsyncStorage.removeItem(key)),
+      setItem: (key, value) => storage.setItem(key, value).catch(() => storage.removeItem(key)),
     },
   });
 

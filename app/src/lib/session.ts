@@ -1,6 +1,7 @@
 import type { Credentials, Profile } from '@fingerpost/domain/records/account';
 import { deleteAllDraftPhotos } from '@/device/draftPhotos';
 import { watchStoredValues } from '@/device/storageEvents';
+import { deleteDownloads } from '@/device/temporaryFiles';
 import { TOKEN_KEY, tokenStore } from '@/device/tokenStore';
 import { deletePrivateValues, PRIVATE_KEY_PREFIX, readStoredJson, writeStoredJson } from './storage';
 import { createStore } from './store';
@@ -22,6 +23,7 @@ export function createSession(removePrivateQueries: () => void) {
     store.setState(SIGNED_OUT);
     await tokenStore.deleteToken();
     removePrivateQueries();
+    deleteDownloads();
     await Promise.all([deletePrivateValues(), deleteAllDraftPhotos()]);
   }
 
