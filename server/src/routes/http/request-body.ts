@@ -8,7 +8,8 @@ import type { UploadedFile } from './binding';
 
 const MAX_MULTIPART_FIELDS = 20;
 
-const parseJson = promisify(express.json({ limit: LIMITS.jsonBodyBytes }));
+// Any content type is parsed: a PATCH sent without one would otherwise succeed and change nothing.
+const parseJson = promisify(express.json({ limit: LIMITS.jsonBodyBytes, type: () => true }));
 
 function createBodyTooLargeError(): ServiceError {
   return new ServiceError(
@@ -18,12 +19,8 @@ function createBodyTooLargeError(): ServiceError {
   );
 }
 
-function createMalformedBodyError(): ServiceError {
-  return new ServiceError(
-    'malformed',
-    'malformed_request',
-    'The request was incomplete or could not be read. Please try again.',
-  );
+function createMalformedBodyError(message: string): ServiceError {
+  return new ServiceError('malformed', 'malformed_request', message);
 }
 
 async function readMultipartBody(
@@ -46,7 +43,11 @@ async function readMultipartBody(
   const parseMultipart = promisify(multer({ limits, defParamCharset: 'utf8' }).single(field));
   await parseMultipart(request, response).catch(({ code }: { code?: string }) => {
     if (code === 'LIMIT_FILE_SIZE') throw fileTooLargeError;
-    throw code === 'LIMIT_FIELD_VALUE' ? createBodyTooLargeError() : createMalformedBodyError();
+    if (code === 'LIMIT_FIELD_VALUE') throw createBodyTooLargeError();
+    if (code === 'LIMIT_UNEXPECTED_FILE' || code === 'LIMIT_FILE_COUNT') {
+      throw createValidationError({ [field]: `Send one file, in the part named ${field}.` });
+    }
+    throw createMalformedBodyError('The upload was incomplete. Please try again.');
   });
   return request.file ? { name: request.file.originalname, data: request.file.buffer } : null;
 }
@@ -61,7 +62,9 @@ export async function readRequestBody(
     return readMultipartBody(request, response, route.upload);
   if (route.body) {
     await parseJson(request, response).catch(({ status }: { status?: number }) => {
-      throw status === 413 ? createBodyTooLargeError() : createMalformedBodyError();
+      throw status === 413
+        ? createBodyTooLargeError()
+        : createMalformedBodyError('The request body is not valid JSON.');
     });
   }
   return null;
