@@ -3,10 +3,10 @@ import { describe, expect, test } from 'vitest';
 import { BOOKING_STATUSES } from '../src/records/bookings';
 import { checkBookingLimit } from '../src/rules/booking-limit';
 import { checkStaffStatusChange } from '../src/rules/booking-status';
-import { listWeeklyDates } from '../src/rules/collection-date-edits';
 import { isDateBookable } from '../src/rules/collection-dates';
 import { getAddressKey, groupByStreet } from '../src/rules/street-address';
 import { addDays, getIsoWeekday, getToday, toTimestamp } from '../src/time/calendar';
+import { listWeeklyDates } from '../src/time/weeks';
 
 // Three years that include 29 February 2028.
 const dateArbitrary = fc.nat(3 * 365).map((dayCount) => addDays('2027-01-01', dayCount));

@@ -2,13 +2,14 @@ import { LIST_NAMES } from '@fingerpost/domain/lists/names';
 import { groundRoutes } from '@fingerpost/domain/routes/grounds';
 import { staffBookingRoutes } from '@fingerpost/domain/routes/staff-bookings';
 import { getStaffListRoutes } from '@fingerpost/domain/routes/staff-lists';
-import { DATE_IN_USE_REFUSAL, listWeeklyDates } from '@fingerpost/domain/rules/collection-date-edits';
+import { DATE_IN_USE_REFUSAL } from '@fingerpost/domain/rules/collection-date-edits';
 import {
   buildGroundAlert,
   GROUNDS_PATH,
   groupSubscribers,
   isAlertDue,
 } from '@fingerpost/domain/rules/ground-alerts';
+import { listWeeklyDates } from '@fingerpost/domain/time/weeks';
 import { assertCurrentVersion } from '@fingerpost/server/errors';
 import { bindRoute, type RouteBinding } from '@fingerpost/server/routes/http/binding';
 import { assertAllowed } from '@fingerpost/server/services/bookings/refusals';

@@ -7,6 +7,12 @@ export type CalendarDate = string;
 /** A wall-clock time in the village's time zone, as `HH:mm`. Sorts as a string. */
 export type ClockTime = string;
 
+/** Both dates are inclusive. */
+export interface DateRange {
+  from: CalendarDate;
+  to: CalendarDate;
+}
+
 export interface Coordinates {
   lat: number;
   lng: number;

@@ -1,5 +1,5 @@
 import type { ListName } from '../lists/names';
-import type { CalendarDate } from './common';
+import type { DateRange } from './common';
 import type { Business, CommunityService, VillageEvent } from './guide';
 
 export const IMPORT_LIST_NAMES = ['businesses', 'services', 'events'] as const satisfies ListName[];
@@ -49,11 +49,7 @@ export interface SpreadsheetLayout {
   has_ambiguous_dates: boolean;
 }
 
-/** Both dates are inclusive. */
-export interface DateRange {
-  from: CalendarDate;
-  to: CalendarDate;
-}
+export type { DateRange };
 
 export interface ImportReply {
   rows: ImportRow[];

@@ -1,5 +1,5 @@
 import type { CollectionDate } from './bookings';
-import type { CalendarDate } from './common';
+import type { DateRange } from './common';
 import type { ReportCategory } from './reports';
 
 /** The counts of what is waiting for staff. */
@@ -11,11 +11,7 @@ export interface Workload {
   businesses_without_pin: number;
 }
 
-/** Both dates are inclusive. */
-export interface DateRange {
-  from: CalendarDate;
-  to: CalendarDate;
-}
+export type { DateRange };
 
 export interface ReportFigures {
   received: number;

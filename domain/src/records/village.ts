@@ -22,4 +22,6 @@ export interface Village extends CouncilOptions {
   map_tile_url: string | null;
   map_attribution: string | null;
   library: LibraryAccess;
+  /** False without a push relay, when every message goes by email. */
+  has_push: boolean;
 }

@@ -1,7 +1,6 @@
 import type { BookingRefusal, CollectionDate, CollectionLoad } from '../records/bookings';
 import type { CalendarDate } from '../records/common';
 import { formatCount } from '../text';
-import { addDays } from '../time/calendar';
 import { formatDate } from '../time/format';
 
 export const PAST_DATE_MESSAGE = 'Choose a date after today.';
@@ -53,10 +52,6 @@ export function checkMoveTarget(
     code: 'date_full',
     message: `${formatDate(target.date)} needs ${formatCount(missingSlotCount, 'more slot')}, so nothing was moved.`,
   };
-}
-
-export function listWeeklyDates(firstDate: CalendarDate, weekCount: number): CalendarDate[] {
-  return Array.from({ length: weekCount }, (_, weekIndex) => addDays(firstDate, 7 * weekIndex));
 }
 
 export function isCollectionFinished({ date, open_count }: CollectionLoad, today: CalendarDate): boolean {

@@ -1,7 +1,9 @@
 import type { CalendarDate } from '../records/common';
 import { addDays, countDaysBetween, getToday, toCalendarDate, type VillageTime } from '../time/calendar';
 import { formatDate } from '../time/format';
+import { listWeeklyDates } from '../time/weeks';
 import { DAYS_PER_WEEK } from './opening-hours';
+import { createFieldRefusal, type Refusal } from './refusal';
 import type { TimeRange } from './time-range';
 
 const MAX_WEEKLY_REPEATS = 52;
@@ -13,19 +15,27 @@ export function getFirstRepeatDate({ starts_at }: TimeRange, time: VillageTime):
   return addDays(startDate, weekCount * DAYS_PER_WEEK);
 }
 
-/** Returns the start date of each weekly repeat up to and including `until`, or why there can be none. */
-export function planWeeklyRepeats(
-  range: TimeRange,
-  until: CalendarDate,
-  time: VillageTime,
-): { dates: CalendarDate[]; refusal?: string } {
+function countWeeklyRepeats(firstDate: CalendarDate, until: CalendarDate): number {
+  return Math.floor(countDaysBetween(firstDate, until) / DAYS_PER_WEEK) + 1;
+}
+
+export function checkRepeatEnd(firstDate: CalendarDate, until: CalendarDate): Refusal | null {
+  if (until < firstDate)
+    return createFieldRefusal('until', `Choose ${formatDate(firstDate, 'full')} or later.`);
+  if (countWeeklyRepeats(firstDate, until) <= MAX_WEEKLY_REPEATS) return null;
+  return createFieldRefusal(
+    'until',
+    `An event can be repeated for at most ${MAX_WEEKLY_REPEATS} weeks at a time.`,
+  );
+}
+
+/** Returns the start date of each weekly repeat, up to and including `until`. */
+export function listRepeatDates(firstDate: CalendarDate, until: CalendarDate): CalendarDate[] {
+  return listWeeklyDates(firstDate, countWeeklyRepeats(firstDate, until));
+}
+
+export function planWeeklyRepeats(range: TimeRange, until: CalendarDate, time: VillageTime) {
   const firstDate = getFirstRepeatDate(range, time);
-  const count = Math.floor(countDaysBetween(firstDate, until) / DAYS_PER_WEEK) + 1;
-  if (count < 1) return { dates: [], refusal: `Choose ${formatDate(firstDate, 'full')} or later.` };
-  if (count > MAX_WEEKLY_REPEATS)
-    return {
-      dates: [],
-      refusal: `An event can be repeated for at most ${MAX_WEEKLY_REPEATS} weeks at a time.`,
-    };
-  return { dates: Array.from({ length: count }, (_, index) => addDays(firstDate, index * DAYS_PER_WEEK)) };
+  const refusal = checkRepeatEnd(firstDate, until)?.message;
+  return { refusal, dates: refusal ? [] : listRepeatDates(firstDate, until) };
 }

@@ -1,5 +1,4 @@
-import type { CalendarDate } from '../records/common';
-import type { DateRange } from '../records/overview';
+import type { CalendarDate, DateRange } from '../records/common';
 import { addDays, countDaysBetween, getIsoWeekday } from './calendar';
 
 /** Returns the range from a Monday to `today` that spans `weekCount` weeks, the current one included. */
@@ -8,11 +7,14 @@ export function getRecentWeeksRange(today: CalendarDate, weekCount: number): Dat
   return { from: addDays(currentMonday, -7 * (weekCount - 1)), to: today };
 }
 
+export function listWeeklyDates(firstDate: CalendarDate, weekCount: number): CalendarDate[] {
+  return Array.from({ length: weekCount }, (_, weekIndex) => addDays(firstDate, 7 * weekIndex));
+}
+
 /** The last week may be shorter than seven days. */
 export function splitIntoWeeks({ from, to }: DateRange): DateRange[] {
-  const lastDayIndex = countDaysBetween(from, to);
-  return Array.from({ length: Math.floor(lastDayIndex / 7) + 1 }, (_, weekIndex) => ({
-    from: addDays(from, 7 * weekIndex),
-    to: addDays(from, Math.min(7 * weekIndex + 6, lastDayIndex)),
+  return listWeeklyDates(from, Math.floor(countDaysBetween(from, to) / 7) + 1).map((weekStart) => ({
+    from: weekStart,
+    to: addDays(weekStart, Math.min(6, countDaysBetween(weekStart, to))),
   }));
 }

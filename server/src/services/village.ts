@@ -26,6 +26,7 @@ export function buildVillage(source: VillageSource, options: CouncilOptions): Vi
     map_tile_url: settings.MAP_TILE_URL ?? null,
     map_attribution: settings.MAP_ATTRIBUTION ?? null,
     library: getLibraryAccess(source),
+    has_push: source.gateways.push !== null,
     ...options,
   };
 }

@@ -1,11 +1,12 @@
 import type { Profile } from '@fingerpost/domain/records/account';
 import type { CollectionDate, CollectionLoad, RunSheet } from '@fingerpost/domain/records/bookings';
 import type { WeeklyRun } from '@fingerpost/domain/routes/staff-bookings';
-import { listWeeklyDates, PAST_DATE_MESSAGE } from '@fingerpost/domain/rules/collection-date-edits';
+import { PAST_DATE_MESSAGE } from '@fingerpost/domain/rules/collection-date-edits';
 import { groupByStreet } from '@fingerpost/domain/rules/street-address';
 import { formatCount } from '@fingerpost/domain/text';
 import { getToday } from '@fingerpost/domain/time/calendar';
 import { formatDate } from '@fingerpost/domain/time/format';
+import { listWeeklyDates } from '@fingerpost/domain/time/weeks';
 import { recordActivity } from '../../db/queries/activity';
 import { findCollectionLoads, insertMissingCollectionDates } from '../../db/queries/collection-dates';
 import { findListRecord } from '../../db/queries/list-records';
