@@ -1,14 +1,14 @@
 import path from 'node:path';
 import { generateSW } from 'workbox-build';
 
-/** Precaches what a first visit has already downloaded. The staff and map chunks are cached on first use. */
+/** Precaches what a first visit has already downloaded. The signed-in and map chunks are cached on first use. */
 export async function buildServiceWorker(outputDirectory: string): Promise<void> {
   await generateSW({
     swDest: path.join(outputDirectory, 'service-worker.js'),
     globDirectory: outputDirectory,
     globPatterns: [
       'index.html',
-      '**/{index,__common,__expo-metro-runtime,residentBundle}-*.js',
+      '**/{index,__common,__expo-metro-runtime,guideBundle}-*.js',
       '**/*.{css,woff2}',
     ],
     dontCacheBustURLsMatching: /[\da-f]{32}/,

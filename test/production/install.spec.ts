@@ -41,5 +41,5 @@ test('a visitor’s first load fits the byte budget and has no staff code', asyn
   const { kilobytes, paths } = await recordFirstLoad(browser, install.url);
 
   expect(kilobytes).toBeLessThanOrEqual(FIRST_LOAD_BUDGET_KILOBYTES);
-  expect(paths.filter((path) => path.includes('staff'))).toEqual([]);
+  expect(paths.filter((path) => path.includes('signedIn'))).toEqual([]);
 });

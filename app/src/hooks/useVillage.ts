@@ -12,9 +12,14 @@ export function useVillage(): Village {
   return village;
 }
 
-/** Returns the server's time in the village's zone, and re-renders every few seconds. */
+/** Returns the server's time, and re-renders every few seconds. */
+export function useNow(): Date {
+  return useStore(useAppServices().serverClock.store);
+}
+
+/** Returns the server's time with the village's zone, and re-renders once a minute. */
 export function useVillageTime(): VillageTime {
-  const now = useStore(useAppServices().serverClock.store);
+  const now = useStore(useAppServices().serverClock.minuteStore);
   const timeZone = useVillage().time_zone;
   return useMemo(() => ({ now, timeZone }), [now, timeZone]);
 }

@@ -1,15 +1,24 @@
+import { MINUTE_MS } from '@fingerpost/domain/time/calendar';
 import { createStore } from './store';
 
 // The `Date` header has one-second resolution and arrives late, so a smaller offset is noise.
 const MIN_OFFSET_MS = 3_000;
 
+function getMinuteIndex(time: Date): number {
+  return Math.floor(time.getTime() / MINUTE_MS);
+}
+
 /** The server's current time, derived from the device's clock and the latest `Date` header. */
 export function createServerClock() {
   const store = createStore(new Date());
+  /** Changes once a minute, so that each tick does not re-render every list. */
+  const minuteStore = createStore(store.getState());
   let offsetMs = 0;
 
   function updateTime(): void {
-    store.setState(new Date(Date.now() + offsetMs));
+    const now = new Date(Date.now() + offsetMs);
+    store.setState(now);
+    if (getMinuteIndex(now) !== getMinuteIndex(minuteStore.getState())) minuteStore.setState(now);
   }
 
   function synchronize(dateHeader: string | null): void {
@@ -20,5 +29,5 @@ export function createServerClock() {
     updateTime();
   }
 
-  return { store, updateTime, synchronize };
+  return { store, minuteStore, updateTime, synchronize };
 }

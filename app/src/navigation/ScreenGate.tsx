@@ -7,13 +7,13 @@ import { Screen } from '@/components/screen/Screen';
 import { BundleError } from '@/components/shell/BundleError';
 import { useAppServices } from '@/hooks/useAppServices';
 import { useStore } from '@/hooks/useStore';
-import { buildBundleQuery } from './screenBundles';
+import { getBundleQuery } from './screenBundles';
 import { SCREEN_TABLE, type ScreenName, type ScreenProps } from './screenTable';
 
 type GateProps = ScreenProps<ScreenName>;
 
 function BundledScreen({ name, ...screenProps }: GateProps & { name: ScreenName }) {
-  const bundle = useQuery(buildBundleQuery(name));
+  const bundle = useQuery(getBundleQuery(name));
   const Component = bundle.data?.[`${name}Screen`] as ComponentType<GateProps> | undefined;
   if (Component) return <Component {...screenProps} />;
   return (

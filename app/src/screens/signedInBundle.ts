@@ -1,3 +1,6 @@
+export * from './account';
+export * from './bookings';
+export * from './reports';
 export * from './staff/account';
 export * from './staff/bookings';
 export * from './staff/desk';
