@@ -51,7 +51,7 @@
         outline-offset: 0;
       }
       /* A scroll view fills a parent that would clip an outer ring. */
-      body div:not([role]):focus-visible {
+      body :is(div:not([role]), [role='region']):focus-visible {
         outline-offset: -2px;
         box-shadow: none;
       }

@@ -2,7 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { openScene, SCENES, waitUntilLoaded } from '../scenes';
 import { expect, test } from '../support/fixtures';
 import { findTextLayoutFaults, switchToLargeText } from '../support/large-text';
-import { DESK_VIEWPORT } from '../support/viewports';
+import { DESK_VIEWPORT, PHONE_VIEWPORT } from '../support/viewports';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
@@ -25,6 +25,9 @@ async function findViolations(page) {
     nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')}`),
   );
 }
+
+// axe measures the contrast only of text that is scrolled into view.
+test.use({ viewport: { ...PHONE_VIEWPORT, height: 1600 }, serviceWorkers: 'block' });
 
 // One page load serves all three checks, since loading takes most of the time.
 for (const scene of SCENES) {

@@ -89,6 +89,19 @@ test('a resident books by keyboard alone', async ({ page, server }) => {
   await expect(page.getByText(booking.reference, { exact: true })).toBeVisible();
 });
 
+test('a missing choice takes the focus and is described by its error', async ({ page, server }) => {
+  const date = await createCollectionDate(server, 5);
+  await openAs(page, await server.signInResident(), '/bookings/new');
+  await page.getByLabel('Street address').fill('7 Ferry Road');
+  await getDateChoice(page, date).click();
+
+  await clickButton(page, 'Book cleanup');
+
+  const items = page.getByRole('group', { name: 'Items' });
+  await expect(items.getByRole('checkbox').first()).toBeFocused();
+  await expect(items).toHaveAccessibleDescription(/Choose/);
+});
+
 test('a date that fills before sending keeps the form and refreshes the dates', async ({ page, server }) => {
   const lastSlotDate = await createCollectionDate(server, 5, 1);
   const laterDate = await createCollectionDate(server, 12);

@@ -13,6 +13,10 @@ test('Acceptance 12: library timeout', async ({ page, server }) => {
 
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await expect(page.getByText('Catalogue unavailable, try later')).toBeVisible();
+
+  server.faults.catalogueDelayMs = 0;
+  await page.getByRole('button', { name: 'Search', exact: true }).click();
+  await expect(page.getByText('Gardening basics')).toBeVisible();
 });
 
 test('a result shows its availability and opens the catalogue in a new tab', async ({ page, context }) => {

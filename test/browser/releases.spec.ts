@@ -47,7 +47,7 @@ test('an open tab takes a new release and keeps its draft', async ({ page, serve
 
 baseTest('a chunk that a release removed offers a reload', async ({ page, context, server }) => {
   await storeSession(page, await server.signInStaff());
-  await context.route('**/staffBundle-*', (route) => route.fulfill({ status: 404 }));
+  await context.route('**/signedInBundle-*', (route) => route.fulfill({ status: 404 }));
   await page.goto('/staff');
   await expect(page.getByText('could not be loaded')).toBeVisible();
   await context.unrouteAll();

@@ -2,18 +2,15 @@ import type { CarPark } from '@fingerpost/domain/records/parking';
 import { parkingRoutes } from '@fingerpost/domain/routes/parking';
 import { getParkingStatus, type ParkingStatus } from '@fingerpost/domain/rules/parking';
 import { HOUR_MS, MINUTE_MS } from '@fingerpost/domain/time/calendar';
-import { useDeferredValue } from 'react';
 import { useIsOnline } from './useIsOnline';
 import { usePublicList } from './usePublicList';
 import { useRouteQuery } from './useRouteQuery';
-import { useVillageTime } from './useVillage';
+import { useNow } from './useVillage';
 
 export function useLiveParking() {
-  const { now } = useVillageTime();
+  const now = useNow();
   const query = usePublicList('car-parks', { refetchInterval: MINUTE_MS });
-  const patternsQuery = useRouteQuery(parkingRoutes.listPatterns, {}, { refetchInterval: HOUR_MS });
-  // Deferred, so that the counts are painted before the charts render.
-  const patterns = useDeferredValue(patternsQuery.data, []);
+  const { data: patterns } = useRouteQuery(parkingRoutes.listPatterns, {}, { refetchInterval: HOUR_MS });
   const isLive = useIsOnline() && !query.error;
 
   /** Without live data, even a recent count is shown as stale. */

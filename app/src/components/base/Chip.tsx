@@ -22,7 +22,7 @@ export function Chip({ ref, label, isSelected, onPress, icon, role = 'checkbox' 
   return (
     <Touchable
       ref={ref}
-role={role}
+      role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
@@ -43,13 +43,13 @@ interface ChipGroupProps {
   label: string;
   children: ReactNode;
   role?: 'group' | 'radiogroup';
-  /** On phones, scrolls sideways to the screen's edges instead of wrapping. */
+  /** Below desk width, scrolls sideways to the screen's edges instead of wrapping. */
   isScrollable?: boolean;
 }
 
 export function ChipGroup({ label, children, role = 'group', isScrollable = false }: ChipGroupProps) {
   const styles = useStyles();
-  const shouldScroll = useBreakpoints().isPhone && isScrollable;
+  const shouldScroll = !useBreakpoints().isDesk && isScrollable;
   const group = (
     <Row role={role} aria-label={label} wrap={!shouldScroll} gap="none" style={{ columnGap: spacing.sm }}>
       {children}

@@ -6,6 +6,9 @@ import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
 
 export function LoadError({ error, onRetry }: { error: Error; onRetry(): void }) {
+  if (error instanceof ApiError && error.status === 404) {
+    return <EmptyState icon="sign-direction" title="Nothing here" message={error.message} />;
+  }
   const description =
     error instanceof ApiError
       ? ({ icon: 'alert-circle-outline', title: 'This could not be loaded', message: error.message } as const)

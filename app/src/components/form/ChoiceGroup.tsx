@@ -7,13 +7,13 @@ interface ChoiceGroupProps extends StackProps {
   error: string | undefined;
 }
 
-/** The controls that together set one form value, described by its error. A radio group by default. */
+/** The controls that together set one form value, below their error. A radio group by default. */
 export function ChoiceGroup({ label, error, ...stackProps }: ChoiceGroupProps) {
   const errorId = useId();
   return (
     <Stack gap="sm">
-      <Stack role="radiogroup" gap="none" aria-label={label} aria-describedby={errorId} {...stackProps} />
       <FieldError id={errorId} message={error} />
+      <Stack role="radiogroup" gap="none" aria-label={label} aria-describedby={errorId} {...stackProps} />
     </Stack>
   );
 }

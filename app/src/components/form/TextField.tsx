@@ -21,6 +21,8 @@ export function TextField({ label, hint, error, isOptional, ...inputProps }: Tex
         accessibilityHint={error ?? hint}
         placeholderTextColor={colors.placeholderText}
         {...(isVerbatim && { autoCapitalize: 'none', autoCorrect: false })}
+        // iOS scrolls a multiline field clear of the keyboard only if the field does not scroll itself.
+        scrollEnabled={inputProps.numberOfLines !== undefined}
         {...inputProps}
         style={[
           controlStyles.box,

@@ -1,16 +1,15 @@
 import type { Ground } from '@fingerpost/domain/records/grounds';
-import { accountRoutes } from '@fingerpost/domain/routes/account';
-import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useAppServices } from '@/hooks/useAppServices';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { ApiError } from '@/lib/apiErrors';
 import { saveProfileChanges } from '@/lib/profileRequests';
+import { Button } from '../base/Button';
 import { Dialog } from '../base/Dialog';
 import { Stack } from '../base/Layout';
 import { SegmentedControl } from '../base/SegmentedControl';
 import { Checkbox } from '../form/Checkbox';
 import { FieldError } from '../form/Field';
-import { SubmitButton } from '../form/SubmitButton';
 
 const SCOPE_OPTIONS = [
   { value: 'all', label: 'All grounds' },
@@ -26,28 +25,26 @@ interface AlertGroundsDialogProps {
 
 export function AlertGroundsDialog({ grounds, initialIds, onClose }: AlertGroundsDialogProps) {
   const services = useAppServices();
-  const { form, createSubmitHandler } = useSchemaForm(accountRoutes.update.body, {
-    alert_ground_ids: initialIds,
+  const [chosenIds, setChosenIds] = useState(initialIds);
+  const save = useMutation({
+    mutationFn: () => saveProfileChanges(services, { alert_ground_ids: chosenIds }),
+    onSuccess: onClose,
   });
-  const { field, fieldState } = useController({ control: form.control, name: 'alert_ground_ids' });
-  const chosenIds = field.value;
-  const submitForm = createSubmitHandler((changes) => saveProfileChanges(services, changes).then(onClose));
+  const fieldError = save.error instanceof ApiError ? save.error.fields.alert_ground_ids : undefined;
 
   return (
     <Dialog
       title="Alert me about"
       onClose={onClose}
-      actions={
-        <SubmitButton control={form.control} label="Save" onPress={submitForm} style={styles.submit} />
-      }
+      actions={<Button label="Save" isBusy={save.isPending} onPress={save.mutate} />}
     >
       <SegmentedControl
         label="Grounds"
         options={SCOPE_OPTIONS}
         value={chosenIds ? 'chosen' : 'all'}
-        onChange={(scope) => field.onChange(scope === 'all' ? null : (chosenIds ?? initialIds ?? []))}
+        onChange={(scope) => setChosenIds(scope === 'all' ? null : (chosenIds ?? initialIds ?? []))}
       />
-      <FieldError message={fieldState.error?.message} />
+      <FieldError message={fieldError ?? save.error?.message} />
       {chosenIds && (
         <Stack gap="none">
           {grounds.map(({ id, name }) => (
@@ -56,9 +53,7 @@ export function AlertGroundsDialog({ grounds, initialIds, onClose }: AlertGround
               label={name}
               isChecked={chosenIds.includes(id)}
               onChange={(isChecked) =>
-                field.onChange(
-                  isChecked ? [...chosenIds, id] : chosenIds.filter((chosenId) => chosenId !== id),
-                )
+                setChosenIds(isChecked ? [...chosenIds, id] : chosenIds.filter((chosenId) => chosenId !== id))
               }
             />
           ))}
@@ -67,5 +62,3 @@ export function AlertGroundsDialog({ grounds, initialIds, onClose }: AlertGround
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({ submit: { flex: 1 } });

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { useGroundAlertsToggle } from '@/hooks/useGroundAlertsToggle';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useProfile } from '@/hooks/useProfile';
+import { useVillage } from '@/hooks/useVillage';
 import { AllowNotificationsButton } from '../account/AllowNotificationsButton';
 import { Card, Divider } from '../base/Card';
 import { SwitchRow } from '../form/SwitchRow';
@@ -13,7 +14,8 @@ export function GroundAlertsCard({ grounds }: { grounds: Ground[] }) {
   const toggle = useGroundAlertsToggle();
   const { navigateTo } = useNavigate();
   const subscriber = profile?.ground_alerts ? profile : null;
-  const deliveryText = subscriber?.push_token ? 'Sent to your phone.' : 'Sent to you by email.';
+  const hasPush = useVillage().has_push;
+  const deliveryText = hasPush && subscriber?.push_token ? 'Sent to your phone.' : 'Sent to you by email.';
 
   return (
     <Card gap="sm">
@@ -23,7 +25,9 @@ export function GroundAlertsCard({ grounds }: { grounds: Ground[] }) {
         value={toggle.isPending ? toggle.variables : subscriber !== null}
         onChange={(isOn) => (profile ? toggle.mutate(isOn) : navigateTo('GroundsSubscribe'))}
       />
-      {subscriber && !subscriber.push_token && Platform.OS !== 'web' && <AllowNotificationsButton />}
+      {hasPush && subscriber && !subscriber.push_token && Platform.OS !== 'web' && (
+        <AllowNotificationsButton />
+      )}
       {subscriber && grounds.length > 0 && (
         <>
           <Divider />

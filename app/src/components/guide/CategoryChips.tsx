@@ -1,9 +1,11 @@
 import type { CategoryGroup } from '@fingerpost/domain/rules/categories';
 import { memo, useState } from 'react';
+import { useBreakpoints } from '@/styles';
 import { Chip, ChipGroup } from '../base/Chip';
 import { OptionDialog } from '../form/OptionDialog';
 
-const MAX_CHIP_COUNT = 12;
+// At desk width the chips cannot scroll, and share one row with the search field.
+const MAX_CHIP_COUNTS = { scrolling: 12, desk: 5 };
 
 interface CategoryChipsProps {
   categories: CategoryGroup<unknown>[];
@@ -18,11 +20,12 @@ export const CategoryChips = memo(function CategoryChips({
   onSelect,
 }: CategoryChipsProps) {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const maxChipCount = MAX_CHIP_COUNTS[useBreakpoints().isDesk ? 'desk' : 'scrolling'];
   if (categories.length < 2) return null;
 
   const largestCategories = [...categories]
     .sort((first, second) => second.items.length - first.items.length)
-    .slice(0, MAX_CHIP_COUNT);
+    .slice(0, maxChipCount);
   const chipCategories = categories.filter(
     (category) => largestCategories.includes(category) || category.name === selectedName,
   );
@@ -40,13 +43,8 @@ export const CategoryChips = memo(function CategoryChips({
             onPress={() => onSelect(name)}
           />
         ))}
-        {categories.length > MAX_CHIP_COUNT && (
-          <Chip
-            role="button"
-            label="More categories"
-            isSelected={false}
-            onPress={() => setIsDialogOpen(true)}
-          />
+        {categories.length > maxChipCount && (
+          <Chip role="button" label="Others" isSelected={false} onPress={() => setIsDialogOpen(true)} />
         )}
       </ChipGroup>
       {isDialogOpen && (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { CONTENT_WIDTHS, spacing, type Tone } from '@/styles';
+import { CONTENT_WIDTHS, spacing, type Tone, useBreakpoints } from '@/styles';
 import { Card } from '../base/Card';
 import type { IconName } from '../base/Icon';
 import { Stack } from '../base/Layout';
@@ -18,6 +18,7 @@ interface HeroCardProps {
 
 /** The first card of a detail. It holds the whole title, which the title bar may truncate. */
 export function HeroCard({ pictureUrl, icon, tone, eyebrow, title, children }: HeroCardProps) {
+  const pictureStyle = useBreakpoints().isPhone ? styles.picture : styles.widePicture;
   return (
     <Card padding="none" gap="none">
       <Picture
@@ -25,7 +26,7 @@ export function HeroCard({ pictureUrl, icon, tone, eyebrow, title, children }: H
         icon={icon}
         tone={tone}
         width={CONTENT_WIDTHS.narrow}
-        style={pictureUrl ? styles.picture : styles.placeholder}
+        style={pictureUrl ? pictureStyle : styles.placeholder}
       />
       <Stack gap="sm" style={styles.body}>
         <Stack gap="none">
@@ -40,6 +41,7 @@ export function HeroCard({ pictureUrl, icon, tone, eyebrow, title, children }: H
 
 const styles = StyleSheet.create({
   picture: { height: 200 },
+  widePicture: { height: 280 },
   placeholder: { height: 112 },
   body: { padding: spacing.md },
 });

@@ -4,7 +4,7 @@ import { formatCount, formatNumber } from '@fingerpost/domain/text';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNavigate } from '@/hooks/useNavigate';
 import type { QueryState } from '@/hooks/useRouteQuery';
-import { useVillageTime } from '@/hooks/useVillage';
+import { useNow } from '@/hooks/useVillage';
 import { createStyles } from '@/styles';
 import { Card } from '../base/Card';
 import { Row, Stack } from '../base/Layout';
@@ -41,7 +41,7 @@ function ParkingTotal({ summary }: { summary: ParkingSummary | null }) {
 export function ParkingSummaryCard({ carParks }: { carParks: QueryState<CarPark[]> }) {
   const styles = useStyles();
   const { navigateTo } = useNavigate();
-  const { now } = useVillageTime();
+  const now = useNow();
   const isOnline = useIsOnline();
   const isLoading = !carParks.data && !carParks.error;
 

@@ -77,7 +77,7 @@ export function MapSurface(props: MapSurfaceProps) {
         boundsOptions={FIT_OPTIONS}
         minZoom={MIN_ZOOM}
         maxZoom={MAX_ZOOM}
-        zoomSnap={0.5}
+        zoomSnap={0.25}
         zoomControl={false}
         attributionControl={false}
         trackResize={false}

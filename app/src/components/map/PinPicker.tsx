@@ -21,7 +21,7 @@ interface PinPickerProps {
   value: Coordinates | null;
   onChange(value: Coordinates): void;
   error?: string;
-  /** The whole picker, which a form focuses when the pin is refused. */
+  /** The row below the error, which a form focuses when the pin is refused. */
   ref?: Ref<View>;
 }
 
@@ -62,8 +62,8 @@ export function PinPicker({ value, onChange, error, ref }: PinPickerProps) {
 
   const buttonProps = { variant: 'secondary', size: 'small', style: styles.button } as const;
   return (
-    <ChoiceGroup ref={ref} role="group" tabIndex={-1} label="Location" error={error} gap="sm">
-      <Row wrap>
+    <ChoiceGroup role="group" label="Location" error={error} gap="sm">
+      <Row ref={ref} wrap tabIndex={-1}>
         <Button
           {...buttonProps}
           label="Use my location"

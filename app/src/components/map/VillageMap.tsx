@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { type LayoutChangeEvent, type StyleProp, View, type ViewStyle } from 'react-native';
 import { isMapAvailable } from '@/device/mapAvailability';
+import { buildChunkQuery } from '@/lib/chunkQuery';
 import { createStyles, radius } from '@/styles';
 import { Button } from '../base/Button';
 import { Stack } from '../base/Layout';
@@ -10,19 +11,13 @@ import type { MapProps, MapSize } from './mapTypes';
 
 export type { MapPin } from './mapTypes';
 
+const MAP_CHUNK_QUERY = buildChunkQuery('map', () => import('./ClusteredMap'));
+
 /** `style` must give the map a height or a flex. It renders nothing where `isMapAvailable()` is false. */
 export function VillageMap({ style, ...mapProps }: MapProps & { style?: StyleProp<ViewStyle> }) {
   const styles = useStyles();
   const [size, setSize] = useState<MapSize | null>(null);
-  // A query rather than `React.lazy`, which cannot retry a failed download.
-  const bundle = useQuery({
-    queryKey: ['mapBundle'],
-    queryFn: () => import('./ClusteredMap'),
-    enabled: size !== null,
-    staleTime: 'static',
-    gcTime: Infinity,
-    structuralSharing: false,
-  });
+  const bundle = useQuery({ ...MAP_CHUNK_QUERY, enabled: size !== null });
   if (!isMapAvailable()) return null;
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {

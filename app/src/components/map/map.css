@@ -16,7 +16,7 @@
   pointer-events: none;
 }
 
-/* Overlapping the tiles by a pixel hides the seams that rounding leaves at half zoom levels. */
+/* Overlapping the tiles by a pixel hides the seams that rounding leaves at fractional zoom levels. */
 .village-map.leaflet-container img.leaflet-tile {
   min-width: 257px;
   min-height: 257px;

@@ -38,7 +38,6 @@ export function CarParkCard({ carPark, status, pattern, distanceLabel, isSelecte
         <>
           <Divider />
           <UsualSpacesChart
-            carParkName={carPark.name}
             freeSpacesByHour={pattern.free_spaces_by_hour}
             today={today}
             currentHour={getHourOfDay(time.now, time.timeZone)}

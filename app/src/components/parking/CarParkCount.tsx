@@ -2,7 +2,7 @@ import type { CarPark } from '@fingerpost/domain/records/parking';
 import type { ParkingStatus } from '@fingerpost/domain/rules/parking';
 import { formatCount, formatNumber } from '@fingerpost/domain/text';
 import { formatAge } from '@fingerpost/domain/time/format';
-import { useVillageTime } from '@/hooks/useVillage';
+import { useNow } from '@/hooks/useVillage';
 import { Badge } from '../base/Badge';
 import { Gauge } from '../base/Gauge';
 import { IconText } from '../base/IconText';
@@ -13,7 +13,7 @@ import { BAND_TONES, getParkingBadge } from './parkingAppearance';
 /** A car park's count, band and age, or the reason that it has no count. */
 export function CarParkCount({ carPark, status }: { carPark: CarPark; status: ParkingStatus }) {
   const { capacity, reported_at } = carPark;
-  const { now } = useVillageTime();
+  const now = useNow();
   const tone = BAND_TONES[status.band];
 
   if (!('freeSpaces' in status)) {

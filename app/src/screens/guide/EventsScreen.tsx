@@ -1,9 +1,9 @@
 import { Chip, ChipGroup } from '@/components/base/Chip';
 import type { Option } from '@/components/base/SegmentedControl';
 import { SubscribeButton } from '@/components/calendar/SubscribeButton';
-import { DetailPane } from '@/components/guide/DetailPane';
 import { EventDetails } from '@/components/guide/events/EventDetails';
 import { EventList } from '@/components/guide/events/EventList';
+import { DetailPane } from '@/components/screen/DetailPane';
 import { Screen } from '@/components/screen/Screen';
 import { SplitView } from '@/components/screen/SplitView';
 import { type EventFilter, useEventSchedule } from '@/hooks/useEventSchedule';

@@ -1,7 +1,6 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/base/Button';
-import { EmptyState } from '@/components/base/EmptyState';
-import { QueryView } from '@/components/base/QueryView';
+import { ListPlaceholder } from '@/components/base/ListPlaceholder';
 import { OfferCard } from '@/components/guide/OfferCard';
 import { getScrollProps, Screen } from '@/components/screen/Screen';
 import { useNavigate } from '@/hooks/useNavigate';
@@ -29,21 +28,18 @@ export function OffersScreen() {
           </View>
         )}
         ListEmptyComponent={
-          <QueryView query={offers}>
-            {() => (
-              <EmptyState
-                icon="tag-outline"
-                title="No current offers"
-                message="Check back soon, or see who is nearby."
-              >
-                <Button
-                  label="Browse the directory"
-                  variant="secondary"
-                  onPress={() => navigateTo('Directory')}
-                />
-              </EmptyState>
-            )}
-          </QueryView>
+          <ListPlaceholder
+            query={offers}
+            icon="tag-outline"
+            title="No current offers"
+            message="Check back soon, or see who is nearby."
+          >
+            <Button
+              label="Browse the directory"
+              variant="secondary"
+              onPress={() => navigateTo('Directory')}
+            />
+          </ListPlaceholder>
         }
       />
     </Screen>

@@ -1,6 +1,6 @@
-import { DetailPane } from '@/components/guide/DetailPane';
 import { ServiceDetails } from '@/components/guide/services/ServiceDetails';
 import { ServiceList } from '@/components/guide/services/ServiceList';
+import { DetailPane } from '@/components/screen/DetailPane';
 import { Screen } from '@/components/screen/Screen';
 import { SplitView } from '@/components/screen/SplitView';
 import { useOpenRecord } from '@/hooks/useOpenRecord';

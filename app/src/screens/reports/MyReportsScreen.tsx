@@ -6,12 +6,12 @@ import { EmptyState } from '@/components/base/EmptyState';
 import { QueryView } from '@/components/base/QueryView';
 import { ReportCard } from '@/components/reports/ReportCard';
 import { ReportDetails } from '@/components/reports/ReportDetails';
+import { DetailPane } from '@/components/screen/DetailPane';
+import { HeaderButton } from '@/components/screen/HeaderButton';
 import { getScrollProps, Screen } from '@/components/screen/Screen';
 import { SplitView } from '@/components/screen/SplitView';
 import { useNavigate } from '@/hooks/useNavigate';
-import { DetailPane } from '@/components/guide/DetailPane';
 import { useOpenRecord } from '@/hooks/useOpenRecord';
-import { HeaderButton } from '@/components/screen/HeaderButton';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import type { ScreenProps } from '@/navigation/screenTable';
 import { useBreakpoints } from '@/styles';
@@ -57,7 +57,15 @@ export function MyReportsScreen({ route }: ScreenProps<'MyReports'>) {
               )}
             />
           }
-          detail={<DetailPane key={selectedReport.id} label="Selected report" shouldTakeFocus={selectedReport.id === route.params?.selected}><SelectedReport id={selectedReport.id} /></DetailPane>}
+          detail={
+            <DetailPane
+              key={selectedReport.id}
+              label="Selected report"
+              shouldTakeFocus={selectedReport.id === route.params?.selected}
+            >
+              <SelectedReport id={selectedReport.id} />
+            </DetailPane>
+          }
         />
       ) : (
         <QueryView query={query}>

@@ -48,4 +48,4 @@ export function BusinessActions({ business: { id, name, phone, website } }: { bu
   );
 }
 
-const styles = StyleSheet.create({ actions: { columnGap: spacing.lg, paddingTop: spacing.sm } });
+const styles = StyleSheet.create({ actions: { columnGap: spacing.lg, paddingVertical: spacing.sm } });

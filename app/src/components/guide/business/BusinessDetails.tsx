@@ -6,11 +6,11 @@ import { usePublicList } from '@/hooks/usePublicList';
 import { Card } from '../../base/Card';
 import { Stack } from '../../base/Layout';
 import { ListRow } from '../../base/ListRow';
+import { Text } from '../../base/Text';
 import { ContactRows } from '../../contact/ContactRows';
 import { VillageMap } from '../../map/VillageMap';
 import { getCategoryAppearance } from '../categoryAppearance';
 import { HeroCard } from '../HeroCard';
-import { TextCard } from '../TextCard';
 import { BusinessActions } from './BusinessActions';
 import { toBusinessPins } from './businessPins';
 import { HoursCard } from './HoursCard';
@@ -34,12 +34,12 @@ export function BusinessDetails({ business }: { business: PublicBusiness }) {
           <OpeningStatusText hours={business.weekly_hours} localTime={localTime} variant="label" />
         )}
         <BusinessActions business={business} />
+        {business.description !== '' && <Text selectable>{business.description}</Text>}
       </HeroCard>
       {offers?.map((offer) => (
         <OfferCoupon key={offer.id} offer={offer} />
       ))}
       <HoursCard business={business} today={localTime.date} />
-      <TextCard title="About" text={business.description} />
       <Card title="Address and contact" gap="sm">
         <VillageMap
           label={`Map of ${business.name}`}

@@ -2,8 +2,8 @@ import type { PublicBusiness } from '@fingerpost/domain/records/guide';
 import { StyleSheet } from 'react-native';
 import { spacing } from '@/styles';
 import { IconButton } from '../../base/Button';
+import { DetailPane } from '../../screen/DetailPane';
 import { BusinessDetails } from '../business/BusinessDetails';
-import { DetailPane } from '../DetailPane';
 
 /** At desk width, the selected business in place of the map. */
 export function BusinessPane({ business, onClose }: { business: PublicBusiness; onClose(): void }) {

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { DirectoryState } from '@/hooks/useDirectory';
 import { spacing, useBreakpoints } from '@/styles';
 import { SearchField } from '../../form/SearchField';
+import { FixedBar } from '../../screen/FixedBar';
 import { getColumnStyle } from '../../screen/Screen';
 import { CategoryChips } from '../CategoryChips';
 
@@ -9,31 +10,31 @@ import { CategoryChips } from '../CategoryChips';
 export const DIRECTORY_LIST_WIDTH = 440;
 
 export function DirectoryToolbar({ directory }: { directory: DirectoryState }) {
-  const { isDesk } = useBreakpoints();
+  const { isPhone } = useBreakpoints();
   const { filters, categories, category, updateFilters, selectCategory } = directory;
   return (
-    <View style={[getColumnStyle('wide'), isDesk ? styles.deskToolbar : styles.toolbar]}>
-      <View style={isDesk && styles.deskSearch}>
+    <FixedBar contentStyle={[getColumnStyle('wide'), isPhone ? styles.toolbar : styles.wideToolbar]}>
+      <View style={!isPhone && styles.wideSearch}>
         <SearchField
           label="Search businesses"
           value={filters.searchText}
           onChangeText={(searchText) => updateFilters({ searchText })}
         />
       </View>
-      <View style={isDesk && styles.deskCategories}>
+      <View style={!isPhone && styles.wideCategories}>
         <CategoryChips
           categories={categories}
           selectedName={category?.name ?? null}
           onSelect={selectCategory}
         />
       </View>
-    </View>
+    </FixedBar>
   );
 }
 
 const styles = StyleSheet.create({
   toolbar: { gap: spacing.sm, paddingTop: spacing.sm },
-  deskToolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },
-  deskSearch: { width: DIRECTORY_LIST_WIDTH - 2 * spacing.md, paddingVertical: spacing.xs },
-  deskCategories: { flex: 1 },
+  wideToolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },
+  wideSearch: { width: DIRECTORY_LIST_WIDTH - 2 * spacing.md, maxWidth: '48%', paddingVertical: spacing.xs },
+  wideCategories: { flex: 1 },
 });

@@ -4,7 +4,6 @@ import { formatDate, formatRelativeDate } from '@fingerpost/domain/time/format';
 import { SectionList } from 'react-native';
 import type { EventSchedule } from '@/hooks/useEventSchedule';
 import { useVillageTime } from '@/hooks/useVillage';
-import { QueryView } from '../../base/QueryView';
 import { getScrollProps } from '../../screen/Screen';
 import { StickyHeading } from '../StickyHeading';
 import { EventCard } from './EventCard';
@@ -22,6 +21,8 @@ export function EventList({ schedule, selectedId, onOpen }: EventListProps) {
   return (
     <SectionList
       {...getScrollProps([schedule.query], 'wide')}
+      initialNumToRender={12}
+      windowSize={3}
       stickySectionHeadersEnabled
       sections={schedule.days.map(({ date, events }) => ({ key: date, date, data: events }))}
       renderSectionHeader={({ section: { date } }) => (
@@ -38,9 +39,7 @@ export function EventList({ schedule, selectedId, onOpen }: EventListProps) {
           onOpen={onOpen}
         />
       )}
-      ListEmptyComponent={
-        <QueryView query={schedule.query}>{() => <NoEvents schedule={schedule} />}</QueryView>
-      }
+      ListEmptyComponent={<NoEvents schedule={schedule} />}
     />
   );
 }

@@ -1,6 +1,6 @@
 import type { EventFilter, EventSchedule } from '@/hooks/useEventSchedule';
 import { Button } from '../../base/Button';
-import { EmptyState } from '../../base/EmptyState';
+import { ListPlaceholder } from '../../base/ListPlaceholder';
 
 const MESSAGES: Record<EventFilter, { title: string; message: string }> = {
   all: {
@@ -11,12 +11,12 @@ const MESSAGES: Record<EventFilter, { title: string; message: string }> = {
   saved: { title: 'No saved events', message: 'Tap the heart on an event to keep it here.' },
 };
 
-export function NoEvents({ schedule: { filter, setFilter } }: { schedule: EventSchedule }) {
+export function NoEvents({ schedule: { query, filter, setFilter } }: { schedule: EventSchedule }) {
   return (
-    <EmptyState icon="calendar-blank-outline" {...MESSAGES[filter]}>
+    <ListPlaceholder query={query} icon="calendar-blank-outline" {...MESSAGES[filter]}>
       {filter !== 'all' && (
         <Button label="Show all events" variant="secondary" onPress={() => setFilter('all')} />
       )}
-    </EmptyState>
+    </ListPlaceholder>
   );
 }

@@ -3,9 +3,8 @@ import { groupByCategory } from '@fingerpost/domain/rules/categories';
 import { SectionList } from 'react-native';
 import type { QueryState } from '@/hooks/useRouteQuery';
 import { Card } from '../../base/Card';
-import { EmptyState } from '../../base/EmptyState';
+import { ListPlaceholder } from '../../base/ListPlaceholder';
 import { Chevron, ListRow } from '../../base/ListRow';
-import { QueryView } from '../../base/QueryView';
 import { Text } from '../../base/Text';
 import { getScrollProps } from '../../screen/Screen';
 import { getServiceAppearance } from '../categoryAppearance';
@@ -40,15 +39,12 @@ export function ServiceList({ services, selectedId, onOpen }: ServiceListProps) 
         </Card>
       )}
       ListEmptyComponent={
-        <QueryView query={services}>
-          {() => (
-            <EmptyState
-              icon="hand-heart-outline"
-              title="No services listed yet"
-              message="Contact the council to ask what help is available."
-            />
-          )}
-        </QueryView>
+        <ListPlaceholder
+          query={services}
+          icon="hand-heart-outline"
+          title="No services listed yet"
+          message="Contact the council to ask what help is available."
+        />
       }
     />
   );

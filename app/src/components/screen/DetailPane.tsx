@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { moveFocusTo } from '@/device/focus';
 import { saveFocus } from '@/device/focusRestoration';
 import { radius, spacing } from '@/styles';
+import { SCROLL_KEYBOARD_PROPS } from '../base/keyboardProps';
 
 interface DetailPaneProps {
   label: string;
@@ -23,7 +24,7 @@ export function DetailPane({ label, shouldTakeFocus, children }: DetailPaneProps
 
   return (
     <ScrollView style={styles.pane}>
-      <View ref={regionRef} role="region" aria-label={label} tabIndex={0} style={styles.region}>
+      <View ref={regionRef} role="region" aria-label={label} {...SCROLL_KEYBOARD_PROPS} style={styles.region}>
         {children}
       </View>
     </ScrollView>
@@ -33,5 +34,5 @@ export function DetailPane({ label, shouldTakeFocus, children }: DetailPaneProps
 // The split view's padding moves inside the scroll view, so that content scrolls to the same edges as the list.
 const styles = StyleSheet.create({
   pane: { margin: -spacing.md, marginLeft: -spacing.xs },
-  region: { padding: spacing.md, paddingLeft: spacing.xs, borderRadius: radius.card, outlineOffset: -2 },
+  region: { padding: spacing.md, paddingLeft: spacing.xs, borderRadius: radius.card },
 });
