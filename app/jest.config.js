@@ -11,12 +11,14 @@ const UNCOMPILED_PACKAGES = [
 ];
 
 module.exports = {
+  // One worker for each platform.
+  maxWorkers: 2,
   testTimeout: 60_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/nativeMocks.ts', '<rootDir>/test/support/setup.ts'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
@@ -8,7 +7,6 @@ import { ToastHost } from '@/components/shell/ToastHost';
 import { AppServicesContext } from '@/hooks/useAppServices';
 import { VillageContext } from '@/hooks/useVillage';
 import { createAppServices } from '@/lib/appServices';
-import { toastStore } from '@/lib/toasts';
 import { SCREEN_TABLE } from '@/navigation/screenTable';
 
 export const SERVER_URL = 'https://guide.village.example';
@@ -22,6 +20,7 @@ export const VILLAGE = {
   boundary: null,
   map_tile_url: null,
   map_attribution: null,
+  has_push: true,
   library: { mode: 'search' },
   cleanup_items: ['Furniture', 'Mattresses'],
   cleanup_exclusions: 'Paint.',
@@ -42,11 +41,6 @@ export const RESIDENT = {
 const Stack = createNativeStackNavigator();
 const EmptyScreen = () => null;
 
-beforeEach(async () => {
-  await AsyncStorage.clear();
-  toastStore.setState(null);
-});
-
 /**
  * Replaces `fetch`. `replies` maps "GET /businesses" to a JSON value, or to a function of the request's
  * options that returns one or a `Response`. Any other request gets an empty array.
@@ -66,9 +60,6 @@ export async function renderScreen(Component, { name = 'Home', params, profile, 
     serverUrl: SERVER_URL,
     pushGateway: pushGateway ?? { register: async () => null, onReceive: () => () => {} },
   });
-  // A finite `gcTime` leaves a timer that keeps Jest from exiting.
-  services.queryClient.setQueryDefaults([], { gcTime: Infinity });
-  services.queryClient.getDefaultOptions().mutations.gcTime = Infinity;
   if (profile) await services.session.start({ token: 'session-token', profile });
   const navigation = createNavigationContainerRef();
 

@@ -16,14 +16,14 @@ const PICKER_TIME_ZONE = 'UTC';
 const MODES = {
   date: {
     icon: 'calendar-blank',
-    placeholder: 'Choose a date',
+    placeholder: 'Set date',
     toDate: (date: string) => new Date(`${date}T12:00Z`),
     fromDate: toCalendarDate,
     formatValue: (date: string) => formatDate(date, 'shortWithYear'),
   },
   time: {
     icon: 'clock-outline',
-    placeholder: 'Choose a time',
+    placeholder: 'Set time',
     toDate: (time: string) => new Date(`2000-01-01T${time}Z`),
     fromDate: toClockTime,
     formatValue: formatClockTime,

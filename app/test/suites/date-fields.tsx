@@ -1,11 +1,10 @@
-import './support/mockAndroidPickers';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { DateField } from '@/components/form/DateField';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { NumberField } from '@/components/form/NumberField';
-import { renderScreen } from './support/renderScreen';
+import { renderScreen } from '../support/renderScreen';
 
 const openAndroidDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
 const onChange = jest.fn();
@@ -68,7 +67,7 @@ test('an optional value can be cleared', async () => {
 test('an empty date starts at a future minimum', async () => {
   await renderScreen(() => <DateField label="Until" value={null} minDate="2098-05-01" onChange={onChange} />);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Until: Choose a date' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Until: Set date' }));
 
   if (Platform.OS === 'ios') expect(onChange).toHaveBeenCalledWith('2098-05-01');
   else expect(openAndroidDialog.mock.lastCall[0].value).toEqual(new Date('2098-05-01T12:00Z'));

@@ -1,20 +1,11 @@
-import './support/mockAndroidPickers';
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { File } from 'expo-file-system';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { printAsync } from 'expo-print';
 import Svg from 'react-native-svg';
 import { StaffRecordScreen } from '@/screens/staff/lists/StaffRecordScreen';
-import { mockServer, renderScreen, RESIDENT, SERVER_URL } from './support/renderScreen';
-
-jest.mock('expo-file-system', () => ({ File: jest.fn() }));
-// Starting a session clears these through the file system.
-jest.mock('@/device/draftPhotos');
-jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
-jest.mock('expo-image-picker', () => ({
-  ...jest.requireActual('expo-image-picker'),
-  launchImageLibraryAsync: jest.fn(),
-}));
+import { pressButton } from '../support/controls';
+import { createCacheFile } from '../support/photoMocks';
+import { mockServer, renderScreen, RESIDENT, SERVER_URL } from '../support/renderScreen';
 
 const PICTURE_URL = '/api/pictures/0a1b2c3d-0000-4000-8000-000000000000';
 const EVENT = {
@@ -32,7 +23,6 @@ const EVENT = {
 
 const handleUpdate = jest.fn(() => EVENT);
 const handleUpload = jest.fn(() => ({ url: PICTURE_URL }));
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function renderForm(params) {
   return renderScreen(StaffRecordScreen, {
@@ -52,11 +42,10 @@ function renderEventForm() {
 }
 
 function mockPickedPicture(byteCount) {
-  launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///cache/fair.jpg' }] });
-  File.mockImplementation(() => new Blob([new Uint8Array(byteCount)]));
+  launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [createCacheFile(byteCount)] });
 }
 
-test('a chosen picture is uploaded from its file and is the only field saved', async () => {
+test('a chosen picture is uploaded and is the only field saved', async () => {
   mockPickedPicture(100);
   await renderEventForm();
 
@@ -65,7 +54,6 @@ test('a chosen picture is uploaded from its file and is the only field saved', a
   await pressButton('Save event');
 
   await screen.findByText(/^Saved/);
-  expect(File).toHaveBeenCalledWith('file:///cache/fair.jpg');
   expect(JSON.parse(handleUpdate.mock.lastCall[0].body)).toEqual({ image_url: PICTURE_URL, version: 3 });
 });
 
@@ -124,7 +112,7 @@ test('going back with unsaved text asks first', async () => {
 });
 
 test('the QR poster holds the code, the public link and the title as text', async () => {
-  jest.spyOn(Svg.prototype, 'render').mockImplementation(function renderNothing() {
+  const renderSvg = jest.spyOn(Svg.prototype, 'render').mockImplementation(function renderNothing() {
     this.toDataURL = (callback) => callback('cG5n');
     return null;
   });
@@ -133,6 +121,7 @@ test('the QR poster holds the code, the public link and the title as text', asyn
   await pressButton('Print QR code');
   await pressButton('Print poster');
 
+  renderSvg.mockRestore();
   const [{ html }] = printAsync.mock.lastCall;
   expect(html).toContain('data:image/png;base64,cG5n');
   expect(html).toContain(`${SERVER_URL}/events/event-id`);

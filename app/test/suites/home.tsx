@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { HomeScreen } from '@/screens/home/HomeScreen';
-import { mockServer, renderScreen } from './support/renderScreen';
+import { mockServer, renderScreen } from '../support/renderScreen';
 
 function buildOffer(values) {
   return {

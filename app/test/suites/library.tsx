@@ -1,8 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { LibraryScreen } from '@/screens/library';
-import { mockServer, renderScreen } from './support/renderScreen';
-
-jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+import { mockServer, renderScreen } from '../support/renderScreen';
 
 const ITEM = {
   id: 'b1',

@@ -5,13 +5,7 @@ import { Linking } from 'react-native';
 import { PinPicker } from '@/components/map/PinPicker';
 import { getCurrentLocation } from '@/device/location';
 import { LOCATION_TIMEOUT_MS } from '@/device/locationResult';
-import { mockServer, renderScreen, VILLAGE } from './support/renderScreen';
-
-jest.mock('expo-location', () => ({
-  Accuracy: { High: 4 },
-  requestForegroundPermissionsAsync: jest.fn(),
-  getCurrentPositionAsync: jest.fn(),
-}));
+import { mockServer, renderScreen, VILLAGE } from '../support/renderScreen';
 
 const BAKERY = { name: 'Corner Bakery', address: '1 Main Street', active: true, lat: -33.82, lng: 151.175 };
 const DEVICE_POSITION = { coords: { latitude: -33.8123, longitude: 151.1712 } };

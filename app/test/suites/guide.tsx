@@ -7,13 +7,8 @@ import { AddToCalendarButton } from '@/components/calendar/AddToCalendarButton';
 import { SubscribeButton } from '@/components/calendar/SubscribeButton';
 import { ContactRows } from '@/components/contact/ContactRows';
 import { EventDetailScreen } from '@/screens/guide/EventDetailScreen';
-import { mockServer, renderScreen, SERVER_URL, VILLAGE } from './support/renderScreen';
-
-jest.mock('expo-calendar/legacy', () => ({
-  createEventInCalendarAsync: jest.fn(async () => ({ action: 'saved' })),
-  requestCalendarPermissionsAsync: jest.fn(async () => ({ granted: false })),
-}));
-jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true), openSettings: jest.fn() }));
+import { pressButton } from '../support/controls';
+import { mockServer, renderScreen, SERVER_URL, VILLAGE } from '../support/renderScreen';
 
 const EVENT = {
   id: 'event-id',
@@ -32,10 +27,6 @@ const platformVersion = jest.spyOn(Platform, 'Version', 'get');
 beforeEach(() => {
   platformVersion.mockReturnValue(Platform.select({ ios: '17.0', android: 36 }));
 });
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 function renderEventDetail() {
   mockServer({ 'GET /events': [EVENT] });

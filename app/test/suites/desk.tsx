@@ -2,10 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { printAsync } from 'expo-print';
 import { printDocument } from '@/device/print';
 import { StaffOverviewScreen, StaffReportScreen, StaffReportsScreen } from '@/screens/staff/desk';
-import { mockServer, renderScreen, RESIDENT } from './support/renderScreen';
-
-jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
-jest.mock('@react-native-community/datetimepicker', () => ({}));
+import { mockServer, renderScreen, RESIDENT } from '../support/renderScreen';
 
 const STAFF = { ...RESIDENT, role: 'staff' };
 

@@ -1,19 +1,9 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-
 import { shareAsync } from 'expo-sharing';
 import { StaffImportScreen } from '@/screens/staff/imports';
-import { mockServer, renderScreen } from './support/renderScreen';
-
-jest.mock('@react-native-community/datetimepicker', () => ({}));
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: jest.fn((...parts) =>
-    Object.assign(new Blob(['content']), { uri: parts.join('/'), create: jest.fn(), write: jest.fn() }),
-  ),
-}));
+import { createCacheFile } from '../support/photoMocks';
+import { mockServer, renderScreen } from '../support/renderScreen';
 
 const NEW_ROW = {
   row_number: 2,
@@ -32,7 +22,7 @@ async function pressImportScreenButton(name) {
 test('a picked document is previewed', async () => {
   getDocumentAsync.mockResolvedValue({
     canceled: false,
-    assets: [{ name: 'services.csv', uri: 'file:///cache/1.csv' }],
+    assets: [{ name: 'services.csv', ...createCacheFile() }],
   });
   mockServer({
     'POST /staff/imports/services': ({ body }) => ({
@@ -43,7 +33,7 @@ test('a picked document is previewed', async () => {
 
   await pressImportScreenButton('Choose a file');
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Preview' }, { timeout: 10_000 }));
+  await userEvent.press(await screen.findByRole('radio', { name: 'Preview' }));
 
   expect(screen.getByText('Community bus')).toBeOnTheScreen();
 });
@@ -67,7 +57,7 @@ test('an export opens the share sheet under its file name', async () => {
 
   await waitFor(() =>
     expect(shareAsync).toHaveBeenCalledWith(
-      'file:///cache/services.csv',
+      expect.stringMatching(/\/services\.csv$/),
       expect.objectContaining({ mimeType: 'text/csv' }),
     ),
   );

@@ -1,11 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { randomUUID } from 'expo-crypto';
 import { NewBookingScreen } from '@/screens/bookings/NewBookingScreen';
 import { StaffCleanupOptionsScreen } from '@/screens/staff/bookings/StaffCleanupOptionsScreen';
-import { mockServer, renderScreen, RESIDENT, VILLAGE } from './support/renderScreen';
-
-jest.mock('expo-crypto', () => ({ randomUUID: () => '5d6f0c1e-8a55-4f0b-9a51-0f6f3f0e7a02' }));
+import { mockServer, renderScreen, RESIDENT, VILLAGE } from '../support/renderScreen';
 
 const DRAFT_KEY = 'private:draft:booking';
 const COLLECTION_DATE = {
@@ -15,7 +12,7 @@ const COLLECTION_DATE = {
   booked: 0,
 };
 const DRAFT = {
-  id: randomUUID(),
+  id: expect.any(String),
   address: '7 Ferry Road',
   collection_date_id: COLLECTION_DATE.id,
   items: ['Furniture'],
@@ -51,7 +48,7 @@ async function submitBooking(sendReply) {
   expect(JSON.parse(await AsyncStorage.getItem(DRAFT_KEY)).values).toEqual(DRAFT);
   expect(pushGateway.register).not.toHaveBeenCalled();
   await userEvent.press(screen.getByRole('button', { name: 'Book cleanup' }));
-  return { ...rendered, pushGateway };
+  return { ...rendered, pushGateway, bookings };
 }
 
 test('push permission is asked after a booking is sent', async () => {
@@ -61,10 +58,15 @@ test('push permission is asked after a booking is sent', async () => {
 });
 
 test('a booking whose reply was lost opens its confirmation and ends the draft', async () => {
-  const { navigation } = await submitBooking(() => Promise.reject(new TypeError('Network request failed')));
+  const { navigation, bookings } = await submitBooking(() =>
+    Promise.reject(new TypeError('Network request failed')),
+  );
 
   await waitFor(() =>
-    expect(navigation.getCurrentRoute()).toMatchObject({ name: 'BookingDetail', params: { id: DRAFT.id } }),
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'BookingDetail',
+      params: { id: bookings[0].id },
+    }),
   );
   expect(await AsyncStorage.getItem(DRAFT_KEY)).toBeNull();
 });

@@ -6,27 +6,7 @@ import MapView, { Marker, Polygon } from 'react-native-maps';
 import '@/components/map/ClusteredMap';
 import { PinPicker } from '@/components/map/PinPicker';
 import { ParkingScreen } from '@/screens/parking';
-import { mockServer, renderScreen } from './support/renderScreen';
-
-jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
-jest.mock('react-native-maps', () => {
-  const { Component, createElement } = jest.requireActual('react');
-  function createNativeMock(...commandNames) {
-    class NativeMock extends Component {
-      render() {
-        return createElement('View', this.props);
-      }
-    }
-    for (const name of commandNames) NativeMock.prototype[name] = jest.fn();
-    return NativeMock;
-  }
-  return {
-    __esModule: true,
-    default: createNativeMock('animateToRegion'),
-    Marker: createNativeMock('redraw', 'hideCallout'),
-    Polygon: createNativeMock(),
-  };
-});
+import { mockServer, renderScreen } from '../support/renderScreen';
 
 const IS_ANDROID = Platform.OS === 'android';
 
@@ -53,10 +33,6 @@ async function renderWithMap(Component, carParks, options) {
   fireEvent(await screen.findByLabelText(/^Map /), 'mapReady');
   return result;
 }
-
-beforeEach(() => {
-  Constants.expoConfig.extra.hasAndroidMapsKey = true;
-});
 
 test('pressing a pin brings its card to the top', async () => {
   await renderWithMap(ParkingScreen, [

@@ -1,25 +1,18 @@
 import { LIMITS } from '@fingerpost/domain/limits';
-import { act, fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
 import { readDraftPhoto } from '@/device/draftPhotos';
 import { compressPhoto } from '@/device/photos';
 import { NewReportScreen } from '@/screens/reports/NewReportScreen';
-import { createCacheFile, nativePhotoCalls } from './support/photoMocks';
-import { mockServer, renderScreen, RESIDENT } from './support/renderScreen';
-
-jest.mock('expo-camera', () => jest.requireActual('./support/photoMocks').cameraModule);
-jest.mock('expo-image-manipulator', () => jest.requireActual('./support/photoMocks').imageManipulatorModule);
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+import { pressButton, pressControl } from '../support/controls';
+import { createCacheFile, nativePhotoCalls } from '../support/photoMocks';
+import { mockServer, renderScreen, RESIDENT } from '../support/renderScreen';
 
 const DESCRIPTION = 'Deep pothole beside the crossing.';
 
 const postReport = jest.fn(() => ({ reference: 'R-1001' }));
 beforeEach(() => void mockServer({ 'POST /reports': postReport }));
-
-async function pressControl(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
-}
 
 async function openForm(options) {
   const app = await renderScreen(NewReportScreen, { name: 'NewReport', profile: RESIDENT, ...options });
@@ -28,14 +21,14 @@ async function openForm(options) {
 }
 
 async function fillForm() {
-  await pressControl('Pothole', 'radio');
+  await pressControl('radio', 'Pothole');
   await fireEventAsync.changeText(screen.getByLabelText('Description'), DESCRIPTION);
-  await pressControl('Confirm this spot');
+  await pressButton('Confirm this spot');
 }
 
 async function takePhoto() {
-  await pressControl('Take photo');
-  await pressControl('Capture');
+  await pressButton('Take photo');
+  await pressButton('Capture');
   await screen.findByLabelText('Photo of the issue');
 }
 
@@ -49,11 +42,11 @@ describe('the camera', () => {
   test('when denied, leaves the report sendable without a photo', async () => {
     nativePhotoCalls.requestPermission.mockResolvedValueOnce({ granted: false, canAskAgain: true });
     await openForm();
-    await pressControl('Take photo');
+    await pressButton('Take photo');
     await screen.findByText(/do not have permission/);
 
     await fillForm();
-    await pressControl('Send report');
+    await pressButton('Send report');
 
     expect(await screen.findByText(/Report R-1001 sent/)).toBeOnTheScreen();
   });
@@ -61,9 +54,9 @@ describe('the camera', () => {
   test('when denied permanently, offers the system settings', async () => {
     nativePhotoCalls.requestPermission.mockResolvedValueOnce({ granted: false, canAskAgain: false });
     await openForm();
-    await pressControl('Take photo');
+    await pressButton('Take photo');
 
-    await pressControl('Open settings');
+    await pressButton('Open settings');
 
     expect(Linking.openSettings).toHaveBeenCalled();
   });
@@ -72,7 +65,7 @@ describe('the camera', () => {
     nativePhotoCalls.startCamera.mockImplementationOnce(({ onMountError }) => onMountError());
     await openForm();
 
-    await pressControl('Take photo');
+    await pressButton('Take photo');
 
     expect(await screen.findByText(/camera could not be used/)).toBeOnTheScreen();
   });
@@ -81,8 +74,8 @@ describe('the camera', () => {
     nativePhotoCalls.takePicture.mockRejectedValueOnce(new Error('Image could not be captured'));
     await openForm();
 
-    await pressControl('Take photo');
-    await pressControl('Capture');
+    await pressButton('Take photo');
+    await pressButton('Capture');
 
     expect(await screen.findByText(/camera could not be used/)).toBeOnTheScreen();
   });
@@ -138,8 +131,8 @@ describe('a draft', () => {
     await takePhoto();
     await restartApp();
 
-    await pressControl('Start again');
-    await pressControl('Discard draft');
+    await pressButton('Start again');
+    await pressButton('Discard draft');
 
     await waitFor(() => expect(screen.getByLabelText('Description')).toHaveDisplayValue(''));
     expect(await readDraftPhoto('report')).toBeNull();
@@ -163,7 +156,7 @@ describe('sending', () => {
     await fillForm();
     await takePhoto();
 
-    await pressControl('Send report');
+    await pressButton('Send report');
 
     await screen.findByText(/Report R-1001 sent/);
     expect(appendPart).toHaveBeenCalledWith('description', DESCRIPTION);
@@ -176,7 +169,7 @@ describe('sending', () => {
     await fillForm();
     expect(pushGateway.register).not.toHaveBeenCalled();
 
-    await pressControl('Send report');
+    await pressButton('Send report');
 
     await waitFor(() => expect(pushGateway.register).toHaveBeenCalled());
   });
@@ -185,9 +178,9 @@ describe('sending', () => {
     postReport.mockReturnValueOnce(new Response('{"code":"id_in_use","message":"Clash."}', { status: 409 }));
     await openForm();
     await fillForm();
-    await pressControl('Send report');
+    await pressButton('Send report');
 
-    await pressControl('Send this as a second report');
+    await pressButton('Send this as a second report');
 
     await screen.findByText(/Report R-1001 sent/);
     expect(new Set(postReport.mock.calls.map(([{ body }]) => JSON.parse(body).id)).size).toBe(2);
