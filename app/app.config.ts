@@ -58,6 +58,7 @@ const config: ExpoConfig = {
       : undefined,
   },
   web: { favicon: './assets/favicon.png', output: 'single' },
+  experiments: { reactCompiler: true },
   extra: { hasAndroidMapsKey: Boolean(androidMapsKey) },
   plugins: [
     [
