@@ -4,7 +4,7 @@ import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { findByRole, pressButton, pressControl } from '../support/controls';
 import { launchWithServer, OVAL } from '../support/launchWithServer';
-import { RESIDENT } from '../support/renderScreen';
+import { RESIDENT, VILLAGE } from '../support/renderScreen';
 
 describe('grounds', () => {
   test('alerts can be limited to chosen grounds', async () => {
@@ -18,6 +18,18 @@ describe('grounds', () => {
     await findByRole('text', 'For Top Oval');
     expect(server.profile.alert_ground_ids).toEqual([OVAL.id]);
   });
+
+  test.each(['ios:device-token', null])(
+    'without a push relay, alerts go by email when the token is %s',
+    async (push_token) => {
+      await launchWithServer('/grounds', {
+        storedProfile: { ...RESIDENT, ground_alerts: true, push_token },
+        replies: { 'GET /village': { ...VILLAGE, has_push: false } },
+      });
+      await findByRole('text', 'Sent to you by email.');
+      expect(screen.queryByText('Notify this phone instead')).toBeNull();
+    },
+  );
 
   test('a saved ground is listed first', async () => {
     await launchWithServer('/grounds');

@@ -3,6 +3,7 @@ import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Paths } from 'expo-file-system';
+import { confirmationStore } from '@/lib/confirmation';
 import { toastStore } from '@/lib/toasts';
 
 configure({ asyncUtilTimeout: 15_000 });
@@ -18,6 +19,7 @@ timeoutManager.setTimeoutProvider({
 beforeEach(async () => {
   await AsyncStorage.clear();
   Paths.document.list().forEach((entry) => entry.delete());
+  confirmationStore.setState(null);
   toastStore.setState(null);
   Constants.expoConfig.extra.hasAndroidMapsKey = true;
 });
