@@ -47,7 +47,7 @@ export function Card({
       </>
     ),
   };
-  return onPress ? <Touchable {...props} onPress={onPress} /> : <View {...props} />;
+  return onPress ? <Touchable {...props} aria-current={isSelected} onPress={onPress} /> : <View {...props} />;
 }
 
 export function Divider() {

@@ -18,7 +18,8 @@ interface ChipProps extends Pick<TouchableProps, 'ref'> {
 export function Chip({ ref, label, isSelected, onPress, icon, role = 'checkbox' }: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'onAction' : 'accentText';
-  const shownIcon = isSelected && role === 'checkbox' ? 'check' : icon;
+  const { isLargeText } = useBreakpoints();
+  const shownIcon = isSelected && role === 'checkbox' ? 'check' : !isLargeText && icon;
   return (
     <Touchable
       ref={ref}

@@ -5,12 +5,15 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNavigate } from '@/hooks/useNavigate';
 import type { QueryState } from '@/hooks/useRouteQuery';
 import { useNow } from '@/hooks/useVillage';
-import { createStyles } from '@/styles';
+import { createStyles, typography } from '@/styles';
 import { Card } from '../base/Card';
 import { Row, Stack } from '../base/Layout';
 import { Chevron } from '../base/ListRow';
 import { Skeleton } from '../base/Skeleton';
 import { Text } from '../base/Text';
+
+// Android gives a whole line the height of its last span, which would crop the figure.
+const FIGURE_LINE_STYLE = { lineHeight: typography.hero.lineHeight };
 
 function ParkingTotal({ summary }: { summary: ParkingSummary | null }) {
   if (!summary || summary.includedCount === 0) {
@@ -24,7 +27,7 @@ function ParkingTotal({ summary }: { summary: ParkingSummary | null }) {
   const { freeSpaces, includedCount, excludedCount } = summary;
   return (
     <>
-      <Text variant="subheading">
+      <Text variant="subheading" style={FIGURE_LINE_STYLE}>
         <Text variant="hero" color="accentText">
           {formatNumber(freeSpaces)}
         </Text>{' '}

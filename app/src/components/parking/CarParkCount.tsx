@@ -3,6 +3,7 @@ import type { ParkingStatus } from '@fingerpost/domain/rules/parking';
 import { formatCount, formatNumber } from '@fingerpost/domain/text';
 import { formatAge } from '@fingerpost/domain/time/format';
 import { useNow } from '@/hooks/useVillage';
+import { typography } from '@/styles';
 import { Badge } from '../base/Badge';
 import { Gauge } from '../base/Gauge';
 import { IconText } from '../base/IconText';
@@ -31,7 +32,8 @@ export function CarParkCount({ carPark, status }: { carPark: CarPark; status: Pa
   return (
     <Stack gap="xs">
       <Row wrap justify="space-between">
-        <Text color="mutedText">
+        {/* Android gives a whole line the height of its last span, which would crop the figure. */}
+        <Text color="mutedText" style={{ lineHeight: typography.display.lineHeight }}>
           <Text variant="display" color={tone}>
             {formatNumber(status.freeSpaces)}
           </Text>

@@ -28,7 +28,7 @@ export function ScreenHeader({ title, subtitle, appearance = 'default', actions 
     <Row wrap style={[styles.bar, isStaff && styles.staffBar]}>
       <Row style={styles.titleGroup}>
         {hasLogo && <Logo size={MIN_TARGET_SIZE} />}
-{!isTab && (
+        {!isTab && (
           <IconButton
             label="Back"
             icon="arrow-left"
@@ -70,7 +70,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     borderColor: colors.deepGreen,
     backgroundColor: colors.deepGreen,
   },
-  titleGroup: { flexGrow: 1, flexShrink: 1, flexBasis: 160, minHeight: MIN_TARGET_SIZE, gap: spacing.xs },
+  titleGroup: { flexGrow: 1, flexShrink: 1, flexBasis: 140, minHeight: MIN_TARGET_SIZE, gap: spacing.xs },
   titles: { paddingLeft: spacing.sm },
   actions: { flexShrink: 1 },
 }));

@@ -1,3 +1,2 @@
 export { GroundsScreen } from './GroundsScreen';
-export { GroundsSubscribeScreen } from './GroundsSubscribeScreen';
 export { GroundsUnsubscribeScreen } from './GroundsUnsubscribeScreen';

@@ -1,4 +1,4 @@
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useFormState } from 'react-hook-form';
 import { useBreakpoints } from '@/styles';
 import { Callout } from '../../base/Callout';
 import { Grid, Stack } from '../../base/Layout';
@@ -18,6 +18,7 @@ export function ReportForm(props: ReportFormProps) {
   const { draft, previousReport } = props;
   const { isDesk } = useBreakpoints();
   const { form, draftPhoto, submission, submitForm, finishForm, restartForm } = useReportForm(props);
+  const { errors } = useFormState({ control: form.control, name: 'previous_report_id' });
 
   return (
     <FormProvider {...form}>
@@ -31,7 +32,7 @@ export function ReportForm(props: ReportFormProps) {
               title={`Following up ${previousReport.reference}`}
               message="Tell us what is still wrong. Staff will see both reports."
             >
-              <FieldError message={form.formState.errors.previous_report_id?.message} />
+              <FieldError message={errors.previous_report_id?.message} />
             </Callout>
           )}
           {draft.query.data && <DraftNotice onDiscard={restartForm} />}
