@@ -72,10 +72,11 @@ test('Monday morning: each resident is told their own news and nobody else’s',
     await page.getByRole('dialog').getByRole('button', { name: TEMPLATE.title }).click();
     await page.getByRole('button', { name: 'Send and mark acknowledged' }).click();
     await expect(page.getByText('No reports match')).toBeVisible();
+    await expect(page.getByRole('checkbox', { name: 'Select all shown' })).toBeFocused();
   });
 
   await test.step('lodge and acknowledge a report for a caller without email', async () => {
-    await page.getByRole('button', { name: 'Lodge for a caller' }).click();
+    await page.getByRole('button', { name: 'Lodge a report' }).click();
     await page.getByRole('textbox', { name: 'Caller’s name' }).fill('Mai Nguyen');
     await page.getByRole('textbox', { name: 'Caller’s phone number' }).fill('02 5550 0142');
     await fillReportForm(page, 'The road has sunk by the bus stop.');

@@ -62,6 +62,19 @@ test('staff find a booking, reschedule it and cancel it, with the filters in the
   expect(booking).toMatchObject({ collection_date: laterDate.date, cancellation_reason: 'Road works' });
 });
 
+test('a cleanup figure in the overview opens the bookings that it counts', async ({ page, server }) => {
+  const resident = await server.signInResident();
+  const date = await createCollectionDate(server, 5);
+  await createBooking(resident, date);
+  await resident.post(`/api/bookings/${(await createBooking(resident, date)).id}/cancel`).expect(200);
+  await page.goto('/staff/overview');
+
+  await clickButton(page, 'Table: Cleanup take-up');
+  await clickButton(page, '1 booked');
+
+  await expect(page.getByText('Showing 1 booking')).toBeVisible();
+});
+
 test.describe('the run sheet', () => {
   test.beforeEach(async ({ page, server }) => {
     const date = await createCollectionDate(server, 5);
@@ -82,12 +95,15 @@ test.describe('the run sheet', () => {
     ]);
   });
 
-  test('is ticked off on a phone', async ({ page }) => {
+  test('is ticked off on a phone, but not by a double tap', async ({ page }) => {
     await clickButton(page, 'Confirm all');
     await clickButton(page.getByRole('dialog'), 'Confirm all');
     await expect(page.getByText('Not confirmed')).toHaveCount(0);
 
+    await page.clock.pauseAt(Date.now() + 5000);
     await page.getByRole('checkbox', { name: '9 Wattle Street' }).click();
+    await expect(page.getByRole('button', { name: 'Mark collected' })).toBeDisabled();
+    await page.clock.resume();
     await clickButton(page, 'Mark collected');
 
     await expect(page.getByRole('checkbox', { checked: true })).toContainText('9 Wattle Street');

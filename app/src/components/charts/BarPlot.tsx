@@ -12,7 +12,7 @@ export interface BarPlotProps extends Pick<ChartData, 'series' | 'groups'> {
   height?: number;
   /** The value of a full-height bar. Defaults to the largest value. */
   maxValue?: number;
-  /** When false, only a highlighted group or else the top of the scale is labeled. */
+  /** When false, only the top of the scale is labeled. */
   hasValueLabels?: boolean;
 }
 
@@ -34,7 +34,7 @@ export function BarPlot({ series, groups, height = 160, maxValue = 1, hasValueLa
   return (
     <Svg width="100%" height={height}>
       <Line x1="0" x2="100%" y1={baseline} y2={baseline} stroke={colors.border} />
-      {!hasValueLabels && !hasHighlight && (
+      {!hasValueLabels && (
         <>
           <Line
             x1="0"
@@ -73,7 +73,7 @@ export function BarPlot({ series, groups, height = 160, maxValue = 1, hasValueLa
                     fill={colors.tones[tone][hasHighlight && !isHighlighted ? 'border' : 'solid']}
                     stroke={colors.surface}
                   />
-                  {(hasValueLabels || isHighlighted) && (
+                  {hasValueLabels && (
                     <SvgText {...textProps} x={toPercent(left + barWidth / 2)} y={baseline - barHeight - 5}>
                       {formatNumber(value)}
                     </SvgText>

@@ -57,6 +57,7 @@ export function QrCodeDialog({ title, path, onClose }: QrCodeTarget & { onClose(
           icon="printer"
           isBusy={printing.isPending}
           onPress={() => svg && printing.mutate(svg)}
+          style={{ flexGrow: 1 }}
         />
       }
     >

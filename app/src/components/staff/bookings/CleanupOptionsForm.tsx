@@ -1,17 +1,15 @@
 import type { CouncilOptions } from '@fingerpost/domain/records/village';
 import { itemCategoriesSchema, MAX_ITEM_NAME_LENGTH } from '@fingerpost/domain/routes/bookings';
 import { staffBookingRoutes } from '@fingerpost/domain/routes/staff-bookings';
-import { useEffect } from 'react';
 import * as v from 'valibot';
-import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
 import { FormTextField } from '@/components/form/FormTextField';
-import { SubmitButton } from '@/components/form/SubmitButton';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
-import { ApiError } from '@/lib/apiErrors';
 import { showToast } from '@/lib/toasts';
+import { FormScreen } from '../FormScreen';
+import { useSettingsForm } from '../useSettingsForm';
+
+export const CLEANUP_SCREEN_PROPS = { title: 'Cleanup rules', subtitle: 'What residents see when they book' };
 
 const formSchema = v.object({
   ...staffBookingRoutes.saveOptions.body.entries,
@@ -31,25 +29,19 @@ function toFormValues({ cleanup_items, cleanup_exclusions, cleanup_instructions,
 }
 
 export function CleanupOptionsForm({ options }: { options: CouncilOptions }) {
-  const { form, createSubmitHandler } = useSchemaForm(formSchema, toFormValues(options));
-  const { control, formState } = form;
-  // Reading `dirtyFields` subscribes to it, which `keepDirtyValues` requires.
-  const isDirty = Object.keys(formState.dirtyFields).length > 0;
-  const isOutdated = options.version > (formState.defaultValues?.version ?? 0);
-  const save = useRouteMutation(staffBookingRoutes.saveOptions);
-  useUnsavedChangesGuard(isDirty);
-
-  useEffect(() => {
-    if (isOutdated && !isDirty) form.reset(toFormValues(options));
-  }, [form, options, isOutdated, isDirty]);
-
-  const submitForm = createSubmitHandler(async (body) => {
-    form.reset(toFormValues(await save.mutateAsync({ body })));
-    showToast('Saved. Residents see this now.');
+  const update = useRouteMutation(staffBookingRoutes.saveOptions, {
+    onSuccess: () => showToast('Saved. Residents see this now.'),
   });
+  const formProps = useSettingsForm({
+    schema: formSchema,
+    storedValues: toFormValues(options),
+    getVersion: ({ version = 0 }) => version,
+    saveValues: async (body) => toFormValues(await update.mutateAsync({ body })),
+  });
+  const { control } = formProps;
 
   return (
-    <>
+    <FormScreen {...CLEANUP_SCREEN_PROPS} {...formProps} submitLabel="Save rules">
       <Card title="What the crew takes">
         <FormTextField
           control={control}
@@ -76,14 +68,6 @@ export function CleanupOptionsForm({ options }: { options: CouncilOptions }) {
           multiline
         />
       </Card>
-      <SubmitButton control={control} label="Save" onPress={submitForm} />
-      {isOutdated && save.error instanceof ApiError && (
-        <Button
-          label="Load their changes and keep mine"
-          variant="secondary"
-          onPress={() => form.reset(toFormValues(options), { keepDirtyValues: true })}
-        />
-      )}
-    </>
+    </FormScreen>
   );
 }

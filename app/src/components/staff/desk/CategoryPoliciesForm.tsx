@@ -1,69 +1,63 @@
 import type { CategoryPolicy } from '@fingerpost/domain/records/report-desk';
 import { REPORT_CATEGORY_LABELS } from '@fingerpost/domain/records/reports';
 import { reportDeskRoutes } from '@fingerpost/domain/routes/report-desk';
-import { Controller, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/base/Button';
+import { Callout } from '@/components/base/Callout';
 import { Card } from '@/components/base/Card';
 import { Grid, Stack } from '@/components/base/Layout';
 import { ListRow } from '@/components/base/ListRow';
 import { FormTextField } from '@/components/form/FormTextField';
-import { NumberField } from '@/components/form/NumberField';
-import { SubmitButton } from '@/components/form/SubmitButton';
 import { REPORT_CATEGORY_APPEARANCES } from '@/components/reports/reportAppearance';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
-import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
-import { ApiError } from '@/lib/apiErrors';
 import { showToast } from '@/lib/toasts';
 import { useBreakpoints } from '@/styles';
+import { FormNumberField } from '../FormNumberField';
+import { FormScreen } from '../FormScreen';
+import { useSettingsForm } from '../useSettingsForm';
+
+export const CATEGORY_SCREEN_PROPS = {
+  title: 'Report categories',
+  subtitle: 'Targets and team mailboxes',
+  width: 'wide',
+} as const;
 
 export function CategoryPoliciesForm({ policies }: { policies: CategoryPolicy[] }) {
   const { isPhone, isDesk } = useBreakpoints();
-  const { form, createSubmitHandler } = useSchemaForm(reportDeskRoutes.updatePolicies.body, { policies });
-  const { isDirty, dirtyFields } = useFormState({ control: form.control });
-  const updatePolicies = useRouteMutation(reportDeskRoutes.updatePolicies);
-  const hasConflict =
-    updatePolicies.error instanceof ApiError && updatePolicies.error.code === 'version_conflict';
-  useUnsavedChangesGuard(isDirty);
-
-  const savePolicies = createSubmitHandler(async (values) => {
-    // Sending only edited categories lets colleagues edit the others meanwhile.
-    const editedPolicies = values.policies.filter((_, index) =>
-      Object.values(dirtyFields.policies?.[index] ?? {}).includes(true),
-    );
-    form.reset({ policies: await updatePolicies.mutateAsync({ body: { policies: editedPolicies } }) });
-    showToast('Categories saved.');
+  const update = useRouteMutation(reportDeskRoutes.updatePolicies, {
+    onSuccess: () => showToast('Categories saved.'),
+  });
+  const formProps = useSettingsForm({
+    schema: reportDeskRoutes.updatePolicies.body,
+    storedValues: { policies },
+    getVersion: (values) => values.policies.reduce((sum, { version = 0 }) => sum + version, 0),
+    async saveValues(values, dirtyFields) {
+      // Sending only edited categories lets colleagues edit the others meanwhile.
+      const editedPolicies = values.policies.filter((_, index) =>
+        Object.values(dirtyFields.policies?.[index] ?? {}).includes(true),
+      );
+      return { policies: await update.mutateAsync({ body: { policies: editedPolicies } }) };
+    },
   });
 
-  function loadLatestPolicies(): void {
-    form.reset({ policies }, { keepDirtyValues: true });
-    updatePolicies.reset();
-  }
-
   return (
-    <>
+    <FormScreen {...CATEGORY_SCREEN_PROPS} {...formProps} submitLabel="Save categories">
+      <Callout
+        tone="info"
+        message="A report that is still open after its target is overdue. The team mailbox is told of each new report."
+      />
       <Grid columns={isDesk ? 3 : isPhone ? 1 : 2}>
         {policies.map(({ category }, index) => (
           <Card key={category} style={styles.card}>
             <Stack gap="sm" role="group" aria-label={REPORT_CATEGORY_LABELS[category]}>
               <ListRow title={REPORT_CATEGORY_LABELS[category]} {...REPORT_CATEGORY_APPEARANCES[category]} />
-              <Controller
-                control={form.control}
+              <FormNumberField
+                control={formProps.control}
                 name={`policies.${index}.target_days`}
-                render={({ field: { ref, value, onChange }, fieldState }) => (
-                  <NumberField
-                    ref={ref}
-                    label="Target in days"
-                    placeholder="No target"
-                    value={value}
-                    onChange={onChange}
-                    error={fieldState.error?.message}
-                  />
-                )}
+                label="Target in days"
+                placeholder="No target"
               />
               <FormTextField
-                control={form.control}
+                control={formProps.control}
                 name={`policies.${index}.team_email`}
                 label="Team mailbox"
                 placeholder="No mailbox"
@@ -73,13 +67,7 @@ export function CategoryPoliciesForm({ policies }: { policies: CategoryPolicy[] 
           </Card>
         ))}
       </Grid>
-      <Stack gap="sm" align={isPhone ? 'stretch' : 'flex-end'}>
-        <SubmitButton control={form.control} label="Save changes" icon="check" onPress={savePolicies} />
-        {hasConflict && (
-          <Button label="Load theirs and keep my edits" variant="secondary" onPress={loadLatestPolicies} />
-        )}
-      </Stack>
-    </>
+    </FormScreen>
   );
 }
 

@@ -10,7 +10,8 @@ import { ReportPhoto } from '@/components/reports/ReportPhoto';
 import { getColumnStyle } from '@/components/screen/Screen';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { spacing } from '@/styles';
-import { DESK_POLLING } from './deskPolling';
+import { getFontScale } from '@/styles/fontScale';
+import { STAFF_POLLING } from '../polling';
 import { ReportMedia } from './detail/ReportMedia';
 import { ReportPaneHeader } from './detail/ReportPaneHeader';
 import { ReportWorkspace } from './detail/ReportWorkspace';
@@ -37,13 +38,13 @@ export function DeskPanes({
   onOpenReport,
   onCloseReport,
 }: DeskPanesProps) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const hasOpenReport = Boolean(openReportId);
-  const hasMapPane = !hasOpenReport || width / fontScale >= THREE_PANE_MIN_WIDTH;
+  const hasMapPane = !hasOpenReport || width / getFontScale() >= THREE_PANE_MIN_WIDTH;
   const detail = useRouteQuery(
     reportDeskRoutes.get,
     { id: openReportId ?? '' },
-    { ...DESK_POLLING, enabled: hasOpenReport },
+    { ...STAFF_POLLING, enabled: hasOpenReport },
   );
   // The queue's copy keeps the map in place while the detail loads.
   const openReport = detail.data ?? reports?.find(({ id }) => id === openReportId);

@@ -2,36 +2,31 @@ import { GROUND_STATUS_LABELS, GROUND_STATUSES } from '@fingerpost/domain/record
 import { formatList } from '@fingerpost/domain/text';
 import { getToday } from '@fingerpost/domain/time/calendar';
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
-import { Dialog } from '@/components/base/Dialog';
 import { IconText } from '@/components/base/IconText';
 import { SegmentedControl } from '@/components/base/SegmentedControl';
 import { Text } from '@/components/base/Text';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { FormTextField } from '@/components/form/FormTextField';
-import { SubmitButton } from '@/components/form/SubmitButton';
 import { useVillageTime } from '@/hooks/useVillage';
+import { FormDialog } from '../FormDialog';
 import { type GroundStatusFormProps, useGroundStatusForm } from './useGroundStatusForm';
 
 const STATUS_OPTIONS = GROUND_STATUSES.map((value) => ({ value, label: GROUND_STATUS_LABELS[value] }));
 
 export function GroundStatusDialog({ onClose, ...formProps }: GroundStatusFormProps & { onClose(): void }) {
   const today = getToday(useVillageTime());
-  const { control, status, outcome, hasAlert, changeStatus, submitForm } = useGroundStatusForm(formProps);
+  const { control, status, outcome, hasAlert, hasTypedNote, changeStatus, submitForm } =
+    useGroundStatusForm(formProps);
   const inspection = useController({ control, name: 'next_inspection_at' });
 
   return (
-    <Dialog
+    <FormDialog
       title="Set status"
+      control={control}
+      submitLabel={`Mark ${outcome}`}
+      hasTypedText={hasTypedNote}
+      onSubmit={submitForm}
       onClose={onClose}
-      actions={
-        <SubmitButton
-          control={control}
-          label={`Mark ${outcome}`}
-          onPress={submitForm}
-          style={styles.submit}
-        />
-      }
     >
       <Text color="mutedText">{formatList(formProps.grounds.map(({ name }) => name))}</Text>
       <SegmentedControl label="Status" options={STATUS_OPTIONS} value={status} onChange={changeStatus} />
@@ -49,8 +44,6 @@ export function GroundStatusDialog({ onClose, ...formProps }: GroundStatusFormPr
       ) : (
         <IconText icon="bell-off-outline" text="The status and note are unchanged, so no alert is sent." />
       )}
-    </Dialog>
+    </FormDialog>
   );
 }
-
-const styles = StyleSheet.create({ submit: { flex: 1 } });

@@ -68,5 +68,13 @@ export function useGroundStatusForm({ grounds, initialStatus, onSaved }: GroundS
   const pendingChange = selectEdits({ note: typedNote?.trim() || null });
   const hasAlert = grounds.some((ground) => isAlertDue(ground, applyConditionChange(ground, pendingChange)));
 
-  return { control: form.control, status, outcome, hasAlert, changeStatus, submitForm };
+  return {
+    control: form.control,
+    status,
+    outcome,
+    hasAlert,
+    hasTypedNote: dirtyFields.note,
+    changeStatus,
+    submitForm,
+  };
 }

@@ -16,7 +16,7 @@ const DAILY_TASKS: MenuItem[] = [
   ['Bookings', 'truck-outline', ['StaffBookings']],
   ['Ground status', 'weather-pouring', ['StaffGrounds']],
   ['Notices', 'bullhorn-outline', ['StaffList', { list: 'notices' }]],
-  ['Live parking', 'parking', ['StaffParking']],
+  ['Parking counts', 'parking', ['StaffParking']],
   ['Overview', 'chart-bar', ['StaffOverview']],
 ];
 
@@ -30,14 +30,14 @@ const MENU_GROUPS: Record<string, MenuItem[]> = {
   ],
   'Places and cleanups': [
     ['Car parks', 'car-outline', ['StaffList', { list: 'car-parks' }]],
-    ['Sports grounds', 'soccer-field', ['StaffList', { list: 'grounds' }]],
+    ['Grounds', 'soccer-field', ['StaffList', { list: 'grounds' }]],
     ['Collection dates', 'calendar-check-outline', ['StaffCollectionDates']],
     ['Cleanup rules', 'sofa-outline', ['StaffCleanupOptions']],
   ],
   'The office': [
     ['Reply templates', 'message-text-outline', ['StaffList', { list: 'reply-templates' }]],
     ['Report categories', 'timer-outline', ['StaffCategories']],
-    ['Staff', 'account-multiple-outline', ['StaffMembers']],
+    ['Staff members', 'account-multiple-outline', ['StaffMembers']],
     ['Activity log', 'history', ['StaffActivity']],
     ['Connections', 'power-plug-outline', ['StaffConnections']],
     ['Data retention', 'shield-lock-outline', ['StaffRetention']],

@@ -1,14 +1,13 @@
 import type { overviewRoutes } from '@fingerpost/domain/routes/overview';
 import type { ReplyOf } from '@fingerpost/domain/routes/route';
-import { formatCount, formatNumber } from '@fingerpost/domain/text';
-import { Button } from '@/components/base/Button';
-import { Callout } from '@/components/base/Callout';
+import { formatNumber } from '@fingerpost/domain/text';
 import { FigureTile } from '@/components/base/FigureTile';
 import type { IconName } from '@/components/base/Icon';
 import { Grid } from '@/components/base/Layout';
 import { useNavigate } from '@/hooks/useNavigate';
 import type { ScreenTarget } from '@/navigation/screenTable';
 import { type Tone, useBreakpoints } from '@/styles';
+import { buildPinTask, TaskCallout } from '../TaskCallout';
 
 type Workload = ReplyOf<typeof overviewRoutes.getWorkload>;
 
@@ -61,19 +60,7 @@ export function WorkloadTiles({ workload }: { workload: Workload }) {
         ))}
       </Grid>
       {workload.businesses_without_pin > 0 && (
-        <Callout
-          tone="warning"
-          icon="map-marker-question-outline"
-          title={`Needs a pin: ${formatCount(workload.businesses_without_pin, 'business', 'businesses')}`}
-          action={
-            <Button
-              label="Place pins"
-              variant="secondary"
-              size="small"
-              onPress={() => navigateTo('StaffNeedsPin')}
-            />
-          }
-        />
+        <TaskCallout {...buildPinTask(workload.businesses_without_pin)} />
       )}
     </>
   );

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@fingerpost/domain/records/common';
 import type { DateRange } from '@fingerpost/domain/records/imports';
 import { calendarDateSchema } from '@fingerpost/domain/schemas/values';
+import { formatDate } from '@fingerpost/domain/time/format';
 import { useState } from 'react';
 import * as v from 'valibot';
 import { Card } from '@/components/base/Card';
@@ -22,9 +23,11 @@ function RangeDateField({ label, value, onChange }: RangeDateFieldProps) {
     if (v.is(calendarDateSchema, date)) onChange(date);
   }
 
-  return (
-    <DateField label={label} value={typedValue === undefined ? value : typedValue} onChange={handleChange} />
-  );
+  const shownValue = typedValue === undefined ? value : typedValue;
+  const hint = v.is(calendarDateSchema, shownValue)
+    ? undefined
+    : `Finish this date. Until then ${formatDate(value, 'shortWithYear')} is used.`;
+  return <DateField label={label} value={shownValue} onChange={handleChange} hint={hint} />;
 }
 
 interface CalendarRangeCardProps {

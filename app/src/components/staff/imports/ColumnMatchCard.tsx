@@ -10,6 +10,7 @@ import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
 import { OptionDialog, type SelectOption } from '@/components/form/OptionDialog';
 import { MIN_TARGET_SIZE, spacing } from '@/styles';
+import { getFontScale } from '@/styles/fontScale';
 
 interface ColumnMatchCardProps {
   listName: ImportListName;
@@ -49,7 +50,7 @@ export function ColumnMatchCard({ listName, layout, fieldKeys, onChange }: Colum
                 onPress={() => setEditedIndex(index)}
               >
                 <Row wrap style={styles.row}>
-                  <Stack gap="none" style={styles.heading}>
+                  <Stack gap="none" style={[styles.heading, { flexBasis: 100 * getFontScale() }]}>
                     <Text variant="label">{getHeading(index)}</Text>
                     <Text variant="caption" numberOfLines={1}>
                       {example || 'No values'}
@@ -87,5 +88,5 @@ export function ColumnMatchCard({ listName, layout, fieldKeys, onChange }: Colum
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TARGET_SIZE, paddingVertical: spacing.xs + 2 },
   field: { maxWidth: '100%' },
-  heading: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  heading: { flexGrow: 1, flexShrink: 1 },
 });

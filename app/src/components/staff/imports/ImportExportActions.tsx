@@ -1,9 +1,9 @@
 import type { ListName } from '@fingerpost/domain/lists/names';
 import { isImportListName } from '@fingerpost/domain/records/imports';
 import { getExportRoute } from '@fingerpost/domain/routes/imports';
-import { Button } from '@/components/base/Button';
-import { DownloadButton } from '@/components/files/DownloadButton';
+import { HeaderButton } from '@/components/screen/HeaderButton';
 import { useNavigate } from '@/hooks/useNavigate';
+import { ExportButton } from '../ExportButton';
 
 /** The `actions` of a staff list's header. */
 export function ImportExportActions({ listName }: { listName: ListName }) {
@@ -11,21 +11,14 @@ export function ImportExportActions({ listName }: { listName: ListName }) {
   return (
     <>
       {isImportListName(listName) && (
-        <Button
+        <HeaderButton
           label="Import"
           icon="upload"
-          variant="inverse"
-          size="small"
+
           onPress={() => navigateTo('StaffImport', { list: listName })}
         />
       )}
-      <DownloadButton
-        label="Export"
-        variant="inverse"
-        size="small"
-        route={getExportRoute(listName)}
-        input={{}}
-      />
+      <ExportButton route={getExportRoute(listName)} input={{}} />
     </>
   );
 }

@@ -14,9 +14,10 @@ import { ProgressBar } from './ProgressBar';
 
 function describeStatus(
   { isApplying, applyError, isPreviewOutdated, previewError }: FileImport,
+  writeCount: number,
   skipCount: number,
 ): string {
-  if (isApplying) return 'Saving. Either every row is saved or none is.';
+  if (isApplying) return `Saving ${formatCount(writeCount, 'row')}. Either every row is saved or none is.`;
   if (isPreviewOutdated) return 'Checking the file…';
   if (applyError instanceof NetworkError) return 'We cannot tell whether the import was saved.';
   if (previewError || skipCount === 0) return 'Nothing is saved yet.';
@@ -44,7 +45,7 @@ export function ImportFooter({ fileImport }: { fileImport: FileImport }) {
       {isApplying && <ProgressBar label="Importing" />}
       <Row wrap justify="flex-end">
         <View style={[styles.status, isPhone && styles.fullWidth]}>
-          <StatusText text={describeStatus(fileImport, skip)} />
+          <StatusText text={describeStatus(fileImport, writeCount, skip)} />
         </View>
         <FileButton
           label="Choose another file"

@@ -42,7 +42,7 @@ export function ImportResult({ listName, rows, onChooseFile }: ImportResultProps
       <ButtonGroup gap="sm" justify="center">
         {hasMissingPins && (
           <Button
-            label="Open Needs a pin"
+            label="Place pins"
             icon="map-marker-plus-outline"
             onPress={() => navigateTo('StaffNeedsPin')}
           />

@@ -49,7 +49,7 @@ export function ImportRowList({ title, listName, rows, header, placeholder, styl
         <Chip
           key={group.label}
           role="radio"
-          label={`${group.label} ${formatNumber(group.rows.length)}`}
+          label={`${group.label} (${formatNumber(group.rows.length)})`}
           isSelected={group === selectedGroup}
           onPress={() => setSelectedLabel(group.label)}
         />

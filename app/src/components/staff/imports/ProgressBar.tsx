@@ -1,33 +1,31 @@
 import { useEffect, useState } from 'react';
-import { Animated, Easing, Platform, View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { createStyles, radius, spacing } from '@/styles';
 
-const FILL_DURATION_MS = 15_000;
+const SWEEP_DURATION_MS = 1400;
 
-/** Shows that one request is under way. With no measure of its progress, it slows down and never completes. */
+/** An indeterminate bar. An import is one transaction, so no part of it is done until all of it is. */
 export function ProgressBar({ label }: { label: string }) {
   const styles = useStyles();
-  const [scaleX] = useState(() => new Animated.Value(0));
+  const [position] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
-    const animation = Animated.timing(scaleX, {
-      toValue: 0.95,
-      duration: FILL_DURATION_MS,
-      easing: Easing.out(Easing.exp),
-      useNativeDriver: Platform.OS !== 'web',
-    });
+    const animation = Animated.loop(
+      Animated.timing(position, { toValue: 1, duration: SWEEP_DURATION_MS, useNativeDriver: false }),
+    );
     animation.start();
     return () => animation.stop();
-  }, [scaleX]);
+  }, [position]);
 
+  const left = position.interpolate({ inputRange: [0, 1], outputRange: ['-30%', '100%'] });
   return (
     <View accessible role="progressbar" aria-label={label} style={styles.track}>
-      <Animated.View style={[styles.fill, { transform: [{ scaleX }] }]} />
+      <Animated.View style={[styles.segment, { left }]} />
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   track: { height: spacing.sm, borderRadius: radius.pill, backgroundColor: colors.panel, overflow: 'hidden' },
-  fill: { flex: 1, backgroundColor: colors.action, transformOrigin: 'left' },
+  segment: { flex: 1, width: '30%', borderRadius: radius.pill, backgroundColor: colors.action },
 }));

@@ -1,14 +1,12 @@
 import type { CarPark } from '@fingerpost/domain/records/parking';
 import { getStaffListRoutes } from '@fingerpost/domain/routes/staff-lists';
 import { createIntegerSchema } from '@fingerpost/domain/schemas/values';
-import { Controller } from 'react-hook-form';
 import * as v from 'valibot';
-import { Dialog } from '@/components/base/Dialog';
-import { NumberField } from '@/components/form/NumberField';
-import { SubmitButton } from '@/components/form/SubmitButton';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { showToast } from '@/lib/toasts';
+import { FormDialog } from '../FormDialog';
+import { FormNumberField } from '../FormNumberField';
 
 export function CountDialog({ carPark, onClose }: { carPark: CarPark; onClose(): void }) {
   const update = useRouteMutation(getStaffListRoutes('car-parks').update);
@@ -24,24 +22,21 @@ export function CountDialog({ carPark, onClose }: { carPark: CarPark; onClose():
   });
 
   return (
-    <Dialog title={carPark.name} onClose={onClose}>
-      <Controller
+    <FormDialog
+      title={carPark.name}
+      control={form.control}
+      submitLabel="Save count"
+      onSubmit={saveCount}
+      onClose={onClose}
+    >
+      <FormNumberField
         control={form.control}
         name="free_spaces"
-        render={({ field, fieldState }) => (
-          <NumberField
-            label="Free spaces now"
-            hint="It stands until the next reading, and shows as out of date after 10 minutes."
-            autoFocus
-            ref={field.ref}
-            value={field.value ?? null}
-            onChange={field.onChange}
-            onSubmitEditing={saveCount}
-            error={fieldState.error?.message}
-          />
-        )}
+        label="Free spaces now"
+        hint="It stands until the next reading, and shows as out of date after 10 minutes."
+        autoFocus
+        onSubmitEditing={saveCount}
       />
-      <SubmitButton control={form.control} label="Save count" onPress={saveCount} />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -54,6 +54,7 @@ export function StaffRetentionScreen() {
         months !== savedMonths && (
           <Button
             label="Save period"
+            icon="check"
             isBusy={save.isPending}
             disabled={months !== null && !preview.data}
             onPress={savePeriod}

@@ -1,19 +1,13 @@
 import { publicRoutes } from '@fingerpost/domain/routes/public';
-import { QueryView } from '@/components/base/QueryView';
-import { Screen } from '@/components/screen/Screen';
-import { CleanupOptionsForm } from '@/components/staff/bookings/CleanupOptionsForm';
+import { CLEANUP_SCREEN_PROPS, CleanupOptionsForm } from '@/components/staff/bookings/CleanupOptionsForm';
+import { LoadingScreen } from '@/components/staff/LoadingScreen';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 
 export function StaffCleanupOptionsScreen() {
   const query = useRouteQuery(publicRoutes.getVillage, {}, { staleTime: 0 });
-  return (
-    <Screen
-      title="Cleanup rules"
-      subtitle="What residents see when they book"
-      appearance="staff"
-      queries={[query]}
-    >
-      <QueryView query={query}>{(village) => <CleanupOptionsForm options={village} />}</QueryView>
-    </Screen>
+  return query.data ? (
+    <CleanupOptionsForm options={query.data} />
+  ) : (
+    <LoadingScreen {...CLEANUP_SCREEN_PROPS} query={query} />
   );
 }

@@ -4,9 +4,8 @@ import { getToday } from '@fingerpost/domain/time/calendar';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { Button } from '@/components/base/Button';
-import { EmptyState } from '@/components/base/EmptyState';
-import { Grid } from '@/components/base/Layout';
-import { QueryView } from '@/components/base/QueryView';
+import { Grid, Row } from '@/components/base/Layout';
+import { ListPlaceholder } from '@/components/base/ListPlaceholder';
 import { SegmentedControl } from '@/components/base/SegmentedControl';
 import { getScrollProps, Screen } from '@/components/screen/Screen';
 import { AddDatesDialog } from '@/components/staff/bookings/dates/AddDatesDialog';
@@ -45,23 +44,16 @@ export function StaffCollectionDatesScreen() {
       width="wide"
       queries={[query]}
       isScrollable={false}
-      actions={
-        <Button
-          label="Add"
-          accessibleName="Add dates"
-          icon="plus"
-          variant="inverse"
-          size="small"
-          onPress={() => setIsAdding(true)}
-        />
-      }
       toolbar={
-        <SegmentedControl
-          label="Dates to show"
-          options={VIEWS}
-          value={isShowingFinished}
-          onChange={setIsShowingFinished}
-        />
+        <Row wrap justify="space-between">
+          <SegmentedControl
+            label="Dates to show"
+            options={VIEWS}
+            value={isShowingFinished}
+            onChange={setIsShowingFinished}
+          />
+          <Button label="Add dates" icon="plus" onPress={() => setIsAdding(true)} />
+        </Row>
       }
     >
       <FlatList
@@ -74,11 +66,7 @@ export function StaffCollectionDatesScreen() {
             ))}
           </Grid>
         )}
-        ListEmptyComponent={
-          <QueryView query={query}>
-            {() => <EmptyState icon="calendar-blank-outline" {...emptyText} />}
-          </QueryView>
-        }
+        ListEmptyComponent={<ListPlaceholder query={query} icon="calendar-blank-outline" {...emptyText} />}
       />
       {isAdding && <AddDatesDialog onClose={() => setIsAdding(false)} />}
     </Screen>

@@ -27,7 +27,7 @@ export function StaffLodgeBookingScreen() {
   return (
     <Screen
       title="Lodge a booking"
-      subtitle="For someone who has phoned or come in"
+      subtitle="For someone who phones or visits"
       appearance="staff"
       width="wide"
     >

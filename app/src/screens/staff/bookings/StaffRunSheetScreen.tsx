@@ -1,14 +1,13 @@
 import { staffBookingRoutes } from '@fingerpost/domain/routes/staff-bookings';
-import { MINUTE_MS } from '@fingerpost/domain/time/calendar';
 import { formatDate } from '@fingerpost/domain/time/format';
 import { FlatList } from 'react-native';
-import { Button } from '@/components/base/Button';
-import { EmptyState } from '@/components/base/EmptyState';
-import { QueryView } from '@/components/base/QueryView';
+import { ListPlaceholder } from '@/components/base/ListPlaceholder';
+import { HeaderButton } from '@/components/screen/HeaderButton';
 import { getScrollProps, Screen } from '@/components/screen/Screen';
 import { printRunSheet } from '@/components/staff/bookings/run-sheet/printRunSheet';
 import { RunSummaryCard } from '@/components/staff/bookings/run-sheet/RunSummaryCard';
 import { StreetCard } from '@/components/staff/bookings/run-sheet/StreetCard';
+import { STAFF_POLLING } from '@/components/staff/polling';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { useVillage } from '@/hooks/useVillage';
 import { showErrorToast } from '@/lib/toasts';
@@ -16,11 +15,7 @@ import type { ScreenProps } from '@/navigation/screenTable';
 
 export function StaffRunSheetScreen({ route }: ScreenProps<'StaffRunSheet'>) {
   const { council_name } = useVillage();
-  const query = useRouteQuery(
-    staffBookingRoutes.getRunSheet,
-    { id: route.params.id },
-    { refetchInterval: MINUTE_MS },
-  );
+  const query = useRouteQuery(staffBookingRoutes.getRunSheet, { id: route.params.id }, STAFF_POLLING);
   const runSheet = query.data;
   const hasStops = runSheet !== undefined && runSheet.streets.length > 0;
 
@@ -33,11 +28,10 @@ export function StaffRunSheetScreen({ route }: ScreenProps<'StaffRunSheet'>) {
       isScrollable={false}
       actions={
         hasStops && (
-          <Button
+          <HeaderButton
             label="Print"
             icon="printer-outline"
-            variant="inverse"
-            size="small"
+
             onPress={() => printRunSheet(runSheet, council_name).catch(showErrorToast)}
           />
         )
@@ -50,15 +44,12 @@ export function StaffRunSheetScreen({ route }: ScreenProps<'StaffRunSheet'>) {
         renderItem={({ item }) => <StreetCard street={item} />}
         ListHeaderComponent={hasStops ? <RunSummaryCard runSheet={runSheet} /> : null}
         ListEmptyComponent={
-          <QueryView query={query}>
-            {() => (
-              <EmptyState
-                icon="truck-outline"
-                title="No stops on this day"
-                message="Bookings for this date will be listed here, street by street."
-              />
-            )}
-          </QueryView>
+          <ListPlaceholder
+            query={query}
+            icon="truck-outline"
+            title="No stops on this day"
+            message="Bookings for this date will be listed here, street by street."
+          />
         }
       />
     </Screen>

@@ -1,13 +1,13 @@
 import { overviewRoutes } from '@fingerpost/domain/routes/overview';
 import { FlatList } from 'react-native';
-import { Chip, ChipGroup } from '@/components/base/Chip';
-import { EmptyState } from '@/components/base/EmptyState';
+import { Chip } from '@/components/base/Chip';
+import { ListPlaceholder } from '@/components/base/ListPlaceholder';
 import { LoadMoreFooter } from '@/components/base/LoadMoreFooter';
-import { QueryView } from '@/components/base/QueryView';
 import { getScrollProps, Screen } from '@/components/screen/Screen';
 import { ActivityRow } from '@/components/staff/desk/ActivityRow';
 import { ACTIVITY_SUBJECTS } from '@/components/staff/desk/activitySubjects';
 import { useStaffOptions } from '@/components/staff/desk/useStaffOptions';
+import { FilterBar } from '@/components/staff/filters/FilterBar';
 import { FilterMenu } from '@/components/staff/filters/FilterMenu';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { ScreenProps } from '@/navigation/screenTable';
@@ -20,7 +20,7 @@ export function StaffActivityScreen({ route, navigation }: ScreenProps<'StaffAct
   const actorOptions = [{ value: undefined, label: 'Anyone' }, ...useStaffOptions()];
 
   const toolbar = (
-    <ChipGroup label="Filters">
+    <FilterBar isFiltered={Object.values(filter).some(Boolean)} onClear={() => navigation.replaceParams({})}>
       <FilterMenu
         title="Who"
         options={actorOptions}
@@ -41,12 +41,12 @@ export function StaffActivityScreen({ route, navigation }: ScreenProps<'StaffAct
           onChange={(subject_type) => navigation.setParams({ subject_type })}
         />
       )}
-    </ChipGroup>
+    </FilterBar>
   );
 
   return (
     <Screen
-      title="Activity"
+      title="Activity log"
       subtitle="Who changed what, and when"
       appearance="staff"
       isScrollable={false}
@@ -63,15 +63,12 @@ export function StaffActivityScreen({ route, navigation }: ScreenProps<'StaffAct
           <ActivityRow entry={item} previousEntry={entries.data?.[index - 1]} />
         )}
         ListEmptyComponent={
-          <QueryView query={entries}>
-            {() => (
-              <EmptyState
-                icon="history"
-                title="No changes to show"
-                message="Changes that staff make are listed here. If a filter is on, try another."
-              />
-            )}
-          </QueryView>
+          <ListPlaceholder
+            query={entries}
+            icon="history"
+            title="No changes to show"
+            message="Changes that staff make are listed here. If a filter is on, try another."
+          />
         }
         ListFooterComponent={<LoadMoreFooter query={entries} />}
       />

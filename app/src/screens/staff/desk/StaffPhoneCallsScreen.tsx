@@ -1,14 +1,13 @@
 import { reportDeskRoutes } from '@fingerpost/domain/routes/report-desk';
 import { FlatList } from 'react-native';
-import { EmptyState } from '@/components/base/EmptyState';
-import { QueryView } from '@/components/base/QueryView';
+import { ListPlaceholder } from '@/components/base/ListPlaceholder';
 import { getScrollProps, Screen } from '@/components/screen/Screen';
-import { DESK_POLLING } from '@/components/staff/desk/deskPolling';
 import { PhoneCallCard } from '@/components/staff/desk/PhoneCallCard';
+import { STAFF_POLLING } from '@/components/staff/polling';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 
 export function StaffPhoneCallsScreen() {
-  const calls = useRouteQuery(reportDeskRoutes.listPhoneCalls, {}, DESK_POLLING);
+  const calls = useRouteQuery(reportDeskRoutes.listPhoneCalls, {}, STAFF_POLLING);
   return (
     <Screen
       title="To phone"
@@ -22,15 +21,12 @@ export function StaffPhoneCallsScreen() {
         data={calls.data}
         renderItem={({ item }) => <PhoneCallCard call={item} />}
         ListEmptyComponent={
-          <QueryView query={calls}>
-            {() => (
-              <EmptyState
-                icon="phone-check"
-                title="Nobody to phone"
-                message="When a caller without email has their report or cleanup changed, they appear here."
-              />
-            )}
-          </QueryView>
+          <ListPlaceholder
+            query={calls}
+            icon="phone-check"
+            title="Nobody to phone"
+            message="When a caller without email has their report or cleanup changed, they appear here."
+          />
         }
       />
     </Screen>

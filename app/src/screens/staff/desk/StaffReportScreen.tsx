@@ -2,14 +2,14 @@ import { reportDeskRoutes } from '@fingerpost/domain/routes/report-desk';
 import { QueryView } from '@/components/base/QueryView';
 import { Screen } from '@/components/screen/Screen';
 import { formatReportTitle } from '@/components/staff/desk/deskLabels';
-import { DESK_POLLING } from '@/components/staff/desk/deskPolling';
 import { ReportMedia } from '@/components/staff/desk/detail/ReportMedia';
 import { ReportWorkspace } from '@/components/staff/desk/detail/ReportWorkspace';
+import { STAFF_POLLING } from '@/components/staff/polling';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import type { ScreenProps } from '@/navigation/screenTable';
 
 export function StaffReportScreen({ route, navigation }: ScreenProps<'StaffReport'>) {
-  const detail = useRouteQuery(reportDeskRoutes.get, { id: route.params.id }, DESK_POLLING);
+  const detail = useRouteQuery(reportDeskRoutes.get, { id: route.params.id }, STAFF_POLLING);
   return (
     <Screen
       title={detail.data ? formatReportTitle(detail.data) : 'Report'}

@@ -2,14 +2,14 @@ import { reportDeskRoutes } from '@fingerpost/domain/routes/report-desk';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import type { View } from 'react-native';
-import { Button, IconButton } from '@/components/base/Button';
-import { DownloadButton } from '@/components/files/DownloadButton';
+import { HeaderButton } from '@/components/screen/HeaderButton';
 import { Screen } from '@/components/screen/Screen';
 import { DeskPanes } from '@/components/staff/desk/DeskPanes';
-import { DESK_POLLING } from '@/components/staff/desk/deskPolling';
 import { QueueToolbar } from '@/components/staff/desk/queue/QueueToolbar';
 import { ReportQueue } from '@/components/staff/desk/queue/ReportQueue';
 import { useQueueFilter } from '@/components/staff/desk/queue/useQueueFilter';
+import { ExportButton } from '@/components/staff/ExportButton';
+import { STAFF_POLLING } from '@/components/staff/polling';
 import { moveFocusTo } from '@/device/focus';
 import { useNavigate } from '@/hooks/useNavigate';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -17,17 +17,20 @@ import type { ScreenProps } from '@/navigation/screenTable';
 import { useBreakpoints } from '@/styles';
 
 export function StaffReportsScreen({ route, navigation }: ScreenProps<'StaffReports'>) {
-  const { isPhone, isDesk } = useBreakpoints();
+  const { isDesk } = useBreakpoints();
   const isFocused = useIsFocused();
   const { navigateTo } = useNavigate();
   const filterState = useQueueFilter({ route, navigation });
-  const reports = usePagedQuery(reportDeskRoutes.list, { query: filterState.filter }, DESK_POLLING);
+  const reports = usePagedQuery(reportDeskRoutes.list, { query: filterState.filter }, STAFF_POLLING);
   const openReportId = route.params?.report;
+  const queueRef = useRef<View>(null);
   const openRowRef = useRef<View>(null);
   const openReport = useCallback((id: string) => navigation.setParams({ report: id }), [navigation]);
 
   function closeReport(): void {
-    if (openRowRef.current) moveFocusTo(openRowRef.current);
+    // A report that no longer matches the filter has no row to return to.
+    const focusTarget = openRowRef.current ?? queueRef.current;
+    if (focusTarget) moveFocusTo(focusTarget);
     navigation.setParams({ report: undefined });
   }
 
@@ -38,9 +41,9 @@ export function StaffReportsScreen({ route, navigation }: ScreenProps<'StaffRepo
     navigateTo('StaffReport', { id: openReportId });
   }, [isDesk, isFocused, openReportId, navigation, navigateTo]);
 
-  const LodgeButton = isPhone ? IconButton : Button;
   const queue = (
     <ReportQueue
+      ref={queueRef}
       query={reports}
       filterState={filterState}
       openReportId={openReportId}
@@ -59,20 +62,12 @@ export function StaffReportsScreen({ route, navigation }: ScreenProps<'StaffRepo
       toolbar={<QueueToolbar {...filterState} />}
       actions={
         <>
-          <LodgeButton
-            label="Lodge for a caller"
+          <HeaderButton
+            label="Lodge a report"
             icon="phone-plus"
-            variant="inverse"
-            size="small"
             onPress={() => navigateTo('StaffLodgeReport')}
           />
-          <DownloadButton
-            label="Export"
-            variant="inverse"
-            size="small"
-            route={reportDeskRoutes.exportCsv}
-            input={{ query: filterState.filter }}
-          />
+          <ExportButton route={reportDeskRoutes.exportCsv} input={{ query: filterState.filter }} />
         </>
       }
     >

@@ -56,7 +56,7 @@ export function StaffGroundsScreen() {
               message="Add your sports grounds, then set their status here."
             >
               <Button
-                label="Add a ground"
+                label="Add ground"
                 icon="plus"
                 onPress={() => navigateTo('StaffRecord', { list: 'grounds', id: 'new' })}
               />
@@ -89,7 +89,7 @@ export function StaffGroundsScreen() {
               </Grid>
               <Row wrap>
                 <Button
-                  label="Add or rename grounds"
+                  label="Add or edit grounds"
                   icon="playlist-edit"
                   variant="secondary"
                   size="small"

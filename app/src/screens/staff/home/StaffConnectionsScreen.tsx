@@ -1,15 +1,15 @@
 import { connectionRoutes } from '@fingerpost/domain/routes/connections';
-import { MINUTE_MS } from '@fingerpost/domain/time/calendar';
 import { Grid } from '@/components/base/Layout';
 import { QueryView } from '@/components/base/QueryView';
 import { Screen } from '@/components/screen/Screen';
 import { ConnectionCard } from '@/components/staff/home/ConnectionCard';
+import { STAFF_POLLING } from '@/components/staff/polling';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { useBreakpoints } from '@/styles';
 
 export function StaffConnectionsScreen() {
   const { isPhone } = useBreakpoints();
-  const connections = useRouteQuery(connectionRoutes.list, {}, { refetchInterval: MINUTE_MS });
+  const connections = useRouteQuery(connectionRoutes.list, {}, STAFF_POLLING);
   return (
     <Screen
       title="Connections"

@@ -1,6 +1,5 @@
 import { connectionRoutes } from '@fingerpost/domain/routes/connections';
 import { overviewRoutes } from '@fingerpost/domain/routes/overview';
-import { MINUTE_MS } from '@fingerpost/domain/time/calendar';
 import { QueryView } from '@/components/base/QueryView';
 import { Skeleton } from '@/components/base/Skeleton';
 import { Screen } from '@/components/screen/Screen';
@@ -8,13 +7,14 @@ import { ConnectionAlert } from '@/components/staff/home/ConnectionAlert';
 import { SetupChecklist } from '@/components/staff/home/SetupChecklist';
 import { StaffMenu } from '@/components/staff/home/StaffMenu';
 import { WorkloadTiles } from '@/components/staff/home/WorkloadTiles';
+import { STAFF_POLLING } from '@/components/staff/polling';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { useVillage } from '@/hooks/useVillage';
 
 export function StaffScreen() {
   const village = useVillage();
-  const workload = useRouteQuery(overviewRoutes.getWorkload, {}, { refetchInterval: MINUTE_MS });
-  const connections = useRouteQuery(connectionRoutes.list, {}, { refetchInterval: MINUTE_MS });
+  const workload = useRouteQuery(overviewRoutes.getWorkload, {}, STAFF_POLLING);
+  const connections = useRouteQuery(connectionRoutes.list, {}, STAFF_POLLING);
   const setup = useRouteQuery(connectionRoutes.getSetup, {});
 
   return (

@@ -10,10 +10,10 @@ import { LIST_APPEARANCES } from '@/components/staff/lists/listAppearance';
 import { RecordList } from '@/components/staff/lists/rows/RecordList';
 import { RecordToolbar } from '@/components/staff/lists/rows/RecordToolbar';
 import { useRecordFilter } from '@/components/staff/lists/rows/useRecordFilter';
-import { UnknownList } from '@/components/staff/lists/UnknownList';
 import { useListingContext, useStaffList } from '@/components/staff/lists/useStaffList';
 import { useNavigate } from '@/hooks/useNavigate';
 import type { ScreenProps } from '@/navigation/screenTable';
+import { NotFoundScreen } from '@/screens/more/NotFoundScreen';
 
 function StaffList({ listName }: { listName: ListName }) {
   const { navigateTo } = useNavigate();
@@ -55,5 +55,5 @@ function StaffList({ listName }: { listName: ListName }) {
 
 export function StaffListScreen({ route }: ScreenProps<'StaffList'>) {
   const { list } = route.params;
-  return LIST_NAMES.includes(list) ? <StaffList key={list} listName={list} /> : <UnknownList />;
+  return LIST_NAMES.includes(list) ? <StaffList key={list} listName={list} /> : <NotFoundScreen />;
 }

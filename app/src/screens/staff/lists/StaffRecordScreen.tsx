@@ -3,14 +3,13 @@ import { LIST_NAMES, type ListName } from '@fingerpost/domain/lists/names';
 import { buildDuplicateValues, buildInitialValues } from '@fingerpost/domain/lists/record-form';
 import { getStaffListRoutes } from '@fingerpost/domain/routes/staff-lists';
 import { capitalizeText } from '@fingerpost/domain/text';
-import { QueryView } from '@/components/base/QueryView';
-import { Screen } from '@/components/screen/Screen';
 import { getFormWidth } from '@/components/staff/lists/form/formLayouts';
 import { RecordForm } from '@/components/staff/lists/form/RecordForm';
-import { UnknownList } from '@/components/staff/lists/UnknownList';
+import { LoadingScreen } from '@/components/staff/LoadingScreen';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { useVillageTime } from '@/hooks/useVillage';
 import type { ScreenProps } from '@/navigation/screenTable';
+import { NotFoundScreen } from '@/screens/more/NotFoundScreen';
 
 function StoredRecordForm({
   listName,
@@ -32,20 +31,18 @@ function StoredRecordForm({
     );
   }
   return (
-    <Screen
+    <LoadingScreen
       title={capitalizeText(LIST_DESCRIPTIONS[listName].singular)}
-      appearance="staff"
       width={getFormWidth(listName)}
-    >
-      <QueryView query={{ ...query, data: undefined }}>{() => null}</QueryView>
-    </Screen>
+      query={query}
+    />
   );
 }
 
 export function StaffRecordScreen({ route }: ScreenProps<'StaffRecord'>) {
   const { list, id, copy, business = null } = route.params;
   const time = useVillageTime();
-  if (!LIST_NAMES.includes(list)) return <UnknownList />;
+  if (!LIST_NAMES.includes(list)) return <NotFoundScreen />;
 
   const key = `${list}/${id}`;
   const storedId = id === 'new' ? copy : id;

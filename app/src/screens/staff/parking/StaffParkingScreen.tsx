@@ -1,7 +1,6 @@
 import { parkingRoutes } from '@fingerpost/domain/routes/parking';
 import { getStaffListRoutes } from '@fingerpost/domain/routes/staff-lists';
 import { formatCount } from '@fingerpost/domain/text';
-import { MINUTE_MS } from '@fingerpost/domain/time/calendar';
 import { Button } from '@/components/base/Button';
 import { Callout } from '@/components/base/Callout';
 import { EmptyState } from '@/components/base/EmptyState';
@@ -9,18 +8,18 @@ import { Grid } from '@/components/base/Layout';
 import { QueryView } from '@/components/base/QueryView';
 import { Screen } from '@/components/screen/Screen';
 import { CarParkControls } from '@/components/staff/parking/CarParkControls';
+import { STAFF_POLLING } from '@/components/staff/polling';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { useBreakpoints } from '@/styles';
 
 const LIST_ROUTE = getStaffListRoutes('car-parks').list;
-const QUERY_OPTIONS = { refetchInterval: MINUTE_MS };
 
 export function StaffParkingScreen() {
   const { navigateTo } = useNavigate();
   const { isPhone } = useBreakpoints();
-  const carParksQuery = useRouteQuery(LIST_ROUTE, {}, QUERY_OPTIONS);
-  const sourcesQuery = useRouteQuery(parkingRoutes.listSources, {}, QUERY_OPTIONS);
+  const carParksQuery = useRouteQuery(LIST_ROUTE, {}, STAFF_POLLING);
+  const sourcesQuery = useRouteQuery(parkingRoutes.listSources, {}, STAFF_POLLING);
   const matchedIds = new Set(carParksQuery.data?.map((carPark) => carPark.external_id));
   const unmatchedSources = (sourcesQuery.data ?? []).filter((source) => !matchedIds.has(source.external_id));
 
@@ -35,7 +34,7 @@ export function StaffParkingScreen() {
               message="Add a car park, then match it to its counter or enter counts by hand."
             >
               <Button
-                label="Add a car park"
+                label="Add car park"
                 icon="plus"
                 onPress={() => navigateTo('StaffRecord', { list: 'car-parks', id: 'new' })}
               />
@@ -60,7 +59,10 @@ export function StaffParkingScreen() {
               </Grid>
               <Button
                 label="Add or edit car parks"
-                variant="quiet"
+                icon="playlist-edit"
+                variant="secondary"
+                size="small"
+                style={{ alignSelf: 'flex-start' }}
                 onPress={() => navigateTo('StaffList', { list: 'car-parks' })}
               />
             </>

@@ -38,7 +38,7 @@ export function StaffLodgeReportScreen() {
   return (
     <Screen
       title="Lodge a report"
-      subtitle="For someone who has phoned or dropped in"
+      subtitle="For someone who phones or visits"
       appearance="staff"
       width="wide"
     >
@@ -51,7 +51,7 @@ export function StaffLodgeReportScreen() {
           <Stack>
             <DescriptionCard />
             <LocationCard />
-            <SubmitButton control={form.control} label="Lodge report" icon="send" onPress={submitForm} />
+            <SubmitButton control={form.control} label="Lodge report" onPress={submitForm} />
           </Stack>
         </Grid>
         <AlreadySentDialog submission={submission} onKeepFirst={openLodgedReport} onSubmit={submitForm} />

@@ -1,22 +1,12 @@
 import { collectionDateList } from '@fingerpost/domain/lists/collection-date-list';
 import { staffBookingRoutes } from '@fingerpost/domain/routes/staff-bookings';
 import { formatCount } from '@fingerpost/domain/text';
-import { Controller } from 'react-hook-form';
-import { NumberField } from '@/components/form/NumberField';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { showToast } from '@/lib/toasts';
 import { FormDialog } from '../../FormDialog';
+import { FormNumberField } from '../../FormNumberField';
 import { FutureDateField } from './FutureDateField';
-
-const NUMBER_FIELDS = [
-  { name: 'slots', label: 'Slots', hint: collectionDateList.fields.slots.hint },
-  {
-    name: 'week_count',
-    label: 'Number of weeks',
-    hint: '1 adds a single date. More repeats it on the same day each week.',
-  },
-] as const;
 
 export function AddDatesDialog({ onClose }: { onClose(): void }) {
   const { form, createSubmitHandler } = useSchemaForm(staffBookingRoutes.addWeeklyRun.body, {
@@ -43,21 +33,18 @@ export function AddDatesDialog({ onClose }: { onClose(): void }) {
       onClose={onClose}
     >
       <FutureDateField control={form.control} label="First date" />
-      {NUMBER_FIELDS.map(({ name, ...fieldProps }) => (
-        <Controller
-          key={name}
-          control={form.control}
-          name={name}
-          render={({ field, fieldState }) => (
-            <NumberField
-              {...fieldProps}
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
-      ))}
+      <FormNumberField
+        control={form.control}
+        name="slots"
+        label="Slots"
+        hint={collectionDateList.fields.slots.hint}
+      />
+      <FormNumberField
+        control={form.control}
+        name="week_count"
+        label="Number of weeks"
+        hint="1 adds a single date. More repeats it on the same day each week."
+      />
     </FormDialog>
   );
 }

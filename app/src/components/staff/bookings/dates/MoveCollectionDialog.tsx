@@ -25,7 +25,13 @@ const collectionDateRoutes = getStaffListRoutes('collection-dates');
 
 export function MoveCollectionDialog({ source, onClose }: { source: CollectionLoad; onClose(): void }) {
   const today = getToday(useVillageTime());
-  const schema = v.object({ date: v.pipe(calendarDateSchema, v.gtValue(today, PAST_DATE_MESSAGE)) });
+  const schema = v.object({
+    date: v.pipe(
+      calendarDateSchema,
+      v.gtValue(today, PAST_DATE_MESSAGE),
+      v.notValue(source.date, 'The bookings are already on this date.'),
+    ),
+  });
   const { form, createSubmitHandler } = useSchemaForm(schema, { date: '' });
   const date = useWatch({ control: form.control, name: 'date' });
   const targets = useMoveTargets(source.id);

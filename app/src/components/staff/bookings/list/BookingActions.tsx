@@ -1,19 +1,22 @@
 import type { StaffBooking } from '@fingerpost/domain/records/bookings';
 import { staffBookingRoutes } from '@fingerpost/domain/routes/staff-bookings';
+import { checkStaffStatusChange } from '@fingerpost/domain/rules/booking-status';
+import { getToday } from '@fingerpost/domain/time/calendar';
 import { useState } from 'react';
 import { Button } from '@/components/base/Button';
 import { Row } from '@/components/base/Layout';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
+import { useVillageTime } from '@/hooks/useVillage';
 import { showErrorToast, showToast } from '@/lib/toasts';
-import { useCollectBooking } from '../useCollectBooking';
+import { CollectDialog } from '../CollectDialog';
 import { CancelDialog } from './CancelDialog';
 import { RescheduleDialog } from './RescheduleDialog';
 
 /** The changes that staff can make to an open booking. */
 export function BookingActions({ booking }: { booking: StaffBooking }) {
   const { id, reference, status } = booking;
-  const [openDialog, setOpenDialog] = useState<'reschedule' | 'cancel' | null>(null);
-  const { collectBooking, isCollectable, isCollecting } = useCollectBooking(booking);
+  const [openDialog, setOpenDialog] = useState<'collect' | 'reschedule' | 'cancel' | null>(null);
+  const isCollectable = checkStaffStatusChange(booking, 'collected', getToday(useVillageTime())) === null;
   const confirmation = useRouteMutation(staffBookingRoutes.confirm, {
     onSuccess: () => showToast(`${reference} is confirmed.`),
     onError: showErrorToast,
@@ -32,7 +35,7 @@ export function BookingActions({ booking }: { booking: StaffBooking }) {
         />
       )}
       {isCollectable && (
-        <Button {...getButtonProps('Mark collected')} isBusy={isCollecting} onPress={collectBooking} />
+        <Button {...getButtonProps('Mark collected')} onPress={() => setOpenDialog('collect')} />
       )}
       <Button
         {...getButtonProps('Reschedule')}
@@ -40,6 +43,7 @@ export function BookingActions({ booking }: { booking: StaffBooking }) {
         onPress={() => setOpenDialog('reschedule')}
       />
       <Button {...getButtonProps('Cancel')} variant="secondary" onPress={() => setOpenDialog('cancel')} />
+      {openDialog === 'collect' && <CollectDialog {...dialogProps} />}
       {openDialog === 'reschedule' && <RescheduleDialog {...dialogProps} />}
       {openDialog === 'cancel' && <CancelDialog {...dialogProps} />}
     </Row>

@@ -1,71 +1,62 @@
-import { BOOKING_STATUS_LABELS, BOOKING_STATUSES } from '@fingerpost/domain/records/bookings';
+import {
+  BOOKING_STATUS_LABELS,
+  BOOKING_STATUSES,
+  type CollectionLoad,
+} from '@fingerpost/domain/records/bookings';
 import type { BookingFilter } from '@fingerpost/domain/routes/staff-bookings';
-import { useState } from 'react';
-import { IconButton } from '@/components/base/Button';
-import { Chip, ChipGroup } from '@/components/base/Chip';
-import { Grid, Row, Stack } from '@/components/base/Layout';
-import { DateField } from '@/components/form/DateField';
-import { SearchField } from '@/components/form/SearchField';
+import { formatDate } from '@fingerpost/domain/time/format';
 import { useBreakpoints } from '@/styles';
+import { DateRangeFilter } from '../../filters/DateRangeFilter';
+import { FilterBar } from '../../filters/FilterBar';
+import { FilterMenu } from '../../filters/FilterMenu';
+import { describeLoad } from '../dates/LoadSummary';
+
+const STATUS_OPTIONS = [
+  { value: undefined, label: 'Any status' },
+  { value: 'booked', label: 'Booked', description: 'Everything that is not cancelled' },
+  ...BOOKING_STATUSES.map((value) => ({ value, label: BOOKING_STATUS_LABELS[value] })),
+] as const;
 
 interface BookingFiltersProps {
   filter: BookingFilter;
+  isFiltered: boolean;
+  loads: CollectionLoad[];
   /** Merges into the filter; undefined clears a key. */
   onChange(changes: BookingFilter): void;
+  onClear(): void;
 }
 
-export function BookingFilters({ filter, onChange }: BookingFiltersProps) {
-  const { isCompact } = useBreakpoints();
-  const [isRangeOpened, setIsRangeOpened] = useState(false);
-  const isRangeShown = isRangeOpened || Boolean(filter.from ?? filter.to);
-
-  function toggleRange(): void {
-    setIsRangeOpened(!isRangeShown);
-    onChange({ from: undefined, to: undefined });
-  }
+export function BookingFilters({ filter, loads, onChange, ...barProps }: BookingFiltersProps) {
+  const hasCollectionList = useBreakpoints().isDesk;
+  const collectionOptions = [
+    { value: undefined, label: 'All dates' },
+    ...loads.map((load) => ({
+      value: load.id,
+      label: formatDate(load.date, 'medium'),
+      description: describeLoad(load),
+    })),
+  ];
 
   return (
-    <>
-      <Row>
-        <Stack fill>
-          <SearchField
-            label="Reference or address"
-            value={filter.q ?? ''}
-            onChangeText={(text) => onChange({ q: text || undefined })}
-          />
-        </Stack>
-        <IconButton
-          label={isRangeShown ? 'Remove the date range' : 'Filter by date range'}
-          icon="calendar-range"
-          variant={isRangeShown ? 'primary' : 'tinted'}
-          onPress={toggleRange}
+    <FilterBar
+      {...barProps}
+      search={{ label: 'Search bookings', placeholder: 'Reference or address', urlText: filter.q, onChange }}
+    >
+      <FilterMenu
+        title="Status"
+        options={STATUS_OPTIONS}
+        value={filter.status}
+        onChange={(status) => onChange({ status })}
+      />
+      {!hasCollectionList && (
+        <FilterMenu
+          title="Collection"
+          options={collectionOptions}
+          value={filter.collection_date_id}
+          onChange={(id) => onChange({ collection_date_id: id })}
         />
-      </Row>
-      {isRangeShown && (
-        <Grid columns={isCompact ? 1 : 2}>
-          <DateField
-            label="From"
-            value={filter.from ?? null}
-            onChange={(date) => onChange({ from: date ?? undefined })}
-          />
-          <DateField
-            label="To"
-            value={filter.to ?? null}
-            onChange={(date) => onChange({ to: date ?? undefined })}
-          />
-        </Grid>
       )}
-      <ChipGroup role="radiogroup" label="Status" isScrollable>
-        {[undefined, ...BOOKING_STATUSES].map((status) => (
-          <Chip
-            key={status ?? 'all'}
-            role="radio"
-            label={status ? BOOKING_STATUS_LABELS[status] : 'Any status'}
-            isSelected={filter.status === status}
-            onPress={() => onChange({ status })}
-          />
-        ))}
-      </ChipGroup>
-    </>
+      <DateRangeFilter title="Dates" range={filter} onChange={onChange} />
+    </FilterBar>
   );
 }

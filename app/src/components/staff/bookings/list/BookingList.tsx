@@ -1,15 +1,14 @@
-import type { StaffBooking } from '@fingerpost/domain/records/bookings';
+import type { CollectionLoad, StaffBooking } from '@fingerpost/domain/records/bookings';
 import { formatCount } from '@fingerpost/domain/text';
-import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
-import { EmptyState } from '@/components/base/EmptyState';
 import { Stack } from '@/components/base/Layout';
+import { ListPlaceholder } from '@/components/base/ListPlaceholder';
 import { LoadMoreFooter } from '@/components/base/LoadMoreFooter';
-import { QueryView } from '@/components/base/QueryView';
 import { StatusText } from '@/components/base/StatusText';
 import { getScrollProps } from '@/components/screen/Screen';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import type { QueryState } from '@/hooks/useRouteQuery';
+import { CollectionDayCard } from '../dates/CollectionDayCard';
 import { StaffBookingCard } from './StaffBookingCard';
 
 interface BookingListProps {
@@ -17,12 +16,13 @@ interface BookingListProps {
   /** What pull to refresh reloads. */
   queries: QueryState<unknown>[];
   isFiltered: boolean;
-  header: ReactElement;
+  /** The collection that the list is filtered to. */
+  selectedLoad: CollectionLoad | undefined;
 }
 
-export function BookingList({ bookings, queries, isFiltered, header }: BookingListProps) {
+export function BookingList({ bookings, queries, isFiltered, selectedLoad }: BookingListProps) {
   const emptyText = isFiltered
-    ? { title: 'No bookings match', message: 'Try another date or status, or clear the search.' }
+    ? { title: 'No bookings match', message: 'Try other words, or clear the filters.' }
     : { title: 'No bookings yet', message: 'Residents can book as soon as there is a collection date.' };
   const countText = bookings.data?.length
     ? `Showing ${formatCount(bookings.data.length, 'booking')}, newest first`
@@ -33,13 +33,13 @@ export function BookingList({ bookings, queries, isFiltered, header }: BookingLi
       data={bookings.data}
       renderItem={({ item }) => <StaffBookingCard booking={item} />}
       ListHeaderComponent={
-        <Stack gap="xs">
-          {header}
+        <Stack gap="sm">
+          {selectedLoad && <CollectionDayCard load={selectedLoad} />}
           <StatusText text={countText} />
         </Stack>
       }
       ListEmptyComponent={
-        <QueryView query={bookings}>{() => <EmptyState icon="truck-outline" {...emptyText} />}</QueryView>
+        <ListPlaceholder query={bookings} icon={isFiltered ? 'magnify' : 'truck-outline'} {...emptyText} />
       }
       ListFooterComponent={<LoadMoreFooter query={bookings} />}
     />

@@ -28,6 +28,7 @@ export function CancelDialog({
       control={form.control}
       submitLabel="Cancel booking"
       isDestructive
+      hasTypedText={form.formState.isDirty}
       onSubmit={submitForm}
       onClose={onClose}
     >

@@ -58,6 +58,7 @@ export function DuplicateDialog({ report, onClose }: { report: DeskReportDetail;
           onPress={() =>
             original && markDuplicate.mutate({ id: report.id, body: { original_id: original.id } })
           }
+          style={{ flexGrow: 1 }}
         />
       }
     >

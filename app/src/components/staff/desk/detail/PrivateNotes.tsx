@@ -1,6 +1,7 @@
 import type { DeskReportDetail } from '@fingerpost/domain/records/report-desk';
 import { reportDeskRoutes } from '@fingerpost/domain/routes/report-desk';
 import { formatDateTime } from '@fingerpost/domain/time/format';
+import { randomUUID } from 'expo-crypto';
 import { Card } from '@/components/base/Card';
 import { Icon } from '@/components/base/Icon';
 import { Row, Stack } from '@/components/base/Layout';
@@ -49,6 +50,8 @@ export function PrivateNotes({ report }: { report: DeskReportDetail }) {
         label="Note for staff"
         hint="Residents never see these."
         multiline
+        // A retry of the same text keeps its id, so the server stores it once.
+        onChange={() => form.setValue('id', randomUUID())}
       />
       <SubmitButton
         control={form.control}

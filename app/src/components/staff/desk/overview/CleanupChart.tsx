@@ -18,7 +18,7 @@ export function CleanupChart({ collectionDates }: { collectionDates: CollectionD
       groupHeading="Collection"
       series={[
         { name: 'Booked', tone: 'success' },
-        { name: 'Places', tone: 'neutral' },
+        { name: 'Slots', tone: 'neutral' },
       ]}
       groups={collectionDates.map(({ date, booked, slots }) => ({
         label: formatDate(date, 'shortWithYear'),
@@ -26,7 +26,7 @@ export function CleanupChart({ collectionDates }: { collectionDates: CollectionD
         values: [booked, slots],
       }))}
       onSelect={(dateIndex) =>
-        navigateTo('StaffBookings', { collection_date_id: collectionDates[dateIndex]?.id })
+        navigateTo('StaffBookings', { status: 'booked', collection_date_id: collectionDates[dateIndex]?.id })
       }
     />
   );

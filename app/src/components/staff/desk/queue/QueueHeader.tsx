@@ -9,7 +9,7 @@ import { Checkbox } from '@/components/form/Checkbox';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { spacing } from '@/styles';
-import { DESK_POLLING } from '../deskPolling';
+import { STAFF_POLLING } from '../../polling';
 import { BatchActions } from './BatchActions';
 import type { QueueFilterState } from './useQueueFilter';
 import type { ReportSelection } from './useReportSelection';
@@ -26,7 +26,7 @@ export function QueueHeader({
   const { data: total } = useRouteQuery(
     reportDeskRoutes.count,
     { query: filter },
-    { ...DESK_POLLING, placeholderData: keepPreviousData },
+    { ...STAFF_POLLING, placeholderData: keepPreviousData },
   );
   const hasSelection = selectedReports.length > 0;
   const isOldestFirst = filter.order === 'oldest';

@@ -40,6 +40,7 @@ export function RepeatWeeklyDialog({ range, onRepeat, onClose }: RepeatWeeklyDia
           disabled={refusal !== undefined}
           isBusy={submission.isPending}
           onPress={() => until && submission.mutate(until)}
+          style={{ flexGrow: 1 }}
         />
       }
     >

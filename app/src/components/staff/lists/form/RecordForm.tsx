@@ -1,12 +1,10 @@
 import { getRecordTitle, LIST_DESCRIPTIONS } from '@fingerpost/domain/lists/descriptions';
 import type { ListName } from '@fingerpost/domain/lists/names';
 import { getHiddenReason } from '@fingerpost/domain/rules/hidden-reason';
-import { StyleSheet } from 'react-native';
 import { Callout } from '@/components/base/Callout';
 import { Grid, Stack } from '@/components/base/Layout';
-import { SubmitButton } from '@/components/form/SubmitButton';
-import { Screen } from '@/components/screen/Screen';
-import { spacing, useBreakpoints } from '@/styles';
+import { useBreakpoints } from '@/styles';
+import { FormScreen } from '../../FormScreen';
 import { DeleteRecordButton } from '../actions/DeleteRecordButton';
 import { RecordActions } from '../actions/RecordActions';
 import { useIsUploadingPicture } from '../fields/usePictureUpload';
@@ -45,21 +43,14 @@ export function RecordForm({ listName, record: openedRecord, initialValues }: Re
   const hiddenReason = describeHiddenReason(record);
 
   return (
-    <Screen
-      appearance="staff"
+    <FormScreen
       width={getFormWidth(listName)}
       title={record ? getRecordTitle(listName, record) : `New ${singular}`}
       subtitle={record ? `Edit ${singular}` : undefined}
-      footer={
-        <SubmitButton
-          control={editor.form.control}
-          label={`Save ${singular}`}
-          icon="check"
-          disabled={isUploadingPicture}
-          onPress={submitForm}
-          style={isDesk && columns.length > 1 && styles.deskFooter}
-        />
-      }
+      control={editor.form.control}
+      submitLabel={`Save ${singular}`}
+      isSubmitDisabled={isUploadingPicture}
+      onSubmit={submitForm}
     >
       {hiddenReason && (
         <Callout
@@ -80,10 +71,6 @@ export function RecordForm({ listName, record: openedRecord, initialValues }: Re
         ))}
       </Grid>
       {record && <DeleteRecordButton editor={editor} record={record} />}
-    </Screen>
+    </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  deskFooter: { alignSelf: 'flex-end', width: '50%', paddingLeft: spacing.sm },
-});

@@ -29,7 +29,14 @@ export function CopyHoursDialog({ weekday, onCopy, onClose }: CopyHoursDialogPro
     <Dialog
       title={`Copy ${formatWeekday(weekday)}’s hours to`}
       onClose={onClose}
-      actions={<Button label="Copy hours" disabled={selectedDays.length === 0} onPress={copyHours} />}
+      actions={
+        <Button
+          label="Copy hours"
+          disabled={selectedDays.length === 0}
+          onPress={copyHours}
+          style={{ flexGrow: 1 }}
+        />
+      }
     >
       <View>
         {otherDays.map((day) => (

@@ -5,11 +5,13 @@ import { IconButton } from '@/components/base/Button';
 import { Row, Stack } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
 import { Checkbox } from '@/components/form/Checkbox';
+import { getFontScale } from '@/styles/fontScale';
 import { CopyHoursDialog } from './CopyHoursDialog';
 import { PeriodInputs } from './PeriodInputs';
 
 export const DEFAULT_PERIOD: DayPeriod = { opens: '09:00', closes: '17:00' };
 const EMPTY_PERIOD: DayPeriod = { opens: '', closes: '' };
+const NAME_WIDTH = 132;
 
 interface DayHoursProps {
   weekday: number;
@@ -51,8 +53,8 @@ export function DayHours({ weekday, periods, onReplace, isInline, hasErrors }: D
 
   return (
     <Stack gap="xs">
-      <Row gap="none" align={isOpen ? 'flex-start' : 'center'}>
-        <View style={isInline ? styles.inlineName : styles.name}>
+      <Row wrap={!isInline} gap="none" align={isOpen ? 'flex-start' : 'center'}>
+        <View style={[{ width: NAME_WIDTH * getFontScale() }, !isInline && styles.name]}>
           <Checkbox
             label={dayName}
             isChecked={isOpen}
@@ -87,4 +89,4 @@ export function DayHours({ weekday, periods, onReplace, isInline, hasErrors }: D
   );
 }
 
-const styles = StyleSheet.create({ name: { flex: 1 }, inlineName: { width: 132 } });
+const styles = StyleSheet.create({ name: { flexGrow: 1, maxWidth: '100%' } });

@@ -1,12 +1,15 @@
 import type { DayPeriod } from '@fingerpost/domain/rules/opening-periods';
 import { formatClockTime } from '@fingerpost/domain/time/format';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/base/Button';
 import type { IconName } from '@/components/base/Icon';
 import { IconText } from '@/components/base/IconText';
 import { Row, Stack } from '@/components/base/Layout';
 import { DateTimeInput } from '@/components/form/DateTimeInput';
 import { FieldError } from '@/components/form/Field';
+import { getFontScale } from '@/styles/fontScale';
+
+const TIME_WIDTH = 122;
 
 interface PeriodInputsProps {
   label: string;
@@ -24,7 +27,7 @@ export function PeriodInputs({ label, period, onChange, action, hasErrors }: Per
       <Row gap="none">
         <Row fill wrap gap="xs">
           {(['opens', 'closes'] as const).map((key) => (
-            <View key={key} style={styles.time}>
+            <View key={key} style={{ flexGrow: 1, flexShrink: 1, flexBasis: TIME_WIDTH * getFontScale() }}>
               <DateTimeInput
                 mode="time"
                 label={`${label}, ${key}`}
@@ -47,5 +50,3 @@ export function PeriodInputs({ label, period, onChange, action, hasErrors }: Per
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ time: { flexGrow: 1, flexBasis: 122 } });

@@ -7,6 +7,7 @@ import { Divider } from '@/components/base/Card';
 import { Stack } from '@/components/base/Layout';
 import { FieldError } from '@/components/form/Field';
 import { SwitchRow } from '@/components/form/SwitchRow';
+import { getFontScale } from '@/styles/fontScale';
 import { ClosedDatesField } from './ClosedDatesField';
 import { DayHours, DEFAULT_PERIOD } from './DayHours';
 
@@ -35,7 +36,12 @@ export function WeeklyHoursField({ value, onChange, isInvalid }: WeeklyHoursFiel
   }
 
   return (
-    <Stack gap="sm" onLayout={({ nativeEvent }) => setIsInline(nativeEvent.layout.width >= MIN_INLINE_WIDTH)}>
+    <Stack
+      gap="sm"
+      onLayout={({ nativeEvent }) =>
+        setIsInline(nativeEvent.layout.width >= MIN_INLINE_WIDTH * getFontScale())
+      }
+    >
       <SwitchRow
         label="Weekly hours"
         description="Lets the directory say whether it is open now."

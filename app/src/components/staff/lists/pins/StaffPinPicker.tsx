@@ -29,7 +29,7 @@ function CoordinatesDialog({ value, onChange, onClose }: CoordinatesDialogProps)
     <Dialog
       title="Enter coordinates"
       onClose={onClose}
-      actions={<Button label="Move the pin" onPress={submitText} />}
+      actions={<Button label="Move the pin" onPress={submitText} style={{ flexGrow: 1 }} />}
     >
       <TextField
         label="Latitude, longitude"

@@ -1,3 +1,4 @@
+import { LIST_DESCRIPTIONS } from '@fingerpost/domain/lists/descriptions';
 import type { ListName } from '@fingerpost/domain/lists/names';
 import type { ListingContext } from '@fingerpost/domain/rules/hidden-reason';
 import { formatCount } from '@fingerpost/domain/text';
@@ -9,10 +10,20 @@ import { Text } from '@/components/base/Text';
 import { getScrollProps } from '@/components/screen/Screen';
 import type { QueryState } from '@/hooks/useRouteQuery';
 import { spacing } from '@/styles';
+import { buildPinTask, type Task, TaskCallout } from '../../TaskCallout';
 import { RecordRow } from './RecordRow';
-import { getRelatedTask, RelatedTaskCallout } from './RelatedTaskCallout';
 import type { RecordFilter } from './useRecordFilter';
 import { VisibilityChips } from './VisibilityChips';
+
+const RELATED_TASKS: Partial<Record<ListName, Task>> = {
+  'car-parks': { title: 'Entering a count?', buttonLabel: 'Parking counts', target: ['StaffParking'] },
+  grounds: { title: 'Closing several?', buttonLabel: 'Ground status', target: ['StaffGrounds'] },
+  'collection-dates': {
+    title: 'Adding a weekly run?',
+    buttonLabel: 'Set up dates',
+    target: ['StaffCollectionDates'],
+  },
+};
 
 interface RecordListProps {
   listName: ListName;
@@ -23,7 +34,7 @@ interface RecordListProps {
 
 export function RecordList({ listName, query, recordFilter, context }: RecordListProps) {
   const { groups, matches } = recordFilter;
-  const relatedTask = getRelatedTask(listName, groups.needsPin?.length ?? 0);
+  const relatedTask = groups.needsPin ? buildPinTask(groups.needsPin.length) : RELATED_TASKS[listName];
   return (
     <FlatList
       {...getScrollProps([query], 'wide')}
@@ -45,14 +56,14 @@ export function RecordList({ listName, query, recordFilter, context }: RecordLis
           {recordFilter.query !== '' ? (
             <StatusText text={formatCount(matches.length, 'match', 'matches')} />
           ) : (
-            relatedTask && <RelatedTaskCallout task={relatedTask} />
+            relatedTask && <TaskCallout {...relatedTask} />
           )}
         </Stack>
       }
       ListEmptyComponent={
         <EmptyState
           icon="magnify"
-          title="Nothing matches that"
+          title={`No ${LIST_DESCRIPTIONS[listName].title.toLowerCase()} match`}
           message="Check the spelling, or try fewer words."
         />
       }
