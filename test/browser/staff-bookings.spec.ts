@@ -55,6 +55,8 @@ test('staff find a booking, reschedule it and cancel it, with the filters in the
   await expect(dialog).toBeHidden();
   await clickButton(page, 'Cancel C-');
   await dialog.getByLabel('Reason').fill('Road works');
+  await page.keyboard.press('Escape');
+  await clickButton(dialog, 'Keep editing');
   await clickButton(dialog, 'Cancel booking');
 
   await expect(page.getByText('No bookings match')).toBeVisible();

@@ -1,14 +1,15 @@
 import { LIMITS, MEGABYTE } from '@fingerpost/domain/limits';
-import type { DateRange, ImportListName, ImportReply } from '@fingerpost/domain/records/imports';
+import type { DateRange } from '@fingerpost/domain/records/common';
+import type { ImportListName, ImportReply } from '@fingerpost/domain/records/imports';
 import { getImportRoute, type SpreadsheetOptions } from '@fingerpost/domain/routes/imports';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { type PickedFile, pickFile } from '@/device/files';
+import { useAppServices } from '@/hooks/useAppServices';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useRouteMutation } from '@/hooks/useRouteMutation';
 import { PRIVATE_QUERIES } from '@/lib/queryCache';
 import { showErrorToast, showToast } from '@/lib/toasts';
-import { useAppServices } from './useAppServices';
-import { useDebouncedValue } from './useDebouncedValue';
-import { useRouteMutation } from './useRouteMutation';
 
 export type ImportOptions = SpreadsheetOptions & Partial<DateRange>;
 

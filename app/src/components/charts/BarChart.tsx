@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { radius, useTheme } from '@/styles';
 import { Row, Stack } from '../base/Layout';
 import { Text } from '../base/Text';
@@ -6,12 +6,23 @@ import { BarPlot, type BarPlotProps } from './BarPlot';
 import type { ChartData } from './chartData';
 import { ChartTable } from './ChartTable';
 
-/** Grouped bars for sighted users, and the same values as a table for screen readers. */
+// TalkBack skips clipped views, so phones get a spoken description instead of the hidden table.
+const HAS_HIDDEN_TABLE = Platform.OS === 'web';
+
+function describeChart({ label, series, groups }: ChartData): string {
+  const descriptions = groups.map(
+    ({ label: groupLabel, values }) =>
+      `${groupLabel}: ${series.map(({ name }, index) => `${name} ${values[index] ?? 'unknown'}`).join(', ')}`,
+  );
+  return [label, ...descriptions].join('. ');
+}
+
+/** Grouped bars for sighted users, and the same values for screen readers. */
 export function BarChart({ onSelect, ...props }: ChartData & BarPlotProps) {
   const { colors } = useTheme();
   const { series, groups } = props;
   return (
-    <View>
+    <View {...(!HAS_HIDDEN_TABLE && { accessible: true, role: 'img', 'aria-label': describeChart(props) })}>
       <Stack gap="sm" aria-hidden>
         {series.length > 1 && (
           <Row wrap gap="md">
@@ -41,11 +52,13 @@ export function BarChart({ onSelect, ...props }: ChartData & BarPlotProps) {
           )}
         </View>
       </Stack>
-      <View style={styles.clipped}>
-        <View style={styles.table}>
-          <ChartTable {...props} />
+      {HAS_HIDDEN_TABLE && (
+        <View style={styles.clipped}>
+          <View style={styles.table}>
+            <ChartTable {...props} />
+          </View>
         </View>
-      </View>
+      )}
     </View>
   );
 }

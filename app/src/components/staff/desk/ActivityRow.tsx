@@ -7,7 +7,7 @@ import { IconBadge } from '@/components/base/IconBadge';
 import { Stack } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
 import { useVillageTime } from '@/hooks/useVillage';
-import { spacing } from '@/styles';
+import { spacing, useBreakpoints } from '@/styles';
 import { ACTIVITY_SUBJECTS } from './activitySubjects';
 
 /** The first entry of each day also shows the day's heading. */
@@ -18,6 +18,7 @@ export function ActivityRow({
   entry: ListedActivityEntry;
   previousEntry?: ListedActivityEntry;
 }) {
+  const { isLargeText } = useBreakpoints();
   const time = useVillageTime();
   const date = toCalendarDate(entry.at, time.timeZone);
   const isFirstOfDay = !previousEntry || toCalendarDate(previousEntry.at, time.timeZone) !== date;
@@ -30,7 +31,7 @@ export function ActivityRow({
         </Text>
       )}
       <Card style={styles.card}>
-        <IconBadge icon={subject?.icon ?? 'pencil-outline'} size={36} />
+        {!isLargeText && <IconBadge icon={subject?.icon ?? 'pencil-outline'} size={36} />}
         <Stack fill gap="none">
           <Text>{entry.summary}</Text>
           <Text variant="caption">

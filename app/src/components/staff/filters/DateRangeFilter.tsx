@@ -1,4 +1,4 @@
-import type { DateRange } from '@fingerpost/domain/records/overview';
+import type { DateRange } from '@fingerpost/domain/records/common';
 import { calendarDateSchema } from '@fingerpost/domain/schemas/values';
 import { capitalizeText } from '@fingerpost/domain/text';
 import { useState } from 'react';

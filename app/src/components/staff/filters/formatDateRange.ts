@@ -1,4 +1,4 @@
-import type { DateRange } from '@fingerpost/domain/records/overview';
+import type { DateRange } from '@fingerpost/domain/records/common';
 import { formatDate } from '@fingerpost/domain/time/format';
 
 /** Returns "4 Jan 2027 to 10 Jan 2027", "from 4 Jan 2027", "up to 10 Jan 2027" or an empty string. */

@@ -5,13 +5,13 @@ import { Row } from '@/components/base/Layout';
 import { GROUND_STATUS_BADGES } from '@/components/grounds/groundStatusBadges';
 
 interface GroundSelectionBarProps {
-  /** With none ticked, the buttons apply to every ground. */
-  tickedCount: number;
+  /** With none selected, the buttons apply to every ground. */
+  selectedCount: number;
   onChooseStatus(status: GroundStatus): void;
 }
 
-export function GroundSelectionBar({ tickedCount, onChooseStatus }: GroundSelectionBarProps) {
-  const target = tickedCount === 0 ? 'all' : `${tickedCount} ticked`;
+export function GroundSelectionBar({ selectedCount, onChooseStatus }: GroundSelectionBarProps) {
+  const target = selectedCount === 0 ? 'all' : `${selectedCount} ticked`;
   return (
     <Row wrap>
       <Button

@@ -1,5 +1,4 @@
-import type { CalendarDate } from '@fingerpost/domain/records/common';
-import type { DateRange } from '@fingerpost/domain/records/imports';
+import type { CalendarDate, DateRange } from '@fingerpost/domain/records/common';
 import { calendarDateSchema } from '@fingerpost/domain/schemas/values';
 import { formatDate } from '@fingerpost/domain/time/format';
 import { useState } from 'react';

@@ -9,7 +9,7 @@ import { Row, Stack } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
 import { CarParkCount } from '@/components/parking/CarParkCount';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
-import { useVillageTime } from '@/hooks/useVillage';
+import { useNow } from '@/hooks/useVillage';
 import { showErrorToast, showToast } from '@/lib/toasts';
 import { CountDialog } from './CountDialog';
 import { FeedIdField } from './FeedIdField';
@@ -21,7 +21,7 @@ interface CarParkControlsProps {
 
 export function CarParkControls({ carPark, unmatchedSources }: CarParkControlsProps) {
   const { id, name, closed, feed_closed } = carPark;
-  const { now } = useVillageTime();
+  const now = useNow();
   const [isCounting, setIsCounting] = useState(false);
   const update = useRouteMutation(getStaffListRoutes('car-parks').update, { onError: showErrorToast });
   const closureVerb = closed ? 'Reopen' : 'Close';

@@ -2,15 +2,14 @@ import type { GroundStatus } from '@fingerpost/domain/records/grounds';
 import { GROUNDS_PATH } from '@fingerpost/domain/rules/ground-alerts';
 import { summarizeGrounds } from '@fingerpost/domain/rules/ground-summary';
 import { useState } from 'react';
-import { Button, IconButton } from '@/components/base/Button';
+import { Button } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
 import { Grid, Row } from '@/components/base/Layout';
 import { QueryView } from '@/components/base/QueryView';
-import { Checkbox } from '@/components/form/Checkbox';
-import { GroundCard } from '@/components/grounds/GroundCard';
 import { Screen } from '@/components/screen/Screen';
 import { GroundSelectionBar } from '@/components/staff/grounds/GroundSelectionBar';
 import { GroundStatusDialog } from '@/components/staff/grounds/GroundStatusDialog';
+import { StaffGroundCard } from '@/components/staff/grounds/StaffGroundCard';
 import { PrintQrCodeButton } from '@/components/staff/PrintQrCodeButton';
 import { useNavigate } from '@/hooks/useNavigate';
 import { usePublicList } from '@/hooks/usePublicList';
@@ -20,15 +19,15 @@ export function StaffGroundsScreen() {
   const query = usePublicList('grounds');
   const { navigateTo } = useNavigate();
   const { isPhone } = useBreakpoints();
-  const [tickedById, setTickedById] = useState<Record<string, boolean>>({});
+  const [selection, setSelection] = useState<Record<string, boolean>>({});
   const [change, setChange] = useState<{ ids: string[]; status: GroundStatus } | null>(null);
   const grounds = query.data ?? [];
-  const tickedGrounds = grounds.filter(({ id }) => tickedById[id]);
-  const targetIds = (tickedGrounds.length > 0 ? tickedGrounds : grounds).map(({ id }) => id);
+  const selectedGrounds = grounds.filter(({ id }) => selection[id]);
+  const targetIds = (selectedGrounds.length > 0 ? selectedGrounds : grounds).map(({ id }) => id);
 
   function finishChange(): void {
     setChange(null);
-    setTickedById({});
+    setSelection({});
   }
 
   return (
@@ -41,7 +40,7 @@ export function StaffGroundsScreen() {
       toolbar={
         grounds.length > 0 && (
           <GroundSelectionBar
-            tickedCount={tickedGrounds.length}
+            selectedCount={selectedGrounds.length}
             onChooseStatus={(status) => setChange({ ids: targetIds, status })}
           />
         )
@@ -65,25 +64,12 @@ export function StaffGroundsScreen() {
             <>
               <Grid columns={isPhone ? 1 : 2}>
                 {grounds.map((ground) => (
-                  <GroundCard
+                  <StaffGroundCard
                     key={ground.id}
                     ground={ground}
-                    isSelected={tickedById[ground.id]}
-                    leading={
-                      <Checkbox
-                        label={ground.name}
-                        isLabelHidden
-                        isChecked={tickedById[ground.id] ?? false}
-                        onChange={(isTicked) => setTickedById({ ...tickedById, [ground.id]: isTicked })}
-                      />
-                    }
-                    trailing={
-                      <IconButton
-                        label={`Change ${ground.name}`}
-                        icon="pencil-outline"
-                        onPress={() => setChange({ ids: [ground.id], status: ground.status })}
-                      />
-                    }
+                    isSelected={selection[ground.id] ?? false}
+                    onSelect={(isSelected) => setSelection({ ...selection, [ground.id]: isSelected })}
+                    onEdit={() => setChange({ ids: [ground.id], status: ground.status })}
                   />
                 ))}
               </Grid>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
 import { Row } from '@/components/base/Layout';
@@ -8,6 +8,10 @@ import { BarChart } from '@/components/charts/BarChart';
 import type { ChartData } from '@/components/charts/chartData';
 import { fitChartLabels } from '@/components/charts/chartLabels';
 import { ChartTable } from '@/components/charts/ChartTable';
+import { useBreakpoints } from '@/styles';
+import { getFontScale } from '@/styles/fontScale';
+
+const MIN_TABLE_WIDTH = 250;
 
 interface ChartCardProps extends ChartData {
   /** Unless false, it is shown instead of the chart. */
@@ -16,6 +20,7 @@ interface ChartCardProps extends ChartData {
 
 /** A bar chart that switches to a table, whose figures are full-size keyboard and touch targets. */
 export function ChartCard({ emptyMessage, ...chart }: ChartCardProps) {
+  const { isLargeText } = useBreakpoints();
   const [isTableShown, setIsTableShown] = useState(false);
   const [width, setWidth] = useState(0);
   const toggleLabel = isTableShown ? 'Chart' : 'Table';
@@ -29,8 +34,8 @@ export function ChartCard({ emptyMessage, ...chart }: ChartCardProps) {
   }
   return (
     <Card gap="xs" style={styles.card}>
-      <Row>
-        <Text variant="subheading" headingLevel={2} fill>
+      <Row wrap={isLargeText} justify="space-between">
+        <Text variant="subheading" headingLevel={2}>
           {chart.label}
         </Text>
         <Button
@@ -44,7 +49,11 @@ export function ChartCard({ emptyMessage, ...chart }: ChartCardProps) {
       </Row>
       <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         {isTableShown ? (
-          <ChartTable {...chart} />
+          <ScrollView horizontal>
+            <View style={{ width: Math.max(width, MIN_TABLE_WIDTH * getFontScale()) }}>
+              <ChartTable {...chart} />
+            </View>
+          </ScrollView>
         ) : (
           <BarChart {...chart} {...fitChartLabels(chart.groups, width)} height={180} />
         )}

@@ -1,4 +1,5 @@
-import type { DateRange, Overview, ReportFigures } from '@fingerpost/domain/records/overview';
+import type { DateRange } from '@fingerpost/domain/records/common';
+import type { Overview, ReportFigures } from '@fingerpost/domain/records/overview';
 import { REPORT_CATEGORY_LABELS } from '@fingerpost/domain/records/reports';
 import type { ReportFilter } from '@fingerpost/domain/schemas/report-filter';
 import { formatDate } from '@fingerpost/domain/time/format';

@@ -1,4 +1,4 @@
-import type { DateRange } from '@fingerpost/domain/records/overview';
+import type { DateRange } from '@fingerpost/domain/records/common';
 import type { ReportFilter } from '@fingerpost/domain/schemas/report-filter';
 
 export function buildReceivedFilter({ from, to }: DateRange): ReportFilter {

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@fingerpost/domain/records/common';
-import { getFirstRepeatDate, planWeeklyRepeats } from '@fingerpost/domain/rules/event-series';
+import { checkRepeatEnd, getFirstRepeatDate, listRepeatDates } from '@fingerpost/domain/rules/event-series';
 import type { TimeRange } from '@fingerpost/domain/rules/time-range';
 import { formatCount, formatList } from '@fingerpost/domain/text';
 import { addDays } from '@fingerpost/domain/time/calendar';
@@ -26,9 +26,8 @@ export function RepeatWeeklyDialog({ range, onRepeat, onClose }: RepeatWeeklyDia
   const firstDate = getFirstRepeatDate(range, time);
   const [until, setUntil] = useState<CalendarDate | null>(addDays(firstDate, (DEFAULT_REPEAT_COUNT - 1) * 7));
   const submission = useMutation({ mutationFn: onRepeat });
-  const { dates, refusal } = until
-    ? planWeeklyRepeats(range, until, time)
-    : { dates: [], refusal: 'Choose a date.' };
+  const refusal = until ? checkRepeatEnd(firstDate, until)?.message : 'Choose a date.';
+  const dates = until && !refusal ? listRepeatDates(firstDate, until) : [];
 
   return (
     <Dialog

@@ -25,7 +25,7 @@ interface RecordRowProps {
 
 export const RecordRow = memo(function RecordRow({ listName, record, context }: RecordRowProps) {
   const { navigateTo } = useNavigate();
-  const { isDesk } = useBreakpoints();
+  const { isDesk, isLargeText } = useBreakpoints();
   const summary = buildRowSummary(listName, record, context);
   const {
     icon = LIST_APPEARANCES[listName].icon,
@@ -36,6 +36,12 @@ export const RecordRow = memo(function RecordRow({ listName, record, context }: 
   } = summary;
   const subtitle = summary.details.filter(Boolean).join(' · ');
   const hiddenReason = getHiddenReason(listName, record, context);
+  const thumbnail =
+    date && !pictureUrl ? (
+      <DateBlock date={date} />
+    ) : (
+      <Picture url={pictureUrl} icon={icon} tone={tone} width={56} />
+    );
   const badges = (badge || hiddenReason) && (
     <Row wrap gap="xs">
       {badge && <Badge {...badge} />}
@@ -46,11 +52,7 @@ export const RecordRow = memo(function RecordRow({ listName, record, context }: 
   return (
     <Card padding="sm" onPress={() => navigateTo('StaffRecord', { list: listName, id: record.id })}>
       <Row style={styles.row}>
-        {date && !pictureUrl ? (
-          <DateBlock date={date} />
-        ) : (
-          <Picture url={pictureUrl} icon={icon} tone={tone} width={56} />
-        )}
+        {!isLargeText && thumbnail}
         <Stack fill style={styles.text}>
           <Text variant="subheading">{getRecordTitle(listName, record)}</Text>
           {!!subtitle && (
