@@ -1,5 +1,6 @@
+/** Returns "1,234.5". `toLocaleString` is slow in a long list, and runs through a polyfill on phones. */
 export function formatNumber(value: number): string {
-  return value.toLocaleString('en');
+  return String(value).replace(/\d+/, (integerPart) => integerPart.replace(/\B(?=(\d{3})+$)/g, ','));
 }
 
 /** Returns "1 report" or "2 reports". */

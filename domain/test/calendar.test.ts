@@ -1,3 +1,4 @@
+import { tzOffset } from '@date-fns/tz/tzOffset';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
@@ -10,6 +11,7 @@ import {
   toTimestamp,
 } from '../src/time/calendar';
 import { formatAge, formatClockTime, formatDateTime, formatRelativeDate } from '../src/time/format';
+import { getOffsetMs } from '../src/time/zone-offset';
 
 // Lord Howe shifts by half an hour, and Santiago skips midnight itself.
 const timeZones = fc.constantFrom(
@@ -94,4 +96,15 @@ test('a date and time are formatted in the village’s zone', () => {
 
 test('an age is rounded down', () => {
   expect(formatAge('2027-01-08T12:00:00Z', new Date('2027-01-08T12:02:59Z'))).toBe('2 min ago');
+});
+
+test('a cached offset equals the zone’s own, on and around transition days', () => {
+  const zones = fc.constantFrom('Australia/Sydney', 'Australia/Lord_Howe', 'America/Santiago');
+  const instants = fc.date({ min: new Date('2027-04-02'), max: new Date('2027-04-06'), noInvalidDate: true });
+  fc.assert(
+    fc.property(zones, instants, (timeZone, instant) => {
+      expect(getOffsetMs(instant.getTime(), timeZone)).toBe(tzOffset(timeZone, instant) * 60_000);
+    }),
+    { unbiased: true },
+  );
 });

@@ -43,8 +43,8 @@ test.each([
 });
 
 test('a reading may be dated at most 5 minutes ahead', () => {
-  expect(checkReadingTime(getPastTime(-300), NOW.toISOString())).toBeUndefined();
-  expect(checkReadingTime(getPastTime(-301), NOW.toISOString())).toContain('5 minutes');
+  expect(checkReadingTime(getPastTime(-300), NOW.toISOString())).toBeNull();
+  expect(checkReadingTime(getPastTime(-301), NOW.toISOString()).message).toContain('5 minutes');
 });
 
 test('readings in any order leave the newest one, within the capacity', () => {

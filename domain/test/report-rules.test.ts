@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { REPORT_STATUSES } from '../src/records/reports';
-import { getNextStatuses, getStatusRefusal, isOpenStatus } from '../src/rules/report-status';
+import { getNextStatuses, checkStatusChange, isOpenStatus } from '../src/rules/report-status';
 import { omitMergedOriginals, redactHistory, redactReport } from '../src/rules/report-views';
 
 const statusArbitrary = fc.constantFrom(...REPORT_STATUSES);
 
 function isAccepted(from, to) {
-  return getStatusRefusal({ id: 'id', reference: 'R-1001', status: from }, to) === null;
+  return checkStatusChange({ id: 'id', reference: 'R-1001', status: from }, to) === null;
 }
 
 /** Returns a new report's status after each of `requestedStatuses`, starting with its first. */

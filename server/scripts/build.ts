@@ -4,7 +4,9 @@ import manifest from '../package.json';
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/main.ts', 'src/add-staff.ts'],
+  entryPoints: ['src/main.ts', 'src/add-staff.ts', 'src/services/imports/calendar/rule-worker.js'],
+  // The worker is loaded from beside the bundle that starts it.
+  entryNames: '[name]',
   outdir: 'dist',
   bundle: true,
   splitting: true,

@@ -1,4 +1,9 @@
 import type { FieldErrors } from '@fingerpost/domain/records/common';
+import type { Refusal } from '@fingerpost/domain/rules/refusal';
+import { REQUIRED_MESSAGE } from '@fingerpost/domain/schemas/text';
+import { formatList } from '@fingerpost/domain/text';
+
+const MAX_NAMED_FIELDS = 10;
 
 export type ErrorKind =
   | 'malformed'
@@ -23,11 +28,23 @@ export class ServiceError extends Error {
   }
 }
 
+/** A single message stands for the whole error, unless it makes sense only beside its field. */
+function summarizeFieldErrors(fields: FieldErrors): string {
+  const [message = REQUIRED_MESSAGE, ...otherMessages] = Object.values(fields);
+  if (message !== REQUIRED_MESSAGE && otherMessages.length === 0) return message;
+  return `Some details need another look: ${formatList(Object.keys(fields).slice(0, MAX_NAMED_FIELDS))}.`;
+}
+
 export function createValidationError(fields: FieldErrors): ServiceError {
-  const [firstMessage, ...otherMessages] = Object.values(fields);
-  const message =
-    firstMessage && otherMessages.length === 0 ? firstMessage : 'Some details need another look.';
-  return new ServiceError('invalid', 'invalid_input', message, { fields });
+  return new ServiceError('invalid', 'invalid_input', summarizeFieldErrors(fields), { fields });
+}
+
+export function createRefusalError({ kind = 'conflict', code, message, field }: Refusal): ServiceError {
+  return new ServiceError(kind, code, message, field ? { fields: { [field]: message } } : {});
+}
+
+export function assertAllowed(refusal: Refusal | null | undefined): void {
+  if (refusal) throw createRefusalError(refusal);
 }
 
 export function createNotFoundError(subject: string): ServiceError {
@@ -36,6 +53,10 @@ export function createNotFoundError(subject: string): ServiceError {
 
 export function createUnauthenticatedError(): ServiceError {
   return new ServiceError('unauthenticated', 'sign_in_required', 'Please sign in to continue.');
+}
+
+export function createStaffOnlyError(): ServiceError {
+  return new ServiceError('forbidden', 'staff_only', 'Only council staff can do that.');
 }
 
 /** Rejects a write based on an outdated copy. A write that names no version is accepted. */

@@ -9,11 +9,11 @@ export interface MessageContent {
   unsubscribe?: { pagePath: string; routePath: string };
 }
 
-/** The payload of each queued job. A payload names a resident by id only, never by address. */
+/** The payload of each queued job. It holds only ids, since account deletion does not edit the queue's tables. */
 export interface JobPayloads {
-  send_email: MessageContent & { profileId: string };
-  send_team_email: MessageContent & { mailbox: string };
-  send_push: { profileId: string; title: string; body: string; path: string };
+  send_email: { messageId: string };
+  send_push: { messageId: string };
+  send_team_email: { reportId: string };
   send_ground_alerts: { profileIds: string[]; groundIds: string[] };
   send_ground_email: { profileId: string; groundIds: string[] };
 }

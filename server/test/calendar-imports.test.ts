@@ -1,5 +1,7 @@
+import { setImmediate } from 'node:timers/promises';
 import { toCalendarDate, toClockTime } from '@fingerpost/domain/time/calendar';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { createRuleExpander } from '../src/services/imports/calendar/rule-expander';
 import { buildCalendar, importRows, sendImport } from './support/import-files';
 import { createRecord } from './support/records';
 import { setUpTestServer, TEST_SETTINGS } from './support/test-server';
@@ -277,4 +279,16 @@ test('the UID __proto__ does not modify Object.prototype', async () => {
 
 test('a truncated calendar is refused', async () => {
   await sendImport(staff, 'events', buildCalendar([WEEKLY_MARKET]).slice(0, -40)).expect(422);
+});
+
+test('a rule that takes minutes to expand leaves the event loop free, and is refused at the timeout', async () => {
+  const expander = createRuleExpander(500);
+  onTestFinished(expander.stop);
+  const rule = `FREQ=YEARLY;COUNT=9999999;BYDAY=MO,TU,WE,TH,FR;BYHOUR=${[...Array(24).keys()]}`;
+  const start = { date: '1000-01-01', time: '08:00:00', timeZone: 'UTC' };
+
+  const expansion = expander.expandRule(rule, start, { from: '2027-01-01', to: '2027-12-31' });
+
+  expect(await Promise.race([expansion, setImmediate('event loop')])).toBe('event loop');
+  await expect(expansion).rejects.toThrow('10,000 occurrences');
 });

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { enqueueJobs } from '../src/db/queries/job-queue';
+import { enqueueMessages } from '../src/db/queries/queued-messages';
 import { startMockPushRelay } from './support/mock-push-relay';
 import { createRecord } from './support/records';
 import { setUpTestServer } from './support/test-server';
@@ -182,8 +182,8 @@ describe('through the relay', () => {
     const { profile } = await createSubscriber('ann');
     await setStatus([oval], 'closed');
     await server.context.database.runTransaction(null, (transaction) =>
-      enqueueJobs(transaction, 'send_push', [
-        { profileId: profile.id, title: 'Personal', body: '', path: '/' },
+      enqueueMessages(transaction, 'send_push', [
+        { profileId: profile.id, subject: 'Personal', paragraphs: [], path: '/', linkLabel: 'Open' },
       ]),
     );
     await server.runJobs();

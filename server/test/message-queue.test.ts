@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
-import { enqueueJobs } from '../src/db/queries/job-queue';
+import { enqueueMessages } from '../src/db/queries/queued-messages';
 import { GatewayError } from '../src/gateways/gateway-error';
 import { maintainJobQueue } from '../src/services/messages/queue-maintenance';
 import { startMockPushRelay } from './support/mock-push-relay';
@@ -13,13 +13,14 @@ beforeEach(async () => {
   resident = await server.signInResident();
 });
 
-function queueJob(name, values) {
+function queueMessage(jobName) {
+  const content = { subject: 'Update', paragraphs: [], path: '/', linkLabel: 'Open' };
   return server.context.database.runTransaction(null, (transaction) =>
-    enqueueJobs(transaction, name, [{ profileId: resident.profile.id, path: '/', ...values }]),
+    enqueueMessages(transaction, jobName, [{ ...content, profileId: resident.profile.id }]),
   );
 }
 
-const queueEmail = () => queueJob('send_email', { subject: 'Update', paragraphs: [], linkLabel: 'Open' });
+const queueEmail = () => queueMessage('send_email');
 
 function lockWaitingJobs(lockAge) {
   return server.runSql(
@@ -42,7 +43,7 @@ test.each([
 test('a personal push to a dead token drops the token', async () => {
   server.context.gateways.push = (await startMockPushRelay({ phone: 'Unregistered' })).gateway;
   await resident.patch('/api/me').send({ push_token: 'ios:phone' }).expect(200);
-  await queueJob('send_push', { title: 'Update', body: '' });
+  await queueMessage('send_push');
   await server.runJobs();
   expect((await resident.get('/api/me')).body.push_token).toBeNull();
 });
@@ -76,4 +77,16 @@ test('maintenance leaves a running job locked', async () => {
   await maintainJobQueue(server.context);
   await server.runJobs();
   expect(server.mail).toEqual([]);
+});
+
+test('maintenance deletes the text of a sent message and keeps that of a waiting one', async () => {
+  await queueEmail();
+  await server.runJobs();
+  await queueEmail();
+
+  await maintainJobQueue(server.context);
+
+  expect(await server.runSql('SELECT id FROM queued_messages')).toHaveLength(1);
+  await server.runJobs();
+  expect(server.mail).toHaveLength(2);
 });

@@ -1,10 +1,13 @@
 import { DAY_MS } from '@fingerpost/domain/time/calendar';
+import { strFromU8, unzipSync } from 'fflate';
 import sharp from 'sharp';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { deleteExpiredData } from '../src/services/account/cleanup';
 import { applyRetentionPeriod } from '../src/services/account/retention';
+import { maintainJobQueue } from '../src/services/messages/queue-maintenance';
 import { createBooking } from './support/bookings';
 import { findTablesContaining } from './support/database-search';
+import { insertReports } from './support/desk';
 import { createRecord } from './support/records';
 import {
   changeReportStatus,
@@ -34,7 +37,6 @@ const addNote = (report, text) =>
 describe('account deletion', () => {
   test('the address is in no table afterwards, in any letter case', async () => {
     await createReport(await server.signInResident(), { description: `My neighbour is ${EMAIL}, ask her` });
-    await server.runJobs();
     const report = await createReport(resident, {
       description: `Write to ${EMAIL.toUpperCase()}.`,
       landmark: `(${EMAIL})`,
@@ -55,6 +57,34 @@ describe('account deletion', () => {
     await createReport(resident, { description: `Write to ${EMAIL}`, landmark: EMAIL });
     await resident.delete('/api/me').expect(204);
     expect(await findTablesContaining(server, EMAIL)).toEqual([]);
+  });
+
+  test('a queued message to somebody else is still sent, without the address', async () => {
+    await createReport(await server.signInResident(), { description: `Please ask\n${EMAIL}` });
+    await resident.delete('/api/me').expect(204);
+    await server.runJobs();
+    expect(server.mail).toMatchObject([{ text: expect.stringContaining('Please ask\n[email removed]') }]);
+  });
+
+  test('the person’s own queued messages are not sent', async () => {
+    await createReport(resident);
+    await resident.delete('/api/me').expect(204);
+    await server.runJobs();
+    expect([server.mail, await countRows('queued_messages')]).toEqual([[], 0]);
+  });
+
+  test('push tokens that hold the address cannot block it', async () => {
+    await staff.patch('/api/me').send({ push_token: EMAIL }).expect(200);
+    await (await server.signInResident()).patch('/api/me').send({ push_token: EMAIL.toUpperCase() });
+    await resident.delete('/api/me').expect(204);
+    expect(await findTablesContaining(server, EMAIL)).toEqual([]);
+  });
+
+  test('another application’s table in the same database is left alone', async () => {
+    await server.runSql(`CREATE TABLE ratepayers AS SELECT '${EMAIL}' AS contact`);
+    onTestFinished(() => server.runSql('DROP TABLE ratepayers'));
+    await resident.delete('/api/me').expect(204);
+    expect(await server.runSql('SELECT contact FROM ratepayers')).toEqual([{ contact: EMAIL }]);
   });
 
   test('a longer address that contains it is left alone', async () => {
@@ -98,11 +128,34 @@ describe('account deletion', () => {
 });
 
 describe('Download my data', () => {
+  async function downloadFiles() {
+    const { body } = await resident.get('/api/me/export').responseType('blob').expect(200);
+    return unzipSync(body);
+  }
+
+  const downloadJsonText = async () => strFromU8((await downloadFiles())['my-data.json']);
+
+  test('it holds each of the person’s photos, across batches, and nobody else’s', async () => {
+    await postReportWithPhoto(staff, PHOTO).expect(201);
+    await insertReports(server, 25);
+    await server.runSql('UPDATE reports SET user_id = $1 WHERE user_id IS NULL', [resident.profile.id]);
+    await server.runSql('INSERT INTO report_photos SELECT id, $1 FROM reports ON CONFLICT DO NOTHING', [
+      PHOTO,
+    ]);
+    const { body: reports } = await resident.get('/api/reports');
+
+    expect(await downloadFiles()).toEqual({
+      'my-data.json': expect.any(Uint8Array),
+      ...Object.fromEntries(
+        reports.map(({ reference }) => [`photos/${reference}.jpg`, new Uint8Array(PHOTO)]),
+      ),
+    });
+  });
+
   test('it holds the profile, reports with their history, and bookings', async () => {
     await changeReportStatus(staff, await createReport(resident), 'resolved', 'Filled');
     await createBooking(resident, await createRecord(staff, 'collection-dates'));
-    const { body } = await resident.get('/api/me/export').expect('Content-Disposition', /my-data\.json/);
-    expect(body).toMatchObject({
+    expect(JSON.parse(await downloadJsonText())).toMatchObject({
       profile: { email: EMAIL },
       reports: [{ history: [{ status: 'submitted' }, { status: 'resolved', note: 'Filled' }] }],
       bookings: [{ address: '12 Wattle Street', date: '2027-03-20' }],
@@ -115,8 +168,8 @@ describe('Download my data', () => {
       resident,
       await createReport(await server.signInResident(), { description: 'Confidential words' }),
     );
-    const { body, text } = await resident.get('/api/me/export');
-    expect(body.followed_reports).toHaveLength(1);
+    const text = await downloadJsonText();
+    expect(JSON.parse(text).followed_reports).toHaveLength(1);
     expect(text).not.toContain('Confidential');
   });
 });
@@ -141,6 +194,7 @@ describe('retention period', () => {
       address: '1 Personal Street',
     });
     await server.runJobs();
+    await maintainJobQueue(server.context);
   }
 
   async function applyPeriodAt(timestamp, months) {

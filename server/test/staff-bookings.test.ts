@@ -239,12 +239,12 @@ describe('the list and its export', () => {
   });
 
   test('the export holds each filtered booking once, across batches', async () => {
-    await insertCancelledBookings(1100);
+    await insertCancelledBookings(10_100);
 
     const response = await staff.get('/api/staff/bookings.csv?status=cancelled&from=2027-03-01');
 
     const references = Papa.parse(response.text.trim(), { header: true }).data.map((row) => row.Reference);
-    expect([references.length, new Set(references).size]).toEqual([1100, 1100]);
+    expect([references.length, new Set(references).size]).toEqual([10_100, 10_100]);
     expect(response.headers['content-disposition']).toContain('bookings-2027-03-01-to-2027-03-20.csv');
   });
 

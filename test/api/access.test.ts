@@ -1,5 +1,6 @@
 import { ROUTE_TABLE } from '@fingerpost/domain/routes/table';
 import { createBindings } from '@fingerpost/server/routes/bindings';
+import { addStaffMember } from '@fingerpost/server/services/account/staff-members';
 import { expect, test } from 'vitest';
 import { createBooking } from '../../server/test/support/bookings';
 import { createRecord } from '../../server/test/support/records';
@@ -53,6 +54,15 @@ test.each(ROUTE_CASES.map((routeCase) => [routeCase.name, routeCase.audience, ro
     expect(statuses).toEqual(EXPECTED_STATUSES[audience]);
   },
 );
+
+test('a staff write is refused when the role was revoked after the request was authorized', async () => {
+  const [staff, colleague] = [await server.signInStaff(), await server.signInStaff(generateEmail())];
+  await staff.delete(`/api/staff/members/${colleague.profile.id}`).expect(204);
+
+  const write = addStaffMember(server.context, colleague.profile, colleague.profile.email);
+
+  await expect(write).rejects.toMatchObject({ code: 'staff_only' });
+});
 
 test('a resident cannot set their own role or address', async () => {
   const resident = await server.signInResident();

@@ -15,9 +15,8 @@ import {
 import { checkMoveTarget } from '@fingerpost/domain/rules/collection-date-edits';
 import { checkDateBookable } from '@fingerpost/domain/rules/collection-dates';
 import { getToday } from '@fingerpost/domain/time/calendar';
-import { createNotFoundError, createValidationError } from '@fingerpost/server/errors';
+import { assertAllowed, createNotFoundError } from '@fingerpost/server/errors';
 import { bindRoute, type RouteBinding } from '@fingerpost/server/routes/http/binding';
-import { assertAllowed } from '@fingerpost/server/services/bookings/refusals';
 import { getVillageTime } from '@fingerpost/server/services/context';
 import { listRecords } from './list-order';
 import { notifyResident, sendEmail } from './messages';
@@ -70,8 +69,7 @@ export function bindBookingRoutes(context: MemoryContext): RouteBinding[] {
     bindRoute(bookingRoutes.create, async ({ actor, body }) => {
       const retriedBooking = findRetriedRecord(store, store.bookings, actor, body);
       if (retriedBooking) return retriedBooking;
-      const itemErrors = checkItemsAccepted(body.items, COUNCIL_OPTIONS.cleanup_items);
-      if (itemErrors) throw createValidationError(itemErrors);
+      assertAllowed(checkItemsAccepted(body.items, COUNCIL_OPTIONS.cleanup_items));
       const collectionDate = requireDate(store, body.collection_date_id);
       assertAllowed(checkBookingLimit(findBookings(store, { user_id: actor.id }), collectionDate.date));
       assertAllowed(checkDateBookable(collectionDate, getToday(getVillageTime(context))));

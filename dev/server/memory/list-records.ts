@@ -3,8 +3,7 @@ import { LIST_DESCRIPTIONS } from '@fingerpost/domain/lists/descriptions';
 import type { ListName, ListRecords } from '@fingerpost/domain/lists/names';
 import { getStateAfterEdit } from '@fingerpost/domain/rules/car-park-edits';
 import { checkDateEdit } from '@fingerpost/domain/rules/collection-date-edits';
-import { createValidationError } from '@fingerpost/server/errors';
-import { assertAllowed } from '@fingerpost/server/services/bookings/refusals';
+import { assertAllowed } from '@fingerpost/server/errors';
 import type { MemoryContext } from './store';
 
 type SaveRule<Item> = (values: Partial<Item>, previous: Item | null, now: string) => Partial<Item> | void;
@@ -33,8 +32,7 @@ export function saveRecord<Name extends ListName>(
     version,
     updated_at: now,
   } as ListRecords[Name];
-  const fieldErrors = LIST_DESCRIPTIONS[listName].checkRecord?.(record);
-  if (fieldErrors) throw createValidationError(fieldErrors);
+  assertAllowed(LIST_DESCRIPTIONS[listName].checkRecord?.(record));
   store.getList(listName).set(record.id, record);
   return record;
 }

@@ -6,10 +6,10 @@ import { reportDeskRoutes } from '@fingerpost/domain/routes/report-desk';
 import { type NewReport, reportRoutes } from '@fingerpost/domain/routes/reports';
 import { buildRoutePath } from '@fingerpost/domain/routes/route';
 import { isInsideBoundary } from '@fingerpost/domain/rules/boundary';
-import { getStatusRefusal, isOpenStatus } from '@fingerpost/domain/rules/report-status';
+import { checkStatusChange, isOpenStatus } from '@fingerpost/domain/rules/report-status';
 import { buildBoundaryRefusal } from '@fingerpost/domain/rules/report-submission';
 import type { ReportFilter } from '@fingerpost/domain/schemas/report-filter';
-import { createNotFoundError, createValidationError, ServiceError } from '@fingerpost/server/errors';
+import { assertAllowed, createNotFoundError, createRefusalError } from '@fingerpost/server/errors';
 import { bindRoute, type RouteBinding } from '@fingerpost/server/routes/http/binding';
 import { reencodeImage } from '@fingerpost/server/services/images';
 import { buildProgressNotification, buildReceipt } from '@fingerpost/server/services/reports/messages';
@@ -61,9 +61,7 @@ export function bindReportRoutes(context: MemoryContext): RouteBinding[] {
     })),
     bindRoute(reportRoutes.create, async ({ actor, body, file }) => {
       if (!isInsideBoundary(body, settings.VILLAGE_BOUNDARY_FILE ?? null)) {
-        throw createValidationError({
-          lat: buildBoundaryRefusal(settings.COUNCIL_NAME, listRecords(store, 'contacts')),
-        });
+        throw createRefusalError(buildBoundaryRefusal(settings.COUNCIL_NAME, listRecords(store, 'contacts')));
       }
       const photo =
         file &&
@@ -121,8 +119,7 @@ export function bindStaffReportRoutes(context: MemoryContext): RouteBinding[] {
     bindRoute(reportActionRoutes.changeStatus, async ({ id, body }) => {
       const report = requireEntry(store.reports, id, 'report');
       const { status = report.status, note } = body;
-      const refusal = getStatusRefusal(report, status);
-      if (refusal) throw new ServiceError('conflict', 'invalid_transition', refusal);
+      assertAllowed(checkStatusChange(report, status));
       const at = clock.getTime().toISOString();
       report.history.push({ id: randomUUID(), report_id: id, status, note, at });
       Object.assign(report, {

@@ -10,9 +10,8 @@ import {
   isAlertDue,
 } from '@fingerpost/domain/rules/ground-alerts';
 import { listWeeklyDates } from '@fingerpost/domain/time/weeks';
-import { assertCurrentVersion } from '@fingerpost/server/errors';
+import { assertAllowed, assertCurrentVersion } from '@fingerpost/server/errors';
 import { bindRoute, type RouteBinding } from '@fingerpost/server/routes/http/binding';
-import { assertAllowed } from '@fingerpost/server/services/bookings/refusals';
 import { getVillageTime } from '@fingerpost/server/services/context';
 import { listRecords } from './list-order';
 import { saveRecord } from './list-records';

@@ -1,7 +1,8 @@
 import { addYears } from 'date-fns/addYears';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import type { DateRange, ImportRecord } from '../records/imports';
+import type { DateRange } from '../records/common';
+import type { ImportRecord } from '../records/imports';
 import { addDays, getStartOfDay, getToday, type VillageTime } from '../time/calendar';
 
 /** Defaults to the 12 months from `from`, or from today. */

@@ -1,7 +1,7 @@
+import { groupItems } from '../grouping';
 import { LIST_DESCRIPTIONS } from '../lists/descriptions';
 import type { ImportListName, ImportRecord, ImportRow } from '../records/imports';
 import { type ImportCandidate, validateCandidate } from './candidate';
-import { groupItems } from './grouping';
 import { type ImportSettings, LIST_IMPORT_RULES, toMatchText } from './list-rules';
 import { planRow, skipRow } from './row-plan';
 

@@ -27,7 +27,8 @@ function findRecordProblems(listName: ImportListName, record: ImportRecord): str
   if (missingFields.length > 0)
     return [`It has no value for ${formatList(missingFields.map(([, { label }]) => label))}.`];
   const { checkRecord } = LIST_DESCRIPTIONS[listName] as ListDescription<ImportRecord>;
-  return Object.values(checkRecord?.(record) ?? {});
+  const refusal = checkRecord?.(record);
+  return refusal ? [refusal.message] : [];
 }
 
 /** Decides what one validated candidate does to its matching record, if it has one. */

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
-import type { FieldErrors, VersionedRecord } from '../records/common';
+import type { VersionedRecord } from '../records/common';
+import type { Refusal } from '../rules/refusal';
 import {
   allowBlank,
   createRequiredTextSchema,
@@ -51,7 +52,7 @@ export interface ListDescription<Item> {
   fields: { [Key in Exclude<keyof Item, keyof VersionedRecord>]?: Field<Item[Key]> };
   getTitle(record: Item): string;
   /** Validates the constraints that involve several fields. */
-  checkRecord?(record: Item): FieldErrors | undefined;
+  checkRecord?(record: Item): Refusal | null;
 }
 
 export function createRequiredTextField(

@@ -6,6 +6,7 @@ import type {
   Offer,
   VillageEvent,
 } from '../records/guide';
+import { createFieldRefusal } from '../rules/refusal';
 import { createTextSchema, websiteSchema } from '../schemas/text';
 import { idSchema, latitudeSchema, longitudeSchema } from '../schemas/values';
 import { weeklyHoursSchema } from '../schemas/weekly-hours';
@@ -27,7 +28,7 @@ import {
 } from './field';
 
 function checkTimeRange({ starts_at, ends_at }: VillageEvent | Notice) {
-  return ends_at > starts_at ? undefined : { ends_at: 'The end must be after the start.' };
+  return ends_at > starts_at ? null : createFieldRefusal('ends_at', 'The end must be after the start.');
 }
 
 export const businessList: ListDescription<Business> = {
@@ -52,7 +53,9 @@ export const businessList: ListDescription<Business> = {
   },
   getTitle: (business) => business.name,
   checkRecord: ({ lat, lng }) =>
-    (lat === null) === (lng === null) ? undefined : { lat: 'Give both latitude and longitude, or neither.' },
+    (lat === null) === (lng === null)
+      ? null
+      : createFieldRefusal('lat', 'Give both latitude and longitude, or neither.'),
 };
 
 export const serviceList: ListDescription<CommunityService> = {
@@ -100,7 +103,9 @@ export const offerList: ListDescription<Offer> = {
   },
   getTitle: (offer) => offer.title,
   checkRecord: ({ valid_from, valid_to }) =>
-    valid_to >= valid_from ? undefined : { valid_to: 'The last day cannot be before the first.' },
+    valid_to >= valid_from
+      ? null
+      : createFieldRefusal('valid_to', 'The last day cannot be before the first.'),
 };
 
 export const contactList: ListDescription<CouncilContact> = {

@@ -19,9 +19,10 @@ export function buildFormSchema<Name extends ListName>(listName: Name, groups: F
     v.rawCheck(({ dataset, addIssue }) => {
       if (dataset.issues) return;
       const input = dataset.value;
-      const errors = LIST_DESCRIPTIONS[listName].checkRecord?.(input as object as ListRecords[Name]);
-      for (const [key, message] of Object.entries(errors ?? {}))
-        addIssue({ message, path: [{ type: 'object', origin: 'value', input, key, value: input[key] }] });
+      const refusal = LIST_DESCRIPTIONS[listName].checkRecord?.(input as object as ListRecords[Name]);
+      if (!refusal?.field) return;
+      const { field: key, message } = refusal;
+      addIssue({ message, path: [{ type: 'object', origin: 'value', input, key, value: input[key] }] });
     }),
   );
 }

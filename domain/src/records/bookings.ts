@@ -52,10 +52,3 @@ export interface RunSheet {
   /** The uncancelled bookings, by street and then by house number. */
   streets: { name: string; bookings: StaffBooking[] }[];
 }
-
-/** Why a rule forbids a write. The server replies with it as a 409. */
-export interface BookingRefusal {
-  code: string;
-  message: string;
-  field?: string;
-}

@@ -1,11 +1,14 @@
 import type { CleanupBooking } from '../records/bookings';
-import type { FieldErrors } from '../records/common';
 import { formatList } from '../text';
+import { createFieldRefusal, type Refusal } from './refusal';
 
-export function checkItemsAccepted(items: string[], acceptedItems: string[]): FieldErrors | null {
+export function checkItemsAccepted(items: string[], acceptedItems: string[]): Refusal | null {
   const unknownItems = items.filter((item) => !acceptedItems.includes(item));
   if (unknownItems.length === 0) return null;
-  return { items: `The council does not collect ${formatList(unknownItems)}. Choose from the list.` };
+  return createFieldRefusal(
+    'items',
+    `The council’s list does not have ${formatList(unknownItems)}. Choose from ${formatList(acceptedItems)}.`,
+  );
 }
 
 export function describeItems({ items, volume_m3 }: CleanupBooking): string {

@@ -1,6 +1,7 @@
-import type { BookingRefusal, CleanupBooking } from '../records/bookings';
+import type { CleanupBooking } from '../records/bookings';
 import type { CalendarDate } from '../records/common';
 import { type DatedBooking, isBookingOpen } from './booking-status';
+import type { Refusal } from './refusal';
 
 export const MAX_OPEN_BOOKINGS = 2;
 
@@ -20,7 +21,7 @@ export function countOpenBookingsAround(bookings: DatedBooking[], date: Calendar
 }
 
 /** Checks that a resident who has `otherBookings` may hold one more on `date`. */
-export function checkBookingLimit(otherBookings: DatedBooking[], date: CalendarDate): BookingRefusal | null {
+export function checkBookingLimit(otherBookings: DatedBooking[], date: CalendarDate): Refusal | null {
   if (countOpenBookingsAround(otherBookings, date) < MAX_OPEN_BOOKINGS) return null;
   return {
     code: 'booking_limit',
@@ -33,7 +34,7 @@ export function checkLimitAfterMove(
   movedBookings: CleanupBooking[],
   ownerBookings: CleanupBooking[],
   date: CalendarDate,
-): BookingRefusal | null {
+): Refusal | null {
   const movedIds = new Set(movedBookings.map(({ id }) => id));
   for (const { id, user_id, reference } of movedBookings) {
     const otherBookings = ownerBookings

@@ -1,5 +1,6 @@
-import type { BookingRefusal, BookingStatus, CleanupBooking } from '../records/bookings';
+import type { BookingStatus, CleanupBooking } from '../records/bookings';
 import type { CalendarDate } from '../records/common';
+import type { Refusal } from './refusal';
 
 export type NextBookingStatus = Exclude<BookingStatus, 'requested'>;
 
@@ -9,12 +10,12 @@ export function isBookingOpen({ status }: Pick<CleanupBooking, 'status'>): boole
   return status === 'requested' || status === 'confirmed';
 }
 
-export function checkBookingOpen(booking: Pick<CleanupBooking, 'status'>): BookingRefusal | null {
+export function checkBookingOpen(booking: Pick<CleanupBooking, 'status'>): Refusal | null {
   if (isBookingOpen(booking)) return null;
   return { code: 'booking_closed', message: `This booking has already been ${booking.status}.` };
 }
 
-export function checkResidentCancellation(booking: DatedBooking, today: CalendarDate): BookingRefusal | null {
+export function checkResidentCancellation(booking: DatedBooking, today: CalendarDate): Refusal | null {
   if (!isBookingOpen(booking)) return checkBookingOpen(booking);
   if (today < booking.collection_date) return null;
   return {
@@ -27,7 +28,7 @@ export function checkStaffStatusChange(
   booking: DatedBooking,
   status: NextBookingStatus,
   today: CalendarDate,
-): BookingRefusal | null {
+): Refusal | null {
   if (status !== 'collected' || !isBookingOpen(booking)) return checkBookingOpen(booking);
   if (booking.status === 'requested') {
     return { code: 'not_confirmed', message: 'Confirm this booking before marking it collected.' };

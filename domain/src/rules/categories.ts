@@ -1,3 +1,4 @@
+import { groupItems } from '../grouping';
 import { normalizeText } from '../text';
 
 export interface CategoryGroup<Item> {
@@ -9,12 +10,8 @@ export interface CategoryGroup<Item> {
 export function groupByCategory<Item extends { category: string }>(items: Item[]): CategoryGroup<Item>[] {
   const spellings = [...new Set(items.map((item) => item.category))];
   const keysBySpelling = new Map(spellings.map((spelling) => [spelling, normalizeText(spelling)]));
-  const groups = new Map<string | undefined, CategoryGroup<Item>>();
-  for (const item of items) {
-    const key = keysBySpelling.get(item.category);
-    const group = groups.get(key);
-    if (group) group.items.push(item);
-    else groups.set(key, { name: item.category, items: [item] });
-  }
-  return [...groups.values()].sort((first, second) => first.name.localeCompare(second.name));
+  const groups = groupItems(items, (item) => keysBySpelling.get(item.category));
+  return [...groups.values()]
+    .map((group) => ({ name: group[0].category, items: group }))
+    .sort((first, second) => first.name.localeCompare(second.name));
 }

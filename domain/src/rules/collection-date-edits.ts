@@ -1,11 +1,12 @@
-import type { BookingRefusal, CollectionDate, CollectionLoad } from '../records/bookings';
+import type { CollectionDate, CollectionLoad } from '../records/bookings';
 import type { CalendarDate } from '../records/common';
 import { formatCount } from '../text';
 import { formatDate } from '../time/format';
+import type { Refusal } from './refusal';
 
 export const PAST_DATE_MESSAGE = 'Choose a date after today.';
 
-export const DATE_IN_USE_REFUSAL: BookingRefusal = {
+export const DATE_IN_USE_REFUSAL: Refusal = {
   code: 'date_has_bookings',
   message:
     'A date that has had bookings cannot be deleted. To close it, move its bookings or set its slots to 0.',
@@ -16,7 +17,7 @@ export function checkDateEdit(
   previous: CollectionDate,
   { date = previous.date, slots = previous.slots }: Partial<CollectionDate>,
   hasBookings: boolean,
-): BookingRefusal | null {
+): Refusal | null {
   if (hasBookings && date !== previous.date) {
     return {
       code: 'date_has_bookings',
@@ -44,7 +45,7 @@ export function checkMoveTarget(
   target: CollectionDate,
   bookingCount: number,
   today: CalendarDate,
-): BookingRefusal | null {
+): Refusal | null {
   if (target.date <= today) return { code: 'date_unavailable', message: PAST_DATE_MESSAGE };
   const missingSlotCount = countMissingSlots(target, bookingCount);
   if (missingSlotCount === 0) return null;

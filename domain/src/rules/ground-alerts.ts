@@ -1,3 +1,4 @@
+import { groupItems, type NonEmptyArray } from '../grouping';
 import type { Profile } from '../records/account';
 import { type Ground, GROUND_STATUS_LABELS } from '../records/grounds';
 import { formatList } from '../text';
@@ -13,19 +14,6 @@ export interface GroundAlert {
   lines: string[];
 }
 
-type NonEmptyArray<Item> = [Item, ...Item[]];
-
-function groupItems<Item>(items: Item[], getKey: (item: Item) => string): NonEmptyArray<Item>[] {
-  const groups = new Map<string, NonEmptyArray<Item>>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return [...groups.values()];
-}
-
 export function isAlertDue(previous: Ground, current: Ground): boolean {
   return previous.status !== current.status || previous.note !== current.note;
 }
@@ -34,7 +22,7 @@ export function isAlertDue(previous: Ground, current: Ground): boolean {
 export function groupSubscribers(subscribers: Subscriber[], changedGroundIds: string[]) {
   const selectGroundIds = ({ alert_ground_ids }: Subscriber) =>
     changedGroundIds.filter((id) => alert_ground_ids?.includes(id) ?? true);
-  return groupItems(subscribers, (subscriber) => selectGroundIds(subscriber).join())
+  return [...groupItems(subscribers, (subscriber) => selectGroundIds(subscriber).join()).values()]
     .map((group) => ({ groundIds: selectGroundIds(group[0]), profileIds: group.map(({ id }) => id) }))
     .filter(({ groundIds }) => groundIds.length > 0);
 }
@@ -45,7 +33,7 @@ function formatStatusSentence(grounds: NonEmptyArray<Ground>, subject: string): 
 }
 
 function formatAlertTitle(grounds: Ground[]): string {
-  const [group, ...otherGroups] = groupItems(grounds, ({ status }) => status);
+  const [group, ...otherGroups] = groupItems(grounds, ({ status }) => status).values();
   if (!group || otherGroups.length > 0) return `Update on ${grounds.length} grounds`;
   return formatStatusSentence(group, group.length === 1 ? group[0].name : `${group.length} grounds`);
 }
@@ -62,7 +50,7 @@ function formatDetails(ground: Ground, time: VillageTime): string[] {
 export function buildGroundAlert(grounds: Ground[], time: VillageTime): GroundAlert {
   const title = formatAlertTitle(grounds);
   const groups = groupItems(grounds, (ground) => [ground.status, ...formatDetails(ground, time)].join());
-  const lines = groups.map((group) => {
+  const lines = [...groups.values()].map((group) => {
     const statusSentence = formatStatusSentence(group, formatList(group.map(({ name }) => name)));
     const details = formatDetails(group[0], time);
     // The title is repeated only when the line would otherwise be empty.

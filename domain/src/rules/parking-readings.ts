@@ -2,6 +2,7 @@ import type { Timestamp } from '../records/common';
 import type { CarPark, ParkingReading } from '../records/parking';
 import { MINUTE_MS } from '../time/calendar';
 import { clampFreeSpaces } from './parking';
+import { createFieldRefusal, type Refusal } from './refusal';
 
 const MAX_CLOCK_SKEW_MINUTES = 5;
 
@@ -10,11 +11,14 @@ export type CarParkState = Pick<CarPark, 'capacity' | 'free_spaces' | 'reported_
 
 export type ReadingValues = Pick<ParkingReading, 'free_spaces' | 'reported_at' | 'closed'>;
 
-/** Returns the reason that `reportedAt` cannot be a reading's time, if there is one. */
-export function checkReadingTime(reportedAt: Timestamp, now: Timestamp): string | undefined {
-  if (reportedAt < '1971') return 'A reading dated 1970 comes from a clock that is not set.';
-  if (Date.parse(reportedAt) - Date.parse(now) <= MAX_CLOCK_SKEW_MINUTES * MINUTE_MS) return undefined;
-  return `A reading cannot be dated more than ${MAX_CLOCK_SKEW_MINUTES} minutes ahead.`;
+export function checkReadingTime(reportedAt: Timestamp, now: Timestamp): Refusal | null {
+  if (reportedAt < '1971')
+    return createFieldRefusal('reported_at', 'A reading dated 1970 comes from a clock that is not set.');
+  if (Date.parse(reportedAt) - Date.parse(now) <= MAX_CLOCK_SKEW_MINUTES * MINUTE_MS) return null;
+  return createFieldRefusal(
+    'reported_at',
+    `A reading cannot be dated more than ${MAX_CLOCK_SKEW_MINUTES} minutes ahead.`,
+  );
 }
 
 /** Keeps only the id and name of a feed record without a usable time, so that staff can still match it. */

@@ -1,13 +1,13 @@
 import type { ReplyTemplate } from '../records/report-desk';
 import { type IssueReport, REPORT_STATUSES, type ReportStatus } from '../records/reports';
-import { canChangeStatus, getStatusRefusal } from './report-status';
+import { canChangeStatus, checkStatusChange } from './report-status';
 
 /** Returns the statuses that would advance at least one of `reports` and that none of them refuses. */
 export function listOfferedStatuses(reports: IssueReport[]): ReportStatus[] {
   return REPORT_STATUSES.filter(
     (status) =>
       reports.some((report) => canChangeStatus(report.status, status)) &&
-      reports.every((report) => getStatusRefusal(report, status) === null),
+      reports.every((report) => checkStatusChange(report, status) === null),
   );
 }
 

@@ -4,6 +4,7 @@ import {
   REPORT_STATUSES,
   type ReportStatus,
 } from '../records/reports';
+import type { Refusal } from './refusal';
 
 type ReportState = Pick<IssueReport, 'id' | 'reference' | 'status'>;
 
@@ -25,17 +26,21 @@ function describeStatus({ reference, status }: ReportState): string {
   return `${reference} is already ${REPORT_STATUS_LABELS[status].toLowerCase()}`;
 }
 
-/** Returns why `report` cannot take `status`, or null. Its current status is accepted, for a reply alone. */
-export function getStatusRefusal(report: ReportState, status: ReportStatus): string | null {
+/** The report's current status is accepted, for a reply alone. */
+export function checkStatusChange(report: ReportState, status: ReportStatus): Refusal | null {
   if (status === report.status || canChangeStatus(report.status, status)) return null;
-  return isOpenStatus(report.status)
-    ? `${describeStatus(report)}, and a status cannot move back.`
-    : `${describeStatus(report)}, which is final.`;
+  const reason = isOpenStatus(report.status) ? 'and a status cannot move back' : 'which is final';
+  return {
+    code: 'invalid_transition',
+    message: `${describeStatus(report)}, ${reason}. Nothing was changed.`,
+  };
 }
 
-/** Returns why `report` cannot become a duplicate of `original`, or null. */
-export function getDuplicateRefusal(report: ReportState, original: ReportState): string | null {
-  if (report.id === original.id) return 'A report cannot be a duplicate of itself or of its own duplicate.';
+export function checkDuplicate(report: ReportState, original: ReportState): Refusal | null {
+  const code = 'invalid_duplicate';
+  if (report.id === original.id)
+    return { code, message: 'A report cannot be a duplicate of itself or of its own duplicate.' };
   const closedReport = [report, original].find(({ status }) => !isOpenStatus(status));
-  return closedReport ? `${describeStatus(closedReport)}. Only open reports can be merged.` : null;
+  if (!closedReport) return null;
+  return { code, message: `${describeStatus(closedReport)}. Only open reports can be merged.` };
 }

@@ -2,6 +2,7 @@ import { LIMITS } from '../limits';
 import type { Coordinates } from '../records/common';
 import type { CouncilContact } from '../records/guide';
 import { getDistanceMeters, sortByDistance } from './geography';
+import type { Refusal } from './refusal';
 
 export const NEARBY_RADIUS_METERS = 75;
 const MAX_NEARBY_REPORTS = 5;
@@ -18,9 +19,14 @@ export function selectNearbyReports<Report extends Coordinates>(
     .filter((report) => getDistanceMeters(pin, report) <= NEARBY_RADIUS_METERS);
 }
 
-export function buildBoundaryRefusal(councilName: string, contacts: CouncilContact[]): string {
+export function buildBoundaryRefusal(councilName: string, contacts: CouncilContact[]): Refusal {
   const contact = contacts.find(({ after_hours, phone }) => !after_hours && phone) ?? contacts[0];
   const channels = [contact?.phone, contact?.email].filter(Boolean).join(', ');
   const contactText = contact && channels ? `: ${contact.label} (${channels})` : '';
-  return `That spot is outside the village. Move the pin, or contact ${councilName}${contactText}.`;
+  return {
+    kind: 'invalid',
+    code: 'outside_boundary',
+    field: 'lat',
+    message: `That spot is outside the village. Move the pin, or contact ${councilName}${contactText}.`,
+  };
 }

@@ -34,8 +34,8 @@ export function parseSensorReadings(records: unknown[], now: Timestamp) {
       continue;
     }
     const reportedAt = result.value.reported_at ?? now;
-    const message = checkReadingTime(reportedAt, now);
-    if (message) rejected.push({ index, message });
+    const refusal = checkReadingTime(reportedAt, now);
+    if (refusal) rejected.push({ index, message: refusal.message });
     else readings.push({ ...result.value, name: null, reported_at: reportedAt });
   }
   return { readings, rejected };

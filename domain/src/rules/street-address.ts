@@ -1,4 +1,4 @@
-import { groupItems } from '../imports/grouping';
+import { groupItems } from '../grouping';
 import { capitalizeText, normalizeText } from '../text';
 
 const STREET_TYPES_BY_ABBREVIATION = new Map(

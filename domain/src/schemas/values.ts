@@ -26,13 +26,17 @@ function createDegreesSchema(axisName: string, limit: number) {
 export const latitudeSchema = createDegreesSchema('latitude', 90);
 export const longitudeSchema = createDegreesSchema('longitude', 180);
 
-function isSupportedDate(text: string): boolean {
-  return isCalendarDate(text) && text >= '1970' && text < '2200';
+const YEAR_RANGE_MESSAGE = 'Choose a date from 1970 to 2199.';
+
+function hasSupportedYear(text: string): boolean {
+  return text >= '1970' && text < '2200';
 }
 
 export const calendarDateSchema = v.pipe(
   v.string('Choose a date.'),
-  v.check(isSupportedDate, 'Choose a date.'),
+  v.nonEmpty('Choose a date.'),
+  v.check(isCalendarDate, 'Enter a real date, written like 2027-03-13.'),
+  v.check(hasSupportedYear, YEAR_RANGE_MESSAGE),
 );
 
 export const clockTimeSchema = v.pipe(
@@ -46,7 +50,12 @@ const ISO_TIMESTAMP = /^.{10}T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,9})?)?(Z|[
 /** Accepts an ISO 8601 timestamp with any UTC offset, and outputs it in UTC. */
 export const timestampSchema = v.pipe(
   v.string(TIMESTAMP_MESSAGE),
-  v.check((text) => ISO_TIMESTAMP.test(text) && isSupportedDate(text.slice(0, 10)), TIMESTAMP_MESSAGE),
+  v.nonEmpty(TIMESTAMP_MESSAGE),
+  v.check(
+    (text) => ISO_TIMESTAMP.test(text) && isCalendarDate(text.slice(0, 10)),
+    'Enter a real date and time with its UTC offset, written like 2027-03-13T17:30+11:00.',
+  ),
+  v.check(hasSupportedYear, YEAR_RANGE_MESSAGE),
   v.transform((text) => new Date(text).toISOString()),
 );
 

@@ -1,5 +1,5 @@
-import { tzOffset } from '@date-fns/tz/tzOffset';
 import type { CalendarDate, ClockTime, Timestamp } from '../records/common';
+import { getOffsetMs } from './zone-offset';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -12,8 +12,8 @@ export interface VillageTime {
 }
 
 function toLocalIsoString(instant: Date | Timestamp, timeZone: string): string {
-  const date = new Date(instant);
-  return new Date(date.getTime() + tzOffset(timeZone, date) * MINUTE_MS).toISOString();
+  const instantMs = new Date(instant).getTime();
+  return new Date(instantMs + getOffsetMs(instantMs, timeZone)).toISOString();
 }
 
 export function toCalendarDate(instant: Date | Timestamp, timeZone: string): CalendarDate {
@@ -30,10 +30,9 @@ export function toClockTime(instant: Date | Timestamp, timeZone: string): ClockT
  */
 export function toTimestamp(date: CalendarDate, time: ClockTime, timeZone: string): Timestamp {
   const wallClockMs = Date.parse(`${date}T${time}Z`);
-  const getOffsetMs = (instantMs: number) => tzOffset(timeZone, new Date(instantMs)) * MINUTE_MS;
-  const isInEffect = (offsetMs: number) => getOffsetMs(wallClockMs - offsetMs) === offsetMs;
-  const earlierOffsetMs = getOffsetMs(wallClockMs - DAY_MS);
-  const laterOffsetMs = getOffsetMs(wallClockMs + DAY_MS);
+  const isInEffect = (offsetMs: number) => getOffsetMs(wallClockMs - offsetMs, timeZone) === offsetMs;
+  const earlierOffsetMs = getOffsetMs(wallClockMs - DAY_MS, timeZone);
+  const laterOffsetMs = getOffsetMs(wallClockMs + DAY_MS, timeZone);
   const offsetMs = [earlierOffsetMs, laterOffsetMs].find(isInEffect) ?? earlierOffsetMs;
   return new Date(wallClockMs - offsetMs).toISOString();
 }

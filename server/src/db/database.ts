@@ -1,7 +1,7 @@
 import type { Profile } from '@fingerpost/domain/records/account';
 import type { EntityManager } from 'typeorm';
 import type { Clock } from '../clock';
-import { createUnauthenticatedError } from '../errors';
+import { createStaffOnlyError, createUnauthenticatedError } from '../errors';
 import type { Logger } from '../logger';
 import { connectDataSource } from './data-source';
 import { isDeadlockError, translateConstraintError } from './driver-errors';
@@ -32,6 +32,8 @@ export async function openDatabase(url: string, clock: Clock, logger: Logger): P
   async function beginTransaction(manager: EntityManager, actor: Profile | null): Promise<Transaction> {
     const lockedActor = actor && (await lockProfile({ manager }, actor.id));
     if (actor && !lockedActor) throw createUnauthenticatedError();
+    // The role can be revoked after the request was authorized, such as during an upload.
+    if (actor?.role === 'staff' && lockedActor?.role !== 'staff') throw createStaffOnlyError();
     return { manager, actor: lockedActor, now: clock.getTime().toISOString() };
   }
 

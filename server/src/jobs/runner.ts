@@ -2,27 +2,18 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { parseCronItems, run, type Runner, type RunnerOptions } from 'graphile-worker';
 import { createQueueLogger } from '../db/queue-logger';
 import type { ServiceContext } from '../services/context';
-import { maintainJobQueue } from '../services/messages/queue-maintenance';
-import { BOOKING_JOBS } from './booking-jobs';
-import { PARKING_JOBS } from './parking-jobs';
 import { QUEUED_JOBS } from './queued-jobs';
-import { RETENTION_JOBS } from './retention-jobs';
-import type { ScheduledJob } from './scheduled-job';
+import { SCHEDULED_JOBS } from './scheduled-jobs';
 
 const RESTART_DELAY_MS = 5_000;
-
-const SCHEDULED_JOBS: ScheduledJob[] = [
-  { name: 'maintain_job_queue', schedule: '* * * * *', runsAtStart: true, run: maintainJobQueue },
-  ...BOOKING_JOBS,
-  ...PARKING_JOBS,
-  ...RETENTION_JOBS,
-];
 
 export function buildRunnerOptions(context: ServiceContext) {
   return {
     connectionString: context.settings.DATABASE_URL,
     logger: createQueueLogger(context.logger),
     noHandleSignals: true,
+    // Only batched releases are retried; an unbatched one that loses its connection is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: Object.fromEntries([
       ...Object.entries(QUEUED_JOBS).map(([name, runJob]) => [
         name,
@@ -38,8 +29,6 @@ async function startRunner(context: ServiceContext): Promise<Runner> {
     ...buildRunnerOptions(context),
     concurrency: 6,
     maxPoolSize: 6,
-    // Only batched releases are retried; an unbatched one that loses its connection is an unhandled rejection.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     parsedCronItems: parseCronItems(
       SCHEDULED_JOBS.map(({ name, schedule }) => ({
         task: name,
@@ -48,7 +37,7 @@ async function startRunner(context: ServiceContext): Promise<Runner> {
       })),
     ),
   });
-  for (const { name } of SCHEDULED_JOBS.filter((job) => job.runsAtStart)) {
+  for (const { name } of SCHEDULED_JOBS) {
     await runner.addJob(name, {}, getScheduleOptions(name));
   }
   return runner;

@@ -12,10 +12,6 @@ export function bindAccountRoutes(context: ServiceContext): RouteBinding[] {
       saveProfile(context, actor, sessionToken, body),
     ),
     bindRoute(accountRoutes.delete, ({ actor }) => deleteAccount(context, actor)),
-    bindRoute(accountRoutes.exportData, async ({ actor }) => ({
-      contentType: 'application/json',
-      fileName: 'my-data.json',
-      body: await exportPersonalData(context, actor),
-    })),
+    bindRoute(accountRoutes.exportData, ({ actor }) => exportPersonalData(context, actor)),
   ];
 }

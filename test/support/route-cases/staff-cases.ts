@@ -95,9 +95,9 @@ const REPORT_CASES = {
     },
   }),
   'GET /staff/category-policies': {},
-  'PATCH /staff/category-policies': {
-    body: { policies: [{ category: 'tree', target_days: 5, team_email: 'trees@village.example' }] },
-  },
+  'PATCH /staff/category-policies': () => ({
+    body: { policies: [{ category: 'tree', target_days: 5, team_email: generateEmail() }] },
+  }),
   'GET /staff/phone-calls': {},
   'DELETE /staff/phone-calls/:id': async ({ staff }) => {
     await changeReportStatus(staff, await lodgeReport(staff, CALLER), 'resolved');

@@ -54,3 +54,16 @@ export const signInCodeEntity = new EntitySchema<SignInCodeRow>({
     expires_at: timestamp,
   },
 });
+
+/** The text of an email or push. It is kept out of the job's payload so that account deletion can reach it. */
+export const queuedMessageEntity = new EntitySchema({
+  name: 'queued_messages',
+  columns: {
+    id: primaryUuid,
+    profile_id: uuid,
+    subject: text,
+    paragraphs: { ...text, array: true },
+    path: text,
+    link_label: text,
+  },
+});

@@ -34,6 +34,15 @@ export class Accounts1799366401000 implements MigrationInterface {
       );
       CREATE INDEX ON sign_in_codes (email);
 
+      CREATE TABLE queued_messages (
+        id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+        profile_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,
+        subject text NOT NULL,
+        paragraphs text[] NOT NULL,
+        path text NOT NULL,
+        link_label text NOT NULL
+      );
+
       CREATE TABLE rate_limits (
         key varchar(255) PRIMARY KEY,
         points integer NOT NULL DEFAULT 0,
@@ -43,6 +52,6 @@ export class Accounts1799366401000 implements MigrationInterface {
   }
 
   async down(queryRunner: QueryRunner): Promise<void> {
-    await queryRunner.query('DROP TABLE rate_limits, sign_in_codes, sessions, profiles');
+    await queryRunner.query('DROP TABLE rate_limits, queued_messages, sign_in_codes, sessions, profiles');
   }
 }

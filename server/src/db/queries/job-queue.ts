@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { JobName, JobPayloads } from '../../job-payloads';
 import type { Transaction } from '../executor';
 
@@ -22,21 +21,13 @@ export async function enqueueJobs<Name extends JobName>(
     payload,
     priority: JOB_PRIORITIES[name],
     max_attempts: MAX_JOB_ATTEMPTS,
-    // The queue's public view omits payloads, so the key is what `deleteJobsOfProfile` matches.
-    job_key: 'profileId' in payload ? `${payload.profileId}:${randomUUID()}` : null,
+    // The queue's public view omits payloads, so the key is what `deleteFinishedMessages` matches.
+    job_key: 'messageId' in payload ? payload.messageId : null,
   }));
   await manager.query(
     `SELECT count(*) FROM graphile_worker.add_jobs(
        ARRAY(SELECT json_populate_recordset(NULL::graphile_worker.job_spec, $1)))`,
     [JSON.stringify(specs)],
-  );
-}
-
-export async function deleteJobsOfProfile({ manager }: Transaction, profileId: string): Promise<void> {
-  await manager.query(
-    `SELECT count(*) FROM graphile_worker.complete_jobs(
-       ARRAY(SELECT id FROM graphile_worker.jobs WHERE starts_with(key, $1)))`,
-    [`${profileId}:`],
   );
 }
 

@@ -1,6 +1,6 @@
 import type { CollectionDate } from '@fingerpost/domain/records/bookings';
-import type { Timestamp } from '@fingerpost/domain/records/common';
-import type { DateRange, ReportFigures, Workload } from '@fingerpost/domain/records/overview';
+import type { DateRange, Timestamp } from '@fingerpost/domain/records/common';
+import type { ReportFigures, Workload } from '@fingerpost/domain/records/overview';
 import type { ReportCategory } from '@fingerpost/domain/records/reports';
 import { Between } from 'typeorm';
 import { collectionDateEntity } from '../entities/bookings';

@@ -3,7 +3,7 @@ import type { Executor } from '../executor';
 /** Columns are listed, so that private notes and other people's text can never be included. */
 export async function findPersonalRecords({ manager }: Executor, profileId: string) {
   const reports = await manager.query<object[]>(
-    `SELECT reference, category, description, landmark, lat, lng, photo_path, status, staff_reply, created_at,
+    `SELECT reference, category, description, landmark, lat, lng, status, staff_reply, created_at,
             ARRAY(SELECT json_build_object('status', status, 'note', note, 'at', at)
                   FROM report_events WHERE report_id = reports.id ORDER BY sequence_number) AS history
      FROM reports WHERE user_id = $1 ORDER BY created_at`,
@@ -22,4 +22,18 @@ export async function findPersonalRecords({ manager }: Executor, profileId: stri
     [profileId],
   );
   return { reports, followed_reports: followedReports, bookings };
+}
+
+/** Returns the next `limit` photos of the profile's reports, in order of reference. */
+export function findPersonalPhotos(
+  { manager }: Executor,
+  profileId: string,
+  afterReference: string,
+  limit: number,
+) {
+  return manager.query<{ reference: string; data: Buffer }[]>(
+    `SELECT reference, data FROM report_photos JOIN reports ON reports.id = report_id
+     WHERE user_id = $1 AND reference > $2 ORDER BY reference LIMIT $3`,
+    [profileId, afterReference, limit],
+  );
 }

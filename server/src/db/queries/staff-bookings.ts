@@ -5,23 +5,30 @@ import { getAddressKey } from '@fingerpost/domain/rules/street-address';
 import type { Executor } from '../executor';
 import { BOOKING_COLUMNS, BOOKINGS_WITH_DATES } from './bookings';
 
-/** True when two earlier uncancelled bookings in the past 12 months share `keyColumn`. */
+const NEWEST_FIRST = 'ORDER BY length(reference) DESC, reference DESC';
+
+/** True for a row of `selected` when two earlier uncancelled bookings in the past 12 months share `keyColumn`. */
 function buildThirdBookingFlag(keyColumn: 'address_key' | 'resident_key'): string {
-  return `bookings.status <> 'cancelled' AND 2 <= (
-    SELECT count(*) FROM bookings AS other
-    JOIN collection_dates AS other_date ON other_date.id = other.collection_date_id
-    WHERE other.${keyColumn} = bookings.${keyColumn} AND other.status <> 'cancelled'
-      AND other_date.date > collection_dates.date - interval '12 months'
-      AND (other_date.date, other.created_at, other.reference)
-        < (collection_dates.date, bookings.created_at, bookings.reference))`;
+  return `bookings.id IN (
+    SELECT id FROM (
+      SELECT bookings.id, date, lag(date, 2) OVER (
+        PARTITION BY ${keyColumn} COLLATE "C" ORDER BY date, created_at, reference) AS first_date
+      FROM ${BOOKINGS_WITH_DATES}
+      WHERE status <> 'cancelled' AND ${keyColumn} IN (SELECT ${keyColumn} FROM selected)
+    ) AS history
+    WHERE first_date > date - interval '12 months')`;
 }
 
-const SELECT_STAFF_BOOKINGS = `
-  SELECT ${BOOKING_COLUMNS}, caller_name, caller_phone,
-    (SELECT email FROM profiles WHERE id = user_id) AS email,
-    ${buildThirdBookingFlag('address_key')} AS is_third_for_address,
-    ${buildThirdBookingFlag('resident_key')} AS is_third_for_resident
-  FROM ${BOOKINGS_WITH_DATES}`;
+/** `clauses` select the bookings. Their flags are then computed in one pass, rather than once for each row. */
+function buildStaffBookingsQuery(clauses: string): string {
+  return `
+    WITH selected AS (SELECT bookings.* FROM ${BOOKINGS_WITH_DATES} ${clauses})
+    SELECT ${BOOKING_COLUMNS}, caller_name, caller_phone,
+      (SELECT email FROM profiles WHERE id = user_id) AS email,
+      ${buildThirdBookingFlag('address_key')} AS is_third_for_address,
+      ${buildThirdBookingFlag('resident_key')} AS is_third_for_resident
+    FROM selected AS ${BOOKINGS_WITH_DATES} ${NEWEST_FIRST}`;
+}
 
 const MATCHES_FILTER = `($1::text IS NULL OR status = $1 OR ($1 = 'booked' AND status <> 'cancelled'))
   AND ($2::uuid IS NULL OR collection_date_id = $2)
@@ -42,15 +49,14 @@ export function findStaffBookings(
   { cursor, limit }: { cursor?: string; limit?: number } = {},
 ): Promise<StaffBooking[]> {
   return manager.query(
-    `${SELECT_STAFF_BOOKINGS}
-     WHERE ${MATCHES_FILTER} AND ($8::text IS NULL OR (length(reference), reference) <= (length($8), $8))
-     ORDER BY length(reference) DESC, reference DESC LIMIT $9`,
+    buildStaffBookingsQuery(`WHERE ${MATCHES_FILTER} AND ($8::text IS NULL OR (length(reference), reference) <= (length($8), $8))
+       ${NEWEST_FIRST} LIMIT $9`),
     [...getFilterParameters(filter), cursor, limit],
   );
 }
 
 export async function findStaffBooking({ manager }: Executor, id: string) {
-  const [booking] = await manager.query<StaffBooking[]>(`${SELECT_STAFF_BOOKINGS} WHERE bookings.id = $1`, [
+  const [booking] = await manager.query<StaffBooking[]>(buildStaffBookingsQuery('WHERE bookings.id = $1'), [
     id,
   ]);
   return booking;

@@ -1,7 +1,6 @@
 import type { Profile } from '@fingerpost/domain/records/account';
 import { redactEmail } from '../../db/queries/email-redaction';
 import { erasePersonalDetails, findRecordIdsOfProfile } from '../../db/queries/erasure';
-import { deleteJobsOfProfile } from '../../db/queries/job-queue';
 import { deleteProfile } from '../../db/queries/profiles';
 import { deleteSignInCodes } from '../../db/queries/sign-in-codes';
 import { deleteOpenBookingsOfProfile } from '../bookings/account-deletion';
@@ -15,7 +14,6 @@ export function deleteAccount({ database }: ServiceContext, actor: Profile): Pro
     await deleteOpenBookingsOfProfile(transaction, id);
     await erasePersonalDetails(transaction, await findRecordIdsOfProfile(transaction, id));
     await deleteSignInCodes(transaction, { email });
-    await deleteJobsOfProfile(transaction, id);
     await deleteProfile(transaction, id);
     await redactEmail(transaction, email);
   });

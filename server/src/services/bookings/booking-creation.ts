@@ -24,14 +24,13 @@ import {
 } from '../../db/queries/bookings';
 import { claimSlots, lockCollectionDateKey } from '../../db/queries/collection-dates';
 import { findCouncilOptions } from '../../db/queries/council-options';
-import { enqueueJobs } from '../../db/queries/job-queue';
-import { createValidationError } from '../../errors';
+import { enqueueMessages } from '../../db/queries/queued-messages';
+import { assertAllowed, createRefusalError } from '../../errors';
 import { resolveCaller, toProfileOwner } from '../callers';
 import { getVillageTime, type ServiceContext } from '../context';
 import { assertSameRequest } from '../idempotency';
 import { computeHash } from '../secrets';
 import { recordBookingActivity } from './booking-activity';
-import { assertAllowed, createRefusalError } from './refusals';
 import { requireStaffBooking } from './staff-bookings';
 
 function buildRow({ id = randomUUID(), ...content }: NewBooking, owner: Owner): NewBookingRow {
@@ -71,8 +70,7 @@ async function storeBooking(
   }
 
   const options = await findCouncilOptions(transaction);
-  const itemErrors = checkItemsAccepted(row.items, options.cleanup_items);
-  if (itemErrors) throw createValidationError(itemErrors);
+  assertAllowed(checkItemsAccepted(row.items, options.cleanup_items));
   await assertDateAllowed(context, transaction, row);
 
   const booking = await insertBooking(transaction, row);
@@ -80,7 +78,7 @@ async function storeBooking(
   if (!booking) return storeBooking(context, transaction, row);
   if (row.user_id) {
     const receipt = buildBookingMessage('requested', booking, options);
-    await enqueueJobs(transaction, 'send_email', [{ ...receipt, profileId: row.user_id }]);
+    await enqueueMessages(transaction, 'send_email', [{ ...receipt, profileId: row.user_id }]);
   }
   // Claimed last, since every other booking for this date waits from here until the commit.
   if (!(await claimSlots(transaction, row.collection_date_id, 1)))

@@ -7,7 +7,8 @@ import { getVillageTime, type ServiceContext } from '../context';
 import { CSV_CONTENT_TYPE, type CsvCell, streamCsv } from '../csv';
 import { loadBookingPage } from './staff-bookings';
 
-const BATCH_SIZE = 500;
+// Large, because each batch reads the whole history of its addresses to compute their flags.
+const BATCH_SIZE = 10_000;
 
 const COLUMNS: Record<string, (booking: StaffBooking, timeZone: string) => CsvCell> = {
   Reference: (booking) => booking.reference,

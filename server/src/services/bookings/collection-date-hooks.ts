@@ -1,8 +1,8 @@
 import type { CollectionDate } from '@fingerpost/domain/records/bookings';
 import { checkDateEdit, DATE_IN_USE_REFUSAL } from '@fingerpost/domain/rules/collection-date-edits';
 import { hasBookingsOnDate } from '../../db/queries/bookings';
+import { assertAllowed, createRefusalError } from '../../errors';
 import type { ListHooks } from '../lists/list-hooks';
-import { assertAllowed, createRefusalError } from './refusals';
 
 export const collectionDateHooks: ListHooks<CollectionDate> = {
   async beforeSave(_context, transaction, values, previous) {

@@ -17,11 +17,10 @@ import {
   updateSlots,
 } from '../../db/queries/collection-dates';
 import { findStaffBookings } from '../../db/queries/staff-bookings';
-import { createNotFoundError, createValidationError } from '../../errors';
+import { assertAllowed, createNotFoundError, createValidationError } from '../../errors';
 import { getVillageTime, type ServiceContext } from '../context';
 import { recordBookingActivity } from './booking-activity';
 import { notifyResidents } from './booking-notifications';
-import { assertAllowed } from './refusals';
 import { requireStaffBooking } from './staff-bookings';
 
 async function lockSourceAndTarget(transaction: Transaction, sourceId: string, targetId: string) {

@@ -5,9 +5,8 @@ import { getToday } from '@fingerpost/domain/time/calendar';
 import { lockBookings } from '../../db/queries/booking-lock';
 import { findBookingsOfProfiles, updateBookings } from '../../db/queries/bookings';
 import { releaseSlots } from '../../db/queries/collection-dates';
-import { createNotFoundError } from '../../errors';
+import { assertAllowed, createNotFoundError } from '../../errors';
 import { getVillageTime, type ServiceContext } from '../context';
-import { assertAllowed } from './refusals';
 
 export function listOwnBookings({ database }: ServiceContext, actor: Profile): Promise<CleanupBooking[]> {
   return findBookingsOfProfiles(database, [actor.id]);

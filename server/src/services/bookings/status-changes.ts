@@ -9,11 +9,10 @@ import { updateBookings } from '../../db/queries/bookings';
 import { releaseSlots } from '../../db/queries/collection-dates';
 import { findListRecord } from '../../db/queries/list-records';
 import { findStaffBookings } from '../../db/queries/staff-bookings';
-import { createNotFoundError } from '../../errors';
+import { assertAllowed, createNotFoundError } from '../../errors';
 import { getVillageTime, type ServiceContext } from '../context';
 import { recordBookingActivity } from './booking-activity';
 import { notifyResidents } from './booking-notifications';
-import { assertAllowed } from './refusals';
 import { requireStaffBooking } from './staff-bookings';
 
 /** Repeating a change succeeds and does nothing, so that a client can retry it. */

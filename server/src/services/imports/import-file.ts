@@ -1,6 +1,7 @@
 import type { ImportCandidate } from '@fingerpost/domain/imports/candidate';
 import { resolveDateRange } from '@fingerpost/domain/imports/date-range';
-import type { DateRange, ImportListName, ImportReply } from '@fingerpost/domain/records/imports';
+import type { DateRange } from '@fingerpost/domain/records/common';
+import type { ImportListName, ImportReply } from '@fingerpost/domain/records/imports';
 import type { SpreadsheetOptions } from '@fingerpost/domain/routes/imports';
 import type { VillageTime } from '@fingerpost/domain/time/calendar';
 import { createValidationError } from '../../errors';

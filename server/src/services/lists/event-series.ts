@@ -2,13 +2,13 @@ import { getFieldGroups, selectGroupValues } from '@fingerpost/domain/lists/reco
 import type { Profile } from '@fingerpost/domain/records/account';
 import type { CalendarDate } from '@fingerpost/domain/records/common';
 import type { VillageEvent } from '@fingerpost/domain/records/guide';
-import { planWeeklyRepeats } from '@fingerpost/domain/rules/event-series';
+import { checkRepeatEnd, getFirstRepeatDate, listRepeatDates } from '@fingerpost/domain/rules/event-series';
 import { moveRangeToDate } from '@fingerpost/domain/rules/time-range';
 import { formatCount } from '@fingerpost/domain/text';
 import { recordActivity } from '../../db/queries/activity';
 import { findEventStarts } from '../../db/queries/event-series';
 import { findListRecord, insertListRecords } from '../../db/queries/list-records';
-import { createNotFoundError, createValidationError } from '../../errors';
+import { assertAllowed, createNotFoundError } from '../../errors';
 import { getVillageTime, type ServiceContext } from '../context';
 
 /** Adds independent weekly copies. It skips any whose title and start exist, so a retry adds none. */
@@ -22,12 +22,12 @@ export function repeatEventWeekly(
   return context.database.runTransaction(actor, async (transaction) => {
     const event = await findListRecord(transaction, 'events', id, { lock: true });
     if (!event) throw createNotFoundError('event');
-    const { dates, refusal } = planWeeklyRepeats(event, until, time);
-    if (refusal) throw createValidationError({ until: refusal });
+    const firstDate = getFirstRepeatDate(event, time);
+    assertAllowed(checkRepeatEnd(firstDate, until));
 
     const existingStarts = await findEventStarts(transaction, event.title);
     const values = selectGroupValues(getFieldGroups('events'), event);
-    const copies = dates
+    const copies = listRepeatDates(firstDate, until)
       .map((date) => ({ ...values, ...moveRangeToDate(event, date, time.timeZone) }))
       .filter((copy) => !existingStarts.has(copy.starts_at));
     if (copies.length === 0) return [];

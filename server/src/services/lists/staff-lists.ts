@@ -1,4 +1,9 @@
-import { hasOnlyReadings, LIST_DESCRIPTIONS, type ListCreate, type ListUpdate } from '@fingerpost/domain/lists/descriptions';
+import {
+  hasOnlyReadings,
+  LIST_DESCRIPTIONS,
+  type ListCreate,
+  type ListUpdate,
+} from '@fingerpost/domain/lists/descriptions';
 import type { ListName, ListRecords } from '@fingerpost/domain/lists/names';
 import {
   type FieldGroup,
@@ -15,7 +20,7 @@ import {
   insertListRecords,
   updateListRecord,
 } from '../../db/queries/list-records';
-import { assertCurrentVersion, createNotFoundError, createValidationError, ServiceError } from '../../errors';
+import { assertAllowed, assertCurrentVersion, createNotFoundError, ServiceError } from '../../errors';
 import { collectionDateHooks } from '../bookings/collection-date-hooks';
 import type { ServiceContext } from '../context';
 import { groundHooks } from '../grounds/ground-hooks';
@@ -57,8 +62,7 @@ export function createStaffListService<Name extends ListName>(context: ServiceCo
     values: object,
     previous: Item | null,
   ): Promise<Item> {
-    const fieldErrors = checkRecord?.({ ...previous, ...values } as Item);
-    if (fieldErrors) throw createValidationError(fieldErrors);
+    assertAllowed(checkRecord?.({ ...previous, ...values } as Item));
     const storedValues = (await hooks.beforeSave?.(context, transaction, values, previous)) ?? values;
     return { ...previous, ...storedValues } as Item;
   }
@@ -90,7 +94,9 @@ export function createStaffListService<Name extends ListName>(context: ServiceCo
         const previous = await requireRecord(transaction, id, { lock: true });
         assertCurrentVersion(previous, version);
         const prepared = await prepareRecord(transaction, values, previous);
-        const record = hasOnlyReadings(listName, values) ? prepared : { ...prepared, version: previous.version + 1, updated_at: transaction.now };
+        const record = hasOnlyReadings(listName, values)
+          ? prepared
+          : { ...prepared, version: previous.version + 1, updated_at: transaction.now };
         await updateListRecord(transaction, listName, record);
         await hooks.afterSave?.(context, transaction, record, previous);
         await logChange(transaction, 'Edited', record, findChangedGroups(listName, previous, record));

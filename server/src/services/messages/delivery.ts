@@ -1,4 +1,5 @@
-import { findProfile, removePushTokens } from '../../db/queries/profiles';
+import { removePushTokens } from '../../db/queries/profiles';
+import { findQueuedMessage } from '../../db/queries/queued-messages';
 import { GatewayError } from '../../gateways/gateway-error';
 import type { JobPayloads, MessageContent } from '../../job-payloads';
 import { trackConnection } from '../connection-tracking';
@@ -26,21 +27,25 @@ export async function sendQueuedMail(
 
 export async function deliverEmail(
   context: ServiceContext,
-  { profileId, ...content }: JobPayloads['send_email'],
+  { messageId }: JobPayloads['send_email'],
 ): Promise<void> {
-  const profile = await findProfile(context.database, profileId);
-  if (profile) await sendQueuedMail(context, profile.email, content);
+  const message = await findQueuedMessage(context.database, messageId);
+  if (message) await sendQueuedMail(context, message.email, message);
 }
 
 export async function deliverPush(
   context: ServiceContext,
-  { profileId, title, body, path }: JobPayloads['send_push'],
+  { messageId }: JobPayloads['send_push'],
 ): Promise<void> {
   const { push } = context.gateways;
   if (!push) return;
-  const token = (await findProfile(context.database, profileId))?.push_token;
-  if (!token) return;
-  const { isTokenGone } = await trackConnection(context, 'push', () => push.send(token, title, body, path));
+  const message = await findQueuedMessage(context.database, messageId);
+  if (!message?.push_token) return;
+
+  const { push_token: token, subject, paragraphs, path } = message;
+  const { isTokenGone } = await trackConnection(context, 'push', () =>
+    push.send(token, subject, paragraphs[0] ?? '', path),
+  );
   if (isTokenGone)
     await context.database.runTransaction(null, (transaction) => removePushTokens(transaction, [token]));
 }

@@ -1,7 +1,7 @@
 import type { Owner } from '@fingerpost/domain/records/owner';
 import type { Transaction } from '../../db/executor';
-import { enqueueJobs } from '../../db/queries/job-queue';
 import { insertPhoneCalls } from '../../db/queries/phone-calls';
+import { enqueueMessages } from '../../db/queries/queued-messages';
 import type { MessageContent } from '../../job-payloads';
 
 export interface Notification {
@@ -16,20 +16,14 @@ export async function queueNotifications(
   transaction: Transaction,
   notifications: Notification[],
 ): Promise<void> {
-  const emails = notifications.flatMap(({ recipient, content }) =>
+  const messages = notifications.flatMap(({ recipient, content }) =>
     recipient.user_id ? [{ ...content, profileId: recipient.user_id }] : [],
   );
-  const pushes = emails.map(({ profileId, subject, paragraphs, path }) => ({
-    profileId,
-    title: subject,
-    body: paragraphs[0] ?? '',
-    path,
-  }));
   const phoneCalls = notifications
     .filter(({ recipient }) => !recipient.user_id && recipient.caller_phone)
     .map(({ topic, content }) => ({ ...topic, message: content.paragraphs.join('\n') }));
 
-  await enqueueJobs(transaction, 'send_email', emails);
-  await enqueueJobs(transaction, 'send_push', pushes);
+  await enqueueMessages(transaction, 'send_email', messages);
+  await enqueueMessages(transaction, 'send_push', messages);
   await insertPhoneCalls(transaction, phoneCalls);
 }

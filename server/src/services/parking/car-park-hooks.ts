@@ -3,14 +3,13 @@ import { checkStaffReading, getStateAfterEdit } from '@fingerpost/domain/rules/c
 import { applyReading } from '@fingerpost/domain/rules/parking-readings';
 import { addParkingSamples } from '../../db/queries/parking-history';
 import { findParkingSource } from '../../db/queries/parking-readings';
-import { createValidationError } from '../../errors';
+import { assertAllowed } from '../../errors';
 import type { ListHooks } from '../lists/list-hooks';
 import { buildParkingSample } from './history';
 
 export const carParkHooks: ListHooks<CarPark> = {
   async beforeSave(_context, transaction, values, previous) {
-    const fieldErrors = checkStaffReading(values, transaction.now);
-    if (fieldErrors) throw createValidationError(fieldErrors);
+    assertAllowed(checkStaffReading(values, transaction.now));
     const state = getStateAfterEdit(values, previous, transaction.now);
     const newExternalId = values.external_id === previous?.external_id ? null : values.external_id;
     const source = newExternalId ? await findParkingSource(transaction, newExternalId) : null;

@@ -1,11 +1,11 @@
 import type { Profile } from '@fingerpost/domain/records/account';
 import type { ManagedReport } from '@fingerpost/domain/records/reports';
-import { canChangeStatus, getDuplicateRefusal, isOpenStatus } from '@fingerpost/domain/rules/report-status';
+import { canChangeStatus, checkDuplicate, isOpenStatus } from '@fingerpost/domain/rules/report-status';
 import type { ReportRow } from '../../db/entities/reports';
 import type { Transaction } from '../../db/executor';
 import { updateOriginal } from '../../db/queries/report-changes';
 import { deleteFollower, moveFollowers } from '../../db/queries/report-followers';
-import { ServiceError } from '../../errors';
+import { assertAllowed, ServiceError } from '../../errors';
 import type { ServiceContext } from '../context';
 import { lockOriginalReport, lockReport } from './locking';
 import { advanceDuplicates, recordProgress } from './progress';
@@ -29,8 +29,7 @@ export function markDuplicate(
     const report = await lockReport(transaction, id);
     const original = await lockOriginalReport(transaction, originalId);
     if (report.duplicate_of_id === original.id) return toManagedReport(report);
-    const refusal = getDuplicateRefusal(report, original);
-    if (refusal) throw new ServiceError('conflict', 'invalid_duplicate', refusal);
+    assertAllowed(checkDuplicate(report, original));
 
     await unfollowOriginal(transaction, report);
     await updateOriginal(transaction, id, original.id);

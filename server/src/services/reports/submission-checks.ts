@@ -7,7 +7,7 @@ import { DAY_MS } from '@fingerpost/domain/time/calendar';
 import type { Transaction } from '../../db/executor';
 import { findListRecords } from '../../db/queries/list-records';
 import { findLatestReportTimes } from '../../db/queries/reports';
-import { createValidationError, ServiceError } from '../../errors';
+import { createRefusalError, createValidationError, ServiceError } from '../../errors';
 import type { ServiceContext } from '../context';
 import { findReadableReport } from './reading';
 
@@ -16,8 +16,8 @@ export async function assertInsideBoundary(
   pin: Coordinates,
 ): Promise<void> {
   if (isInsideBoundary(pin, settings.VILLAGE_BOUNDARY_FILE ?? null)) return;
-  const message = buildBoundaryRefusal(settings.COUNCIL_NAME, await findListRecords(database, 'contacts'));
-  throw new ServiceError('invalid', 'outside_boundary', message, { fields: { lat: message } });
+  const contacts = await findListRecords(database, 'contacts');
+  throw createRefusalError(buildBoundaryRefusal(settings.COUNCIL_NAME, contacts));
 }
 
 export async function assertCanFollowUp(

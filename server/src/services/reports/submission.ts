@@ -9,6 +9,7 @@ import type { Caller } from '@fingerpost/domain/schemas/caller';
 import type { ReportRow } from '../../db/entities/reports';
 import type { Transaction } from '../../db/executor';
 import { enqueueJobs } from '../../db/queries/job-queue';
+import { enqueueMessages } from '../../db/queries/queued-messages';
 import { findTeamMailbox, insertReport } from '../../db/queries/reports';
 import { resolveCaller, toProfileOwner } from '../callers';
 import type { ServiceContext } from '../context';
@@ -16,7 +17,7 @@ import { assertSameRequest } from '../idempotency';
 import { reencodeImage } from '../images';
 import { computeHash } from '../secrets';
 import { lockReport } from './locking';
-import { buildReceipt, buildTeamMessage } from './messages';
+import { buildReceipt } from './messages';
 import { recordReportActivity, toManagedReport } from './staff-records';
 import { assertCanFollowUp, assertInsideBoundary, assertWithinDailyLimit } from './submission-checks';
 
@@ -29,9 +30,11 @@ interface Photo {
 
 async function queueNewReportMail(transaction: Transaction, report: ReportRow): Promise<void> {
   if (report.user_id)
-    await enqueueJobs(transaction, 'send_email', [{ ...buildReceipt(report), profileId: report.user_id }]);
+    await enqueueMessages(transaction, 'send_email', [
+      { ...buildReceipt(report), profileId: report.user_id },
+    ]);
   const mailbox = await findTeamMailbox(transaction, report.category);
-  if (mailbox) await enqueueJobs(transaction, 'send_team_email', [{ ...buildTeamMessage(report), mailbox }]);
+  if (mailbox) await enqueueJobs(transaction, 'send_team_email', [{ reportId: report.id }]);
 }
 
 /** Stores a new report, or finds the one that an earlier attempt of the same request stored. */

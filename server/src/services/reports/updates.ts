@@ -1,12 +1,12 @@
 import type { Profile } from '@fingerpost/domain/records/account';
 import type { ManagedReport } from '@fingerpost/domain/records/reports';
 import type { ReportUpdate } from '@fingerpost/domain/routes/report-actions';
-import { getStatusRefusal } from '@fingerpost/domain/rules/report-status';
+import { checkStatusChange } from '@fingerpost/domain/rules/report-status';
 import type { ReportRow } from '../../db/entities/reports';
 import type { Transaction } from '../../db/executor';
 import { findProfile } from '../../db/queries/profiles';
 import { lockReports, updateAssignee } from '../../db/queries/report-changes';
-import { createNotFoundError, createValidationError, ServiceError } from '../../errors';
+import { assertAllowed, createNotFoundError, createValidationError } from '../../errors';
 import type { ServiceContext } from '../context';
 import { lockReport } from './locking';
 import { changeStatuses, sendReplies } from './progress';
@@ -35,8 +35,7 @@ async function applyUpdate(
   reports: ReportRow[],
   { status, note = null, assignee_id }: ReportUpdate,
 ): Promise<void> {
-  const refusal = status && reports.map((report) => getStatusRefusal(report, status)).find(Boolean);
-  if (refusal) throw new ServiceError('conflict', 'invalid_transition', `${refusal} Nothing was changed.`);
+  for (const report of reports) assertAllowed(checkStatusChange(report, status ?? report.status));
 
   const hasNewStatus = (report: ReportRow) => status !== undefined && status !== report.status;
   if (note)

@@ -1,6 +1,7 @@
 import type { ImportCandidate } from '@fingerpost/domain/imports/candidate';
 import { createRangeFilter } from '@fingerpost/domain/imports/date-range';
-import type { DateRange, ImportRecord, ImportRow } from '@fingerpost/domain/records/imports';
+import type { DateRange } from '@fingerpost/domain/records/common';
+import type { ImportRecord, ImportRow } from '@fingerpost/domain/records/imports';
 import type { EventSource } from '../../../db/entities/guide';
 
 /**

@@ -1,13 +1,13 @@
 import { setImmediate } from 'node:timers/promises';
+import { groupItems } from '@fingerpost/domain/grouping';
 import { getRowErrorMessage, type ImportCandidate } from '@fingerpost/domain/imports/candidate';
 import { createRangeFilter } from '@fingerpost/domain/imports/date-range';
-import { groupItems } from '@fingerpost/domain/imports/grouping';
 import { LIMITS } from '@fingerpost/domain/limits';
-import type { DateRange } from '@fingerpost/domain/records/imports';
+import type { DateRange } from '@fingerpost/domain/records/common';
 import { computeHash } from '../../secrets';
 import { createFileError, createOccurrenceLimitError } from '../file-errors';
 import { type CalendarEvent, decodeCalendar, getText, parseCalendarEvents } from './properties';
-import { createRuleExpander } from './recurrence-limits';
+import { createRuleExpander } from './rule-expander';
 import { type CalendarContext, expandSeries, type Series } from './series';
 import { createTimeZoneResolver } from './time-zones';
 
@@ -30,10 +30,10 @@ function buildSeries([uid, events]: [string, CalendarEvent[]]): Series[] {
   ];
 }
 
-function readSeries(series: Series, context: CalendarContext): ImportCandidate[] {
+async function readSeries(series: Series, context: CalendarContext): Promise<ImportCandidate[]> {
   const emptyCandidate = { rowNumber: 0, problems: [], notes: [] };
   try {
-    return [...expandSeries(series, context)].map(([originalStart, occurrence]) => ({
+    return [...(await expandSeries(series, context))].map(([originalStart, occurrence]) => ({
       ...emptyCandidate,
       ...occurrence,
       sourceKey: series.uid ? computeHash(`${series.uid}\n${originalStart}`) : undefined,
@@ -42,6 +42,23 @@ function readSeries(series: Series, context: CalendarContext): ImportCandidate[]
     const values = { title: getText(series.master, 'SUMMARY') };
     return [{ ...emptyCandidate, values, problems: [getRowErrorMessage(error)] }];
   }
+}
+
+async function readEvents(events: CalendarEvent[], context: CalendarContext, timeZone: string) {
+  const isInRange = createRangeFilter(context.range, timeZone);
+  const candidateLists: ImportCandidate[][] = [];
+  let inRangeCount = 0;
+  for (const series of [...groupItems(events, (event) => getText(event, 'UID'))].flatMap(buildSeries)) {
+    const candidates = await readSeries(series, context);
+    candidateLists.push(candidates);
+    inRangeCount += candidates.filter(
+      ({ values, problems }) => problems.length > 0 || isInRange(values),
+    ).length;
+    if (inRangeCount > LIMITS.importRows) throw createOccurrenceLimitError();
+    // Lets other requests run while a large calendar is read.
+    await setImmediate();
+  }
+  return candidateLists.flat();
 }
 
 /** The result is unnumbered and exceeds `range`, so that `linkOccurrences` can find events that moved out of it. */
@@ -53,23 +70,12 @@ export async function readCalendar(
   const text = decodeCalendar(data);
   const events = parseCalendarEvents(text);
   if (events.length === 0) throw createFileError('This calendar has no events.');
-  const context = {
-    range,
-    resolveZone: createTimeZoneResolver(text, timeZone, range.from.slice(0, 4)),
-    expandRule: createRuleExpander(),
-  };
-  const isInRange = createRangeFilter(range, timeZone);
-  const candidateLists: ImportCandidate[][] = [];
-  let inRangeCount = 0;
-  for (const series of [...groupItems(events, (event) => getText(event, 'UID'))].flatMap(buildSeries)) {
-    const candidates = readSeries(series, context);
-    candidateLists.push(candidates);
-    inRangeCount += candidates.filter(
-      ({ values, problems }) => problems.length > 0 || isInRange(values),
-    ).length;
-    if (inRangeCount > LIMITS.importRows) throw createOccurrenceLimitError();
-    // Lets other requests run while a large calendar is expanded.
-    await setImmediate();
+
+  const resolveZone = createTimeZoneResolver(text, timeZone, range.from.slice(0, 4));
+  const expander = createRuleExpander();
+  try {
+    return await readEvents(events, { range, resolveZone, expandRule: expander.expandRule }, timeZone);
+  } finally {
+    await expander.stop();
   }
-  return candidateLists.flat();
 }

@@ -1,9 +1,14 @@
 import { START_OF_DAY } from '@fingerpost/domain/imports/time-text';
-import type { CalendarDate } from '@fingerpost/domain/records/common';
-import type { DateRange } from '@fingerpost/domain/records/imports';
+import type { CalendarDate, DateRange } from '@fingerpost/domain/records/common';
 import { addDays, toCalendarDate, toClockTime } from '@fingerpost/domain/time/calendar';
-import { parseSingleEvent } from './time-zones';
 import { parseZonedTime, toInstant, type ZonedTime } from './times';
+
+/** Asks for the occurrences of a VEVENT, whose UID is `event`, in an inclusive range. */
+export interface RuleQuery {
+  eventText: string;
+  from: Date;
+  to: Date;
+}
 
 const LAST_SECOND = '23:59:59';
 // In UTC, midnight falls after this time of day from New Zealand to Europe, and before it in the Americas.
@@ -32,7 +37,7 @@ function parseUntil(text: string, start: ZonedTime): string {
   return `${getSeriesDate(until, start)}T${time}`;
 }
 
-/** Removes UNTIL, which `expandRule` applies itself, and avoids two node-ical defects. */
+/** Removes UNTIL, which `buildRuleQuery` applies itself, and avoids two node-ical defects. */
 function rewriteRule(parts: string[], start: ZonedTime): string {
   const findPart = (pattern: RegExp) => parts.find((part) => pattern.test(part));
   // It discards the parts that precede FREQ.
@@ -46,19 +51,28 @@ function rewriteRule(parts: string[], start: ZonedTime): string {
   return [...rewrittenParts].join(';');
 }
 
-/** Expands in wall-clock time, presented to node-ical as UTC, so that a series keeps its time across DST. */
-export function expandRule(rule: string, start: ZonedTime, { from, to }: DateRange): ZonedTime[] {
+export function countDailyTimes(rule: string): number {
+  const valueLists = rule.match(/BY(HOUR|MINUTE|SECOND)=[^;]*/gi) ?? [];
+  return valueLists.reduce((count: number, list) => count * list.split(',').length, 1);
+}
+
+/**
+ * Presents wall-clock times as UTC, so that a series keeps its time across DST.
+ * Returns null when the series ends before the range.
+ */
+export function buildRuleQuery(rule: string, start: ZonedTime, { from, to }: DateRange): RuleQuery | null {
   const parts = rule.toUpperCase().split(';').filter(Boolean);
   const untilPart = parts.find((part) => part.startsWith('UNTIL='));
   const until = untilPart && parseUntil(untilPart.slice('UNTIL='.length), start);
   const rangeEnd = `${to}T${LAST_SECOND}`;
   const lastTime = until && until < rangeEnd ? until : rangeEnd;
-  if (lastTime < from || lastTime < start.date) return [];
+  if (lastTime < from || lastTime < start.date) return null;
 
   const startText = `${start.date}T${start.time ?? START_OF_DAY}`.replace(/[-:]/g, '');
-  const { rrule } = parseSingleEvent([`DTSTART;TZID=UTC:${startText}`, `RRULE:${rewriteRule(parts, start)}`]);
-  return (rrule?.between(new Date(from), new Date(`${lastTime}Z`), true) ?? []).map((occurrence) => {
-    const isoString = occurrence.toISOString();
-    return { ...start, date: isoString.slice(0, 10), time: start.time && isoString.slice(11, 19) };
-  });
+  const eventLines = ['UID:event', `DTSTART;TZID=UTC:${startText}`, `RRULE:${rewriteRule(parts, start)}`];
+  return {
+    eventText: ['BEGIN:VEVENT', ...eventLines, 'END:VEVENT'].join('\n'),
+    from: new Date(from),
+    to: new Date(`${lastTime}Z`),
+  };
 }

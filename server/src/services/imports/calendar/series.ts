@@ -1,10 +1,10 @@
 import { type ImportCandidate, RowError } from '@fingerpost/domain/imports/candidate';
-import type { DateRange } from '@fingerpost/domain/records/imports';
+import type { DateRange } from '@fingerpost/domain/records/common';
 import { addDays, DAY_MS } from '@fingerpost/domain/time/calendar';
 import { CANCELLED_REASON, readEventDetails } from './event-details';
 import { type CalendarEvent, getProperties } from './properties';
-import { getSeriesDate } from './recurrence';
-import { countDailyTimes, type RuleExpander } from './recurrence-limits';
+import { countDailyTimes, getSeriesDate } from './recurrence';
+import type { RuleExpander } from './rule-expander';
 import type { TimeZoneResolver } from './time-zones';
 import { type Duration, getEventTimes, parseTimes, readSchedule, toInstant, type ZonedTime } from './times';
 
@@ -18,7 +18,7 @@ export interface Series {
 export interface CalendarContext {
   range: DateRange;
   resolveZone: TimeZoneResolver;
-  expandRule: RuleExpander;
+  expandRule: RuleExpander['expandRule'];
 }
 
 type Occurrence = Pick<ImportCandidate, 'values' | 'withdrawalReason'>;
@@ -32,7 +32,7 @@ function widenRange({ from, to }: DateRange, { days, milliseconds }: Duration): 
  * Returns the occurrences by original start. That is a date unless a day can hold several, and empty for an
  * event that does not repeat, so that each keeps its key when its time is changed.
  */
-export function expandSeries(
+export async function expandSeries(
   { master, overrides }: Series,
   { range, resolveZone, expandRule }: CalendarContext,
 ) {
@@ -60,7 +60,9 @@ export function expandSeries(
 
   const masterDetails = readEventDetails(master);
   if (!master['RECURRENCE-ID']) {
-    const ruleStarts = rules.flatMap((rule) => expandRule(rule, start, widenRange(range, duration)));
+    const ruleStarts: ZonedTime[] = [];
+    for (const rule of rules)
+      ruleStarts.push(...(await expandRule(rule, start, widenRange(range, duration))));
     for (const time of [start, ...ruleStarts, ...addedStarts])
       setOccurrence(time, {
         ...masterDetails,
