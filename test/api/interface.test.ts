@@ -3,10 +3,11 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { buildBooking } from '../../server/test/support/bookings';
 import { sendImport } from '../../server/test/support/import-files';
 import { postReadings } from '../../server/test/support/parking';
+import { PHOTO } from '../../server/test/support/photo';
 import { createRecord, RECORD_DEFAULTS } from '../../server/test/support/records';
 import { setUpTestServer } from '../../server/test/support/test-server';
 import { prepareCall, ROUTE_CASES, sendCall } from '../support/route-cases';
-import { createUniqueRecord, PHOTO } from '../support/route-cases/setup';
+import { createUniqueRecord } from '../support/route-cases/setup';
 
 const SERVICES_CSV = 'Name,Category\nCommunity bus,Transport';
 

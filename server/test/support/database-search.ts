@@ -10,3 +10,7 @@ export async function findTablesContaining(server, text) {
   );
   return (await server.runSql(searches.join(' UNION '), [text])).map(({ name }) => name);
 }
+
+export async function countRows(server, tableName) {
+  return (await server.runSql(`SELECT count(*) FROM ${tableName}`))[0].count;
+}

@@ -29,3 +29,7 @@ export async function listReferences(staff, filter = {}) {
   } while (cursor);
   return references;
 }
+
+export function addNote(staff, report, text, id) {
+  return staff.post(`/api/staff/reports/${report.id}/notes`).send({ text, id });
+}

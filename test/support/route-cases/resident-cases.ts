@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { PUBLIC_LIST_NAMES } from '@fingerpost/domain/lists/names';
 import { upsertUnsubscribeToken } from '@fingerpost/server/db/queries/ground-subscribers';
 import { buildBooking } from '../../../server/test/support/bookings';
+import { PHOTO } from '../../../server/test/support/photo';
 import { createRecord, RECORD_DEFAULTS, VILLAGE_CENTRE } from '../../../server/test/support/records';
 import { createReport, postReportWithPhoto, REPORT_DEFAULTS } from '../../../server/test/support/reports';
-import { createMany, createOwnBooking, createUniqueRecord, generateEmail, PHOTO } from './setup';
+import { createMany, createOwnBooking, createUniqueRecord, generateEmail } from './setup';
 
 async function prepareUnsubscribe({ server, resident }) {
   const token = await server.context.database.runTransaction(null, (transaction) =>

@@ -1,13 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, getToday } from '@fingerpost/domain/time/calendar';
 import { getVillageTime } from '@fingerpost/server/services/context';
-import sharp from 'sharp';
 import { createBooking } from '../../../server/test/support/bookings';
 import { createRecord, RECORD_DEFAULTS } from '../../../server/test/support/records';
 
-export const PHOTO = await sharp({ create: { width: 320, height: 240, channels: 3, background: 'gray' } })
-  .jpeg()
-  .toBuffer();
 export const CALLER = { name: 'Ann Caller', phone: '02 5550 0123' };
 
 let dayOffset = 400;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { LIST_NAMES } from '@fingerpost/domain/lists/names';
 import { addDays } from '@fingerpost/domain/time/calendar';
 import { buildBooking } from '../../../server/test/support/bookings';
+import { PHOTO } from '../../../server/test/support/photo';
 import { createRecord } from '../../../server/test/support/records';
 import {
   changeReportStatus,
@@ -18,7 +19,6 @@ import {
   createOwnBooking,
   createUniqueRecord,
   generateEmail,
-  PHOTO,
   reserveDate,
 } from './setup';
 
