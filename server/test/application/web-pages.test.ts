@@ -4,7 +4,7 @@ import { createRecord } from '../support/records';
 import { setUpTestServer } from '../support/test-server';
 
 const server = await setUpTestServer({
-  webDirectory: fileURLToPath(new URL('../../app/public', import.meta.url)),
+  webDirectory: fileURLToPath(new URL('../../../app/public', import.meta.url)),
   settings: {
     APP_IDENTIFIER: 'example.village.guide',
     APPLE_TEAM_ID: 'TEAM123456',

@@ -4,6 +4,8 @@ import { getVillageTime } from '@fingerpost/server/services/context';
 import { createBooking } from '../../../server/test/support/bookings';
 import { createRecord, RECORD_DEFAULTS } from '../../../server/test/support/records';
 
+export { PHOTO } from '../../../server/test/support/photo';
+
 export const CALLER = { name: 'Ann Caller', phone: '02 5550 0123' };
 
 let dayOffset = 400;
