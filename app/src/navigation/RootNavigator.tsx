@@ -6,17 +6,14 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { usePrefetchQuery, useQuery } from '@tanstack/react-query';
 import { type ComponentType, useMemo, useState } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { AccountSync } from '@/components/account/AccountSync';
 import { useAppServices } from '@/hooks/useAppServices';
-import { useProfile } from '@/hooks/useProfile';
 import { useVillage } from '@/hooks/useVillage';
 import { useTheme } from '@/styles';
 import { AppFrame } from './AppFrame';
 import { buildLinkingOptions, type RootParams } from './linking';
-import { GUIDE_BUNDLE_QUERY, SIGNED_IN_BUNDLE_QUERY } from './screenBundles';
 import { ScreenGate } from './ScreenGate';
 import { getOwningTab, type ScreenName, STACK_SCREEN_NAMES, TAB_NAMES, type TabName } from './screenTable';
 
@@ -53,12 +50,6 @@ export function RootNavigator() {
   const { isDark, colors } = useTheme();
   const navigationRef = useNavigationContainerRef<RootParams>();
   const [activeTab, setActiveTab] = useState<TabName | null>(null);
-  usePrefetchQuery(GUIDE_BUNDLE_QUERY);
-  useQuery({
-    ...SIGNED_IN_BUNDLE_QUERY,
-    enabled: useProfile() !== null || activeTab === 'More',
-    notifyOnChangeProps: [],
-  });
 
   const linking = useMemo(() => buildLinkingOptions(serverUrl), [serverUrl]);
   const navigationTheme = useMemo(() => {

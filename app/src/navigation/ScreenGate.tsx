@@ -1,5 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
-import type { ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/base/EmptyState';
 import { Skeleton } from '@/components/base/Skeleton';
@@ -7,19 +5,16 @@ import { Screen } from '@/components/screen/Screen';
 import { BundleError } from '@/components/shell/BundleError';
 import { useAppServices } from '@/hooks/useAppServices';
 import { useStore } from '@/hooks/useStore';
-import { getBundleQuery } from './screenBundles';
 import { SCREEN_TABLE, type ScreenName, type ScreenProps } from './screenTable';
+import { useScreenComponent } from './useScreenComponent';
 
 type GateProps = ScreenProps<ScreenName>;
 
 function BundledScreen({ name, ...screenProps }: GateProps & { name: ScreenName }) {
-  const bundle = useQuery(getBundleQuery(name));
-  const Component = bundle.data?.[`${name}Screen`] as ComponentType<GateProps> | undefined;
+  const { Component, error } = useScreenComponent(name);
   if (Component) return <Component {...screenProps} />;
   return (
-    <Screen title={bundle.error ? 'Not available' : 'Loading'}>
-      {bundle.error ? <BundleError /> : <Skeleton />}
-    </Screen>
+    <Screen title={error ? 'Not available' : 'Loading'}>{error ? <BundleError /> : <Skeleton />}</Screen>
   );
 }
 
