@@ -1,6 +1,7 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { API_PREFIX } from '@fingerpost/domain/routes/route';
+import { Router } from 'express';
 import { createProxyMiddleware } from 'http-proxy-middleware';
 
 const STARTING_PAGE = '<!doctype html><meta http-equiv="refresh" content="1"><p>The bundler is starting…</p>';
@@ -33,8 +34,8 @@ export function startMetro({ port, serverUrl, isLan }: MetroOptions): ChildProce
 }
 
 /** Puts the web app on the API's origin, as it is in production. */
-export function createMetroProxy(port: number) {
-  return createProxyMiddleware({
+export function createMetroProxy(port: number): Router {
+  const proxy = createProxyMiddleware({
     target: `http://localhost:${port}`,
     pathFilter: (path) => !path.startsWith(`${API_PREFIX}/`) && path !== '/manifest.webmanifest',
     ws: true,
@@ -46,4 +47,8 @@ export function createMetroProxy(port: number) {
       },
     },
   });
+  // An empty worker replaces any that a production build installed on this origin, which would serve its cached app.
+  return Router()
+    .get('/service-worker.js', (_request, response) => response.type('js').send('skipWaiting();'))
+    .use(proxy);
 }

@@ -42,7 +42,10 @@ export async function startDevStack<StartedBackend extends Backend>(
   const mailCatcher = await startMailCatcher(onMail);
   const pushRecorder = createPushRecorder();
   const state = { faults: { ...NO_FAULTS }, mail: mailCatcher.messages, pushes: pushRecorder.pushes };
-  const app = express();
+  // The settings need the port, so the server listens first and holds requests until it is ready.
+  let markReady = () => {};
+  const ready = new Promise<void>((resolve) => (markReady = resolve));
+  const app = express().use((_request, _response, next) => ready.then(next));
   const httpServer = await startHttpServer(app, port, lanAddress ? '0.0.0.0' : '127.0.0.1');
   const loopbackUrl = `http://127.0.0.1:${httpServer.port}`;
   const url = `http://${lanAddress ?? 'localhost'}:${httpServer.port}`;
@@ -74,6 +77,7 @@ export async function startDevStack<StartedBackend extends Backend>(
   app.use(API_PREFIX, createFaultInjector(state.faults));
   if (webProxy) app.use(webProxy);
   app.use(backend.handleRequest);
+  markReady();
 
   return {
     ...backend,
