@@ -47,6 +47,10 @@ export function assertAllowed(refusal: Refusal | null | undefined): void {
   if (refusal) throw createRefusalError(refusal);
 }
 
+export function createTooLargeError(field: string, message: string): ServiceError {
+  return new ServiceError('tooLarge', 'too_large', message, { fields: { [field]: message } });
+}
+
 export function createNotFoundError(subject: string): ServiceError {
   return new ServiceError('notFound', 'not_found', `That ${subject} could not be found.`);
 }

@@ -7,7 +7,7 @@ const IDLE_SWEEP_INTERVAL_MS = 100;
 // Longer than the 60 s idle timeout of common proxies, so that the proxy closes first.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
-export interface HttpServer {
+interface HttpServer {
   port: number;
   /** Stops accepting connections and waits for in-flight requests, up to `SHUTDOWN_TIMEOUT_MS`. */
   stop(): Promise<void>;

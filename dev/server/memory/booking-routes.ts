@@ -113,6 +113,7 @@ export function bindStaffBookingRoutes(context: MemoryContext): RouteBinding[] {
 
   function changeStatus(id: string, status: NextBookingStatus, reason: string | null = null) {
     const booking = requireEntry(store.bookings, id, 'booking');
+    if (booking.status === status) return toStaffBooking(booking);
     assertAllowed(checkStaffStatusChange(booking, status, getToday(getVillageTime(context))));
     return saveChange(booking, status, { status, cancellation_reason: reason });
   }

@@ -13,6 +13,7 @@ import { assertAllowed, createNotFoundError, createRefusalError } from '@fingerp
 import { bindRoute, type RouteBinding } from '@fingerpost/server/routes/http/binding';
 import { reencodeImage } from '@fingerpost/server/services/images';
 import { buildProgressNotification, buildReceipt } from '@fingerpost/server/services/reports/messages';
+import { PHOTO_OPTIONS } from '@fingerpost/server/services/reports/submission';
 import { listRecords } from './list-order';
 import { notifyResident, sendEmail } from './messages';
 import { findRetriedRecord } from './retries';
@@ -63,9 +64,7 @@ export function bindReportRoutes(context: MemoryContext): RouteBinding[] {
       if (!isInsideBoundary(body, settings.VILLAGE_BOUNDARY_FILE ?? null)) {
         throw createRefusalError(buildBoundaryRefusal(settings.COUNCIL_NAME, listRecords(store, 'contacts')));
       }
-      const photo =
-        file &&
-        (await reencodeImage(file.data, { field: 'photo', format: 'jpeg', maxWidth: 1600, maxHeight: 1600 }));
+      const photo = file && (await reencodeImage(file.data, PHOTO_OPTIONS));
       const retriedReport = findRetriedRecord(store, store.reports, actor, body);
       if (retriedReport) return retriedReport;
       const id = body.id ?? randomUUID();

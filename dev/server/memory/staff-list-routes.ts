@@ -9,6 +9,7 @@ import {
   groupSubscribers,
   isAlertDue,
 } from '@fingerpost/domain/rules/ground-alerts';
+import { applyConditionChange } from '@fingerpost/domain/rules/ground-condition';
 import { listWeeklyDates } from '@fingerpost/domain/time/weeks';
 import { assertAllowed, assertCurrentVersion } from '@fingerpost/server/errors';
 import { bindRoute, type RouteBinding } from '@fingerpost/server/routes/http/binding';
@@ -76,9 +77,9 @@ export function bindStaffListRoutes(context: MemoryContext): RouteBinding[] {
     ...recordBindings,
     bindRoute(groundRoutes.setStatus, ({ body: { grounds, ...condition } }) =>
       editWithGroundAlerts(context, () =>
-        grounds.map(({ id }) =>
-          saveRecord(context, 'grounds', condition, requireEntry(store.getList('grounds'), id, 'ground')),
-        ),
+        grounds
+          .map(({ id }) => requireEntry(store.getList('grounds'), id, 'ground'))
+          .map((ground) => saveRecord(context, 'grounds', applyConditionChange(ground, condition), ground)),
       ),
     ),
     bindRoute(staffBookingRoutes.addWeeklyRun, ({ body: { date: firstDate, week_count, slots } }) => {

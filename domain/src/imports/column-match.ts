@@ -10,7 +10,7 @@ const MIN_HEADING_MATCH_COUNT = 2;
 const MAX_HEADING_LENGTH = 100;
 
 /** Also drops a parenthesized remark, as in "Phone (business hours)". */
-export function normalizeHeading(heading: string): string {
+function normalizeHeading(heading: string): string {
   return normalizeText(heading.slice(0, MAX_HEADING_LENGTH)).replace(/\(.*\)|[^a-z\d]/g, '');
 }
 

@@ -5,7 +5,7 @@ import { formatNumber, normalizeText } from '../text';
 import { addDays, getStartOfDay, HOUR_MS, toCalendarDate, type VillageTime } from '../time/calendar';
 import type { ImportCandidate } from './candidate';
 
-export const DEFAULT_CATEGORY = 'Other';
+const DEFAULT_CATEGORY = 'Other';
 
 const DISTANT_PIN_METERS = 100_000;
 

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { getFirstRepeatDate } from '../rules/event-series';
 import { moveRangeToDate } from '../rules/time-range';
+import { createRuleAction } from '../schemas/rule-action';
 import { addDays, getToday, toClockTime, toTimestamp, type VillageTime } from '../time/calendar';
 import { getListFields, LIST_DESCRIPTIONS } from './descriptions';
 import { TEXT_KINDS } from './field';
@@ -16,14 +17,9 @@ export function buildFormSchema<Name extends ListName>(listName: Name, groups: F
   );
   return v.pipe(
     schema,
-    v.rawCheck(({ dataset, addIssue }) => {
-      if (dataset.issues) return;
-      const input = dataset.value;
-      const refusal = LIST_DESCRIPTIONS[listName].checkRecord?.(input as object as ListRecords[Name]);
-      if (!refusal?.field) return;
-      const { field: key, message } = refusal;
-      addIssue({ message, path: [{ type: 'object', origin: 'value', input, key, value: input[key] }] });
-    }),
+    createRuleAction((values) =>
+      LIST_DESCRIPTIONS[listName].checkRecord?.(values as object as ListRecords[Name]),
+    ),
   );
 }
 

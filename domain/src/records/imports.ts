@@ -49,8 +49,6 @@ export interface SpreadsheetLayout {
   has_ambiguous_dates: boolean;
 }
 
-export type { DateRange };
-
 export interface ImportReply {
   rows: ImportRow[];
   /** Present for a CSV or Excel file. */

@@ -11,8 +11,6 @@ export interface Workload {
   businesses_without_pin: number;
 }
 
-export type { DateRange };
-
 export interface ReportFigures {
   received: number;
   resolved: number;

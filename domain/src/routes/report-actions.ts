@@ -1,15 +1,14 @@
 import * as v from 'valibot';
 import { type ManagedReport, REPORT_STATUSES, type ReportStatus } from '../records/reports';
+import { createFieldRefusal, type Refusal } from '../rules/refusal';
 import { callerSchema } from '../schemas/caller';
+import { createRuleAction } from '../schemas/rule-action';
 import { allowBlank, createTextSchema } from '../schemas/text';
 import { idSchema } from '../schemas/values';
 import { newReportSchema } from './reports';
 import { defineRoutes, describeJsonReply } from './route';
 
 export const MAX_BATCH_SIZE = 200;
-
-const NO_CHANGE_MESSAGE = 'Choose a status or write a reply.';
-const NO_REASON_MESSAGE = 'Give the reporter a reason for rejecting this.';
 
 /** A field that is undefined is left as it is. `note` is a reply to the reporter. */
 export interface ReportUpdate {
@@ -18,12 +17,12 @@ export interface ReportUpdate {
   assignee_id?: string | null;
 }
 
-function hasChange({ status, note, assignee_id }: ReportUpdate): boolean {
-  return status !== undefined || Boolean(note) || assignee_id !== undefined;
-}
-
-function hasReasonIfRejected({ status, note }: ReportUpdate): boolean {
-  return status !== 'rejected' || Boolean(note);
+function checkUpdate({ status, note, assignee_id }: ReportUpdate): Refusal | null {
+  if (note) return null;
+  if (status === 'rejected')
+    return createFieldRefusal('note', 'Give the reporter a reason for rejecting this.');
+  const hasChange = status !== undefined || assignee_id !== undefined;
+  return hasChange ? null : createFieldRefusal('note', 'Choose a status or write a reply.');
 }
 
 const statusEntries = {
@@ -40,14 +39,7 @@ export const reportActionRoutes = defineRoutes({
     access: 'staff',
     body: v.pipe(
       v.object(statusEntries),
-      v.forward(
-        v.check((update) => hasChange(update), NO_CHANGE_MESSAGE),
-        ['note'],
-      ),
-      v.forward(
-        v.check((update) => hasReasonIfRejected(update), NO_REASON_MESSAGE),
-        ['note'],
-      ),
+      createRuleAction((update) => checkUpdate(update)),
     ),
     reply: reportReply,
   },
@@ -65,14 +57,7 @@ export const reportActionRoutes = defineRoutes({
         ...statusEntries,
         assignee_id: v.nullish(idSchema),
       }),
-      v.forward(
-        v.check((update) => hasChange(update), NO_CHANGE_MESSAGE),
-        ['note'],
-      ),
-      v.forward(
-        v.check((update) => hasReasonIfRejected(update), NO_REASON_MESSAGE),
-        ['note'],
-      ),
+      createRuleAction((update) => checkUpdate(update)),
     ),
     reply: describeJsonReply<ManagedReport[]>(),
   },

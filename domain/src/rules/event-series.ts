@@ -33,9 +33,3 @@ export function checkRepeatEnd(firstDate: CalendarDate, until: CalendarDate): Re
 export function listRepeatDates(firstDate: CalendarDate, until: CalendarDate): CalendarDate[] {
   return listWeeklyDates(firstDate, countWeeklyRepeats(firstDate, until));
 }
-
-export function planWeeklyRepeats(range: TimeRange, until: CalendarDate, time: VillageTime) {
-  const firstDate = getFirstRepeatDate(range, time);
-  const refusal = checkRepeatEnd(firstDate, until)?.message;
-  return { refusal, dates: refusal ? [] : listRepeatDates(firstDate, until) };
-}

@@ -3,7 +3,7 @@ import { formatList } from '../text';
 
 const MAX_LISTED_NAMES = 4;
 
-export interface GroundSummary {
+interface GroundSummary {
   /** The most restrictive status of any ground; null when there are none. */
   status: GroundStatus | null;
   headline: string;

@@ -2,8 +2,7 @@ import * as v from 'valibot';
 import type { FieldErrors } from '../records/common';
 import { REQUIRED_MESSAGE } from './text';
 
-export type ValidationResult<Output> =
-  { isValid: true; value: Output } | { isValid: false; errors: FieldErrors };
+type ValidationResult<Output> = { isValid: true; value: Output } | { isValid: false; errors: FieldErrors };
 
 /** Replaces valibot's default messages, which name types and echo the input. */
 function describeIssue({ input, type, expected }: v.BaseIssue<unknown>): string {

@@ -4,7 +4,7 @@ import type { Logger } from '../logger';
 const HEARTBEAT_INTERVAL_MS = 1_000;
 const QUERY_TIMEOUT_MS = 3_000;
 
-export interface ChangeListener {
+interface ChangeListener {
   isConnected(): boolean;
   /** Resolves once the notifications of all transactions committed so far have been handled. */
   flush(): Promise<void>;

@@ -2,7 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import { LIMITS, MEGABYTE } from '@fingerpost/domain/limits';
 import { GatewayError } from './gateway-error';
 
-export interface GatewayRequest extends RequestInit {
+interface GatewayRequest extends RequestInit {
   /** The subject of error messages, such as "The catalogue". */
   systemName: string;
   timeoutMs?: number;

@@ -1,6 +1,6 @@
 import { LIMITS } from '@fingerpost/domain/limits';
 import sharp from 'sharp';
-import { createValidationError, ServiceError } from '../errors';
+import { createTooLargeError, createValidationError } from '../errors';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 
@@ -26,7 +26,7 @@ export async function reencodeImage(
   if (!ACCEPTED_FORMATS.includes(metadata.format)) rejectImage();
   if (metadata.width * metadata.height > LIMITS.imagePixels) {
     const message = `A picture can be at most ${LIMITS.imagePixels / 1_000_000} megapixels.`;
-    throw new ServiceError('tooLarge', 'too_large', message, { fields: { [field]: message } });
+    throw createTooLargeError(field, message);
   }
 
   return sharp(upload, { failOn: 'error' })

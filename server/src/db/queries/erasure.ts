@@ -3,7 +3,7 @@ import type { Executor, Transaction } from '../executor';
 
 const ERASED_DESCRIPTION = 'The details of this report were removed after the retention period.';
 
-export interface RecordIds {
+interface RecordIds {
   reportIds: string[];
   bookingIds: string[];
 }

@@ -3,7 +3,7 @@ import type { ReportEvent } from '@fingerpost/domain/records/reports';
 import type { ReportRow } from '../entities/reports';
 import type { Transaction } from '../executor';
 
-export type NewReportEvent = Pick<ReportEvent, 'report_id' | 'status' | 'note'>;
+type NewReportEvent = Pick<ReportEvent, 'report_id' | 'status' | 'note'>;
 
 /** Locks in id order, so that overlapping batches do not deadlock. */
 export function lockReports({ manager }: Transaction, ids: string[]): Promise<ReportRow[]> {

@@ -1,13 +1,13 @@
 import { LIMITS } from '@fingerpost/domain/limits';
 import { formatNumber } from '@fingerpost/domain/text';
-import { createValidationError, ServiceError } from '../../errors';
+import { createTooLargeError, createValidationError, type ServiceError } from '../../errors';
 
 export function createFileError(message: string): ServiceError {
   return createValidationError({ file: message });
 }
 
 export function createLimitError(message: string): ServiceError {
-  return new ServiceError('tooLarge', 'too_large', message, { fields: { file: message } });
+  return createTooLargeError('file', message);
 }
 
 export function createRowLimitError(): ServiceError {

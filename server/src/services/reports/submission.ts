@@ -21,7 +21,7 @@ import { buildReceipt } from './messages';
 import { recordReportActivity, toManagedReport } from './staff-records';
 import { assertCanFollowUp, assertInsideBoundary, assertWithinDailyLimit } from './submission-checks';
 
-const PHOTO_OPTIONS = { field: 'photo', format: 'jpeg', maxWidth: 1600, maxHeight: 1600 } as const;
+export const PHOTO_OPTIONS = { field: 'photo', format: 'jpeg', maxWidth: 1600, maxHeight: 1600 } as const;
 
 interface Photo {
   uploadHash: string;

@@ -7,16 +7,18 @@ export type TimeZoneResolver = (tzid: string) => string;
 // node-ical resolves these to the process's zone.
 const OUTLOOK_CUSTOM_ZONE = /^(tzone:|Customized Time Zone|\(no TZ description\))/;
 
-/** node-ical exposes its zone table and its recurrence engine only through a parsed event. */
-export function parseSingleEvent(eventLines: string[], timeZoneDefinition = ''): VEvent {
-  const lines = [timeZoneDefinition, 'BEGIN:VEVENT', 'UID:event', ...eventLines, 'END:VEVENT'];
-  return ical.sync.parseICS(lines.join('\n')).event as VEvent;
-}
-
 /** Returns the zone that node-ical gives a DTSTART with `parameters`, if that is an IANA zone. */
 function findIanaZone(parameters: string, year: string, definition?: string): string | undefined {
+  // node-ical exposes its zone table only through a parsed event.
+  const lines = [
+    definition,
+    'BEGIN:VEVENT',
+    'UID:event',
+    `DTSTART${parameters}:${year}0101T120000`,
+    'END:VEVENT',
+  ];
   try {
-    const { tz = '' } = parseSingleEvent([`DTSTART${parameters}:${year}0101T120000`], definition).start;
+    const { tz = '' } = (ical.sync.parseICS(lines.join('\n')).event as VEvent).start;
     const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: tz }).resolvedOptions();
     // An abbreviation is ambiguous: EST names both Sydney and New York.
     return tz.includes('/') || timeZone === 'UTC' ? timeZone : undefined;
