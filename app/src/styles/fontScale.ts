@@ -1,7 +1,7 @@
-import { PixelRatio } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
-export function getFontScale(): number {
-  return PixelRatio.getFontScale();
+export function useFontScale(): number {
+  return useWindowDimensions().fontScale;
 }
 
 /** iOS and Android scale font sizes and line heights themselves. */

@@ -1,4 +1,5 @@
-import { Dimensions } from 'react-native';
+import { useStore } from '@/hooks/useStore';
+import { createStore } from '@/lib/store';
 
 const DEFAULT_ROOT_FONT_SIZE = 16;
 
@@ -7,12 +8,12 @@ function measureFontScale(): number {
 }
 
 // Cached, since measuring forces a style recalculation.
-let fontScale = measureFontScale();
-Dimensions.addEventListener('change', () => (fontScale = measureFontScale()));
+const fontScaleStore = createStore(measureFontScale());
+addEventListener('resize', () => fontScaleStore.setState(measureFontScale()));
 
 /** The browser's font size setting, which react-native-web always reports as 1. */
-export function getFontScale(): number {
-  return fontScale;
+export function useFontScale(): number {
+  return useStore(fontScaleStore);
 }
 
 /** A CSS length that follows the browser's font size. react-native-web accepts it in place of a number. */

@@ -1,5 +1,5 @@
 export { CONTENT_WIDTHS, useBreakpoints } from './breakpoints';
-export { getFontScale } from './fontScale';
+export { useFontScale } from './fontScale';
 export {
   type ColorName,
   createStyles,

@@ -4,20 +4,19 @@ import { Keyboard } from 'react-native';
 import { Button } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
 import { Row, Stack } from '@/components/base/Layout';
+import { ContactCouncilButton } from '@/components/contact/ContactCouncilButton';
 import { FieldError } from '@/components/form/Field';
 import { SearchField } from '@/components/form/SearchField';
 import { LibraryResults } from '@/components/library/LibraryResults';
 import { useCatalogueBrowser } from '@/components/library/useCatalogueBrowser';
 import { Screen } from '@/components/screen/Screen';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useNavigate } from '@/hooks/useNavigate';
 import { useVillage } from '@/hooks/useVillage';
 import type { ScreenProps } from '@/navigation/screenTable';
 
 export function LibraryScreen({ route, navigation }: ScreenProps<'Library'>) {
   const { library } = useVillage();
   const isOnline = useIsOnline();
-  const { navigateTo } = useNavigate();
   const { openPage, browser } = useCatalogueBrowser();
   const submittedQuery = route.params?.q?.trim() ?? '';
   const [typedQuery, setTypedQuery] = useState(submittedQuery);
@@ -44,7 +43,7 @@ export function LibraryScreen({ route, navigation }: ScreenProps<'Library'>) {
           title="The catalogue is not connected yet"
           message="The council can tell you how to reach the library."
         >
-          <Button label="Contact council" variant="secondary" onPress={() => navigateTo('Contact')} />
+          <ContactCouncilButton />
         </EmptyState>
       </Screen>
     );
@@ -62,8 +61,8 @@ export function LibraryScreen({ route, navigation }: ScreenProps<'Library'>) {
                 label="Search the catalogue"
                 placeholder="Title or author"
                 aria-invalid={isQueryMissing}
-aria-describedby={errorId}
-value={typedQuery}
+                aria-describedby={errorId}
+                value={typedQuery}
                 onChangeText={setTypedQuery}
                 onSubmitEditing={submitQuery}
               />
@@ -82,7 +81,9 @@ value={typedQuery}
           message="Try again once you are back online."
         />
       )}
-      {isOnline && hasResults && <LibraryResults key={submitCount} query={submittedQuery} onOpen={openPage} />}
+      {isOnline && hasResults && (
+        <LibraryResults key={submitCount} query={submittedQuery} onOpen={openPage} />
+      )}
       {isOnline && !hasResults && (
         <EmptyState
           icon="bookshelf"

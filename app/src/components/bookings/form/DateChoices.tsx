@@ -3,7 +3,6 @@ import { formatCount } from '@fingerpost/domain/text';
 import { getToday } from '@fingerpost/domain/time/calendar';
 import { formatDate } from '@fingerpost/domain/time/format';
 import { useState } from 'react';
-import { useNavigate } from '@/hooks/useNavigate';
 import { usePublicList } from '@/hooks/usePublicList';
 import { useVillageTime } from '@/hooks/useVillage';
 import { useBreakpoints } from '@/styles';
@@ -13,6 +12,7 @@ import { EmptyState } from '../../base/EmptyState';
 import { Grid } from '../../base/Layout';
 import { QueryView } from '../../base/QueryView';
 import { Skeleton } from '../../base/Skeleton';
+import { ContactCouncilButton } from '../../contact/ContactCouncilButton';
 import { ChoiceGroup } from '../../form/ChoiceGroup';
 import { ChoiceCard } from './ChoiceCard';
 import { useBookingField } from './useBookingField';
@@ -20,14 +20,13 @@ import { useBookingField } from './useBookingField';
 const DATES_PER_PAGE = 4;
 
 function NoDatesAvailable() {
-  const { navigateTo } = useNavigate();
   return (
     <EmptyState
       icon="calendar-remove-outline"
       title="No collection dates available"
       message="Check again in a few days, or ask the council when more will open."
     >
-      <Button label="Contact council" variant="secondary" onPress={() => navigateTo('Contact')} />
+      <ContactCouncilButton />
     </EmptyState>
   );
 }
@@ -47,7 +46,7 @@ function DateCards({ dates }: { dates: CollectionDate[] }) {
           {dates.slice(0, shownCount).map(({ id, date, slots, booked }, index) => (
             <ChoiceCard
               key={id}
-ref={index === 0 ? ref : undefined}
+              ref={index === 0 ? ref : undefined}
               title={
                 formatDate(date, 'weekday') + (date.startsWith(currentYear) ? '' : `, ${date.slice(0, 4)}`)
               }

@@ -1,11 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { DirectoryState } from '@/hooks/useDirectory';
-import { useNavigate } from '@/hooks/useNavigate';
 import { Button } from '../../base/Button';
 import { EmptyState } from '../../base/EmptyState';
+import { ContactCouncilButton } from '../../contact/ContactCouncilButton';
 
 export function NoBusinesses({ directory: { query, filters, clearFilters } }: { directory: DirectoryState }) {
-  const { navigateTo } = useNavigate();
   const navigation = useNavigation();
   const searchText = filters.searchText.trim();
 
@@ -16,7 +15,7 @@ export function NoBusinesses({ directory: { query, filters, clearFilters } }: { 
         title="No businesses listed yet"
         message="If you run a local business, ask the council to add it."
       >
-        <Button label="Contact council" variant="secondary" onPress={() => navigateTo('Contact')} />
+        <ContactCouncilButton />
       </EmptyState>
     );
   }
