@@ -1,5 +1,4 @@
-import { useStore } from '@/hooks/useStore';
-import { createStore } from '@/lib/store';
+import { useSyncExternalStore } from 'react';
 
 const DEFAULT_ROOT_FONT_SIZE = 16;
 
@@ -8,12 +7,17 @@ function measureFontScale(): number {
 }
 
 // Cached, since measuring forces a style recalculation.
-const fontScaleStore = createStore(measureFontScale());
-addEventListener('resize', () => fontScaleStore.setState(measureFontScale()));
+let fontScale = measureFontScale();
+addEventListener('resize', () => (fontScale = measureFontScale()));
+
+function subscribeToResize(listener: () => void): () => void {
+  addEventListener('resize', listener);
+  return () => removeEventListener('resize', listener);
+}
 
 /** The browser's font size setting, which react-native-web always reports as 1. */
 export function useFontScale(): number {
-  return useStore(fontScaleStore);
+  return useSyncExternalStore(subscribeToResize, () => fontScale);
 }
 
 /** A CSS length that follows the browser's font size. react-native-web accepts it in place of a number. */

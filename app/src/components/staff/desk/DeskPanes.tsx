@@ -9,8 +9,7 @@ import { QueryView } from '@/components/base/QueryView';
 import { ReportPhoto } from '@/components/reports/ReportPhoto';
 import { getColumnStyle } from '@/components/screen/Screen';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
-import { spacing } from '@/styles';
-import { getFontScale } from '@/styles/fontScale';
+import { spacing, useFontScale } from '@/styles';
 import { STAFF_POLLING } from '../polling';
 import { ReportMedia } from './detail/ReportMedia';
 import { ReportPaneHeader } from './detail/ReportPaneHeader';
@@ -38,9 +37,10 @@ export function DeskPanes({
   onOpenReport,
   onCloseReport,
 }: DeskPanesProps) {
+  const fontScale = useFontScale();
   const { width } = useWindowDimensions();
   const hasOpenReport = Boolean(openReportId);
-  const hasMapPane = !hasOpenReport || width / getFontScale() >= THREE_PANE_MIN_WIDTH;
+  const hasMapPane = !hasOpenReport || width / fontScale >= THREE_PANE_MIN_WIDTH;
   const detail = useRouteQuery(
     reportDeskRoutes.get,
     { id: openReportId ?? '' },

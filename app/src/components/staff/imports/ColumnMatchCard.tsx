@@ -9,8 +9,7 @@ import { Row, Stack } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
 import { OptionDialog, type SelectOption } from '@/components/form/OptionDialog';
-import { MIN_TARGET_SIZE, spacing } from '@/styles';
-import { getFontScale } from '@/styles/fontScale';
+import { MIN_TARGET_SIZE, spacing, useFontScale } from '@/styles';
 
 interface ColumnMatchCardProps {
   listName: ImportListName;
@@ -28,6 +27,7 @@ function getFieldOptions(listName: ImportListName): SelectOption<string | null>[
 }
 
 export function ColumnMatchCard({ listName, layout, fieldKeys, onChange }: ColumnMatchCardProps) {
+  const fontScale = useFontScale();
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
   const fieldOptions = getFieldOptions(listName);
   const getHeading = (index: number) => layout.columns[index]?.heading || `Column ${index + 1}`;
@@ -50,7 +50,7 @@ export function ColumnMatchCard({ listName, layout, fieldKeys, onChange }: Colum
                 onPress={() => setEditedIndex(index)}
               >
                 <Row wrap style={styles.row}>
-                  <Stack gap="none" style={[styles.heading, { flexBasis: 100 * getFontScale() }]}>
+                  <Stack gap="none" style={[styles.heading, { flexBasis: 100 * fontScale }]}>
                     <Text variant="label">{getHeading(index)}</Text>
                     <Text variant="caption" numberOfLines={1}>
                       {example || 'No values'}

@@ -8,8 +8,7 @@ import { BarChart } from '@/components/charts/BarChart';
 import type { ChartData } from '@/components/charts/chartData';
 import { fitChartLabels } from '@/components/charts/chartLabels';
 import { ChartTable } from '@/components/charts/ChartTable';
-import { useBreakpoints } from '@/styles';
-import { getFontScale } from '@/styles/fontScale';
+import { useBreakpoints, useFontScale } from '@/styles';
 
 const MIN_TABLE_WIDTH = 250;
 
@@ -20,6 +19,7 @@ interface ChartCardProps extends ChartData {
 
 /** A bar chart that switches to a table, whose figures are full-size keyboard and touch targets. */
 export function ChartCard({ emptyMessage, ...chart }: ChartCardProps) {
+  const fontScale = useFontScale();
   const { isLargeText } = useBreakpoints();
   const [isTableShown, setIsTableShown] = useState(false);
   const [width, setWidth] = useState(0);
@@ -50,7 +50,7 @@ export function ChartCard({ emptyMessage, ...chart }: ChartCardProps) {
       <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         {isTableShown ? (
           <ScrollView horizontal>
-            <View style={{ width: Math.max(width, MIN_TABLE_WIDTH * getFontScale()) }}>
+            <View style={{ width: Math.max(width, MIN_TABLE_WIDTH * fontScale) }}>
               <ChartTable {...chart} />
             </View>
           </ScrollView>

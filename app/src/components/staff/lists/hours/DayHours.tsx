@@ -5,7 +5,7 @@ import { IconButton } from '@/components/base/Button';
 import { Row, Stack } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
 import { Checkbox } from '@/components/form/Checkbox';
-import { getFontScale } from '@/styles/fontScale';
+import { useFontScale } from '@/styles';
 import { CopyHoursDialog } from './CopyHoursDialog';
 import { PeriodInputs } from './PeriodInputs';
 
@@ -23,6 +23,7 @@ interface DayHoursProps {
 }
 
 export function DayHours({ weekday, periods, onReplace, isInline, hasErrors }: DayHoursProps) {
+  const fontScale = useFontScale();
   const [isCopying, setIsCopying] = useState(false);
   const dayName = formatWeekday(weekday);
   const isOpen = periods.length > 0;
@@ -54,7 +55,7 @@ export function DayHours({ weekday, periods, onReplace, isInline, hasErrors }: D
   return (
     <Stack gap="xs">
       <Row wrap={!isInline} gap="none" align={isOpen ? 'flex-start' : 'center'}>
-        <View style={[{ width: NAME_WIDTH * getFontScale() }, !isInline && styles.name]}>
+        <View style={[{ width: NAME_WIDTH * fontScale }, !isInline && styles.name]}>
           <Checkbox
             label={dayName}
             isChecked={isOpen}

@@ -7,7 +7,7 @@ import { IconText } from '@/components/base/IconText';
 import { Row, Stack } from '@/components/base/Layout';
 import { DateTimeInput } from '@/components/form/DateTimeInput';
 import { FieldError } from '@/components/form/Field';
-import { getFontScale } from '@/styles/fontScale';
+import { useFontScale } from '@/styles';
 
 const TIME_WIDTH = 122;
 
@@ -20,6 +20,7 @@ interface PeriodInputsProps {
 }
 
 export function PeriodInputs({ label, period, onChange, action, hasErrors }: PeriodInputsProps) {
+  const fontScale = useFontScale();
   const { opens, closes } = period;
   const isComplete = opens !== '' && closes !== '';
   return (
@@ -27,7 +28,7 @@ export function PeriodInputs({ label, period, onChange, action, hasErrors }: Per
       <Row gap="none">
         <Row fill wrap gap="xs">
           {(['opens', 'closes'] as const).map((key) => (
-            <View key={key} style={{ flexGrow: 1, flexShrink: 1, flexBasis: TIME_WIDTH * getFontScale() }}>
+            <View key={key} style={{ flexGrow: 1, flexShrink: 1, flexBasis: TIME_WIDTH * fontScale }}>
               <DateTimeInput
                 mode="time"
                 label={`${label}, ${key}`}

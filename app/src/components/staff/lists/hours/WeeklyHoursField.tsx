@@ -7,7 +7,7 @@ import { Divider } from '@/components/base/Card';
 import { Stack } from '@/components/base/Layout';
 import { FieldError } from '@/components/form/Field';
 import { SwitchRow } from '@/components/form/SwitchRow';
-import { getFontScale } from '@/styles/fontScale';
+import { useFontScale } from '@/styles';
 import { ClosedDatesField } from './ClosedDatesField';
 import { DayHours, DEFAULT_PERIOD } from './DayHours';
 
@@ -25,6 +25,7 @@ interface WeeklyHoursFieldProps {
 }
 
 export function WeeklyHoursField({ value, onChange, isInvalid }: WeeklyHoursFieldProps) {
+  const fontScale = useFontScale();
   const [hoursToRestore, setHoursToRestore] = useState(DEFAULT_HOURS);
   const [isInline, setIsInline] = useState(false);
   const result = isInvalid ? validateInput(weeklyHoursSchema, value) : null;
@@ -38,9 +39,7 @@ export function WeeklyHoursField({ value, onChange, isInvalid }: WeeklyHoursFiel
   return (
     <Stack
       gap="sm"
-      onLayout={({ nativeEvent }) =>
-        setIsInline(nativeEvent.layout.width >= MIN_INLINE_WIDTH * getFontScale())
-      }
+      onLayout={({ nativeEvent }) => setIsInline(nativeEvent.layout.width >= MIN_INLINE_WIDTH * fontScale)}
     >
       <SwitchRow
         label="Weekly hours"
