@@ -90,9 +90,9 @@ test("after a conflict, the options form keeps what was typed and takes a collea
   fireEvent.changeText(await screen.findByLabelText('Not accepted'), 'Glass.');
   village = { ...village, cleanup_items: ['Carpet'], version: 2 };
 
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Load their changes and keep mine' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Save rules' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Load theirs and keep my edits' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Save rules' }));
 
   await screen.findByText('Saved. Residents see this now.');
   expect(village).toMatchObject({ cleanup_items: ['Carpet'], cleanup_exclusions: 'Glass.', version: 3 });
