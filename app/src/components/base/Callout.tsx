@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { radius, spacing, type Tone, useTheme } from '@/styles';
+import { radius, spacing, type Tone, useFontScale, useTheme } from '@/styles';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
+
+// With less room than this, the action moves below the text.
+const MIN_CONTENT_WIDTH = 170;
 
 const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = {
   success: 'check-circle',
@@ -24,6 +27,7 @@ interface CalloutProps extends Pick<ViewProps, 'role' | 'style' | 'children'> {
 /** A tinted message. Give it `role="alert"` when it appears in response to an action. */
 export function Callout({ tone, icon, title, message, action, children, role, style }: CalloutProps) {
   const { tint, border } = useTheme().colors.tones[tone];
+  const contentWidth = MIN_CONTENT_WIDTH * useFontScale();
   useAnnouncement(role && [title, message].filter(Boolean).join('. '));
   return (
     <Row
@@ -32,7 +36,7 @@ export function Callout({ tone, icon, title, message, action, children, role, st
       aria-live={role && 'polite'}
       style={[styles.callout, { backgroundColor: tint, borderColor: border }, style]}
     >
-      <Row align="flex-start" style={styles.content}>
+      <Row align="flex-start" style={[styles.content, { flexBasis: contentWidth }]}>
         <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'information'} color={tone} />
         <Stack fill gap="xs">
           {!!title && (
@@ -56,5 +60,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderWidth: 1,
   },
-  content: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  content: { flexGrow: 1, flexShrink: 1 },
 });
