@@ -22,6 +22,8 @@ export const CHROMIUM_LAUNCH_OPTIONS = {
     '--disable-background-networking',
     '--disable-component-update',
     '--disable-sync',
+    // Chromium otherwise starts hidden renderers for its own toolbar in every context, at 0.8 s of CPU a test.
+    '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,PreloadTopChromeWebUI,InitialWebUI,WebUIReloadButton,SpareRendererForSitePerProcess',
     '--use-fake-device-for-media-stream',
   ],
 };
