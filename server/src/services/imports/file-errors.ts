@@ -6,6 +6,12 @@ export function createFileError(message: string): ServiceError {
   return createValidationError({ file: message });
 }
 
+export function createUnsupportedFormatError(): ServiceError {
+  return createFileError(
+    'This kind of file cannot be read. Save it as CSV, or as an Excel workbook (.xlsx) with no password.',
+  );
+}
+
 export function createLimitError(message: string): ServiceError {
   return createTooLargeError('file', message);
 }

@@ -6,10 +6,10 @@ import type { SpreadsheetOptions } from '@fingerpost/domain/routes/imports';
 import type { VillageTime } from '@fingerpost/domain/time/calendar';
 import { createValidationError } from '../../errors';
 import { readCalendar } from './calendar/occurrences';
-import { createFileError } from './file-errors';
+import { createFileError, createUnsupportedFormatError } from './file-errors';
 import { readCsvSheet } from './spreadsheet/csv-sheet';
 import { readExcelSheets } from './spreadsheet/excel-sheets';
-import { readSpreadsheet } from './spreadsheet/spreadsheet';
+import { readSpreadsheet, type Sheet } from './spreadsheet/spreadsheet';
 import { decodeText } from './text-decoding';
 
 export interface ImportFile extends Omit<ImportReply, 'rows'> {
@@ -29,6 +29,12 @@ export async function readImportFile(
   options: SpreadsheetOptions & Partial<DateRange>,
   time: VillageTime,
 ): Promise<ImportFile> {
+  const readSheets = (sheets: Sheet[]) => ({
+    listName,
+    ...readSpreadsheet(listName, sheets, options, time.timeZone),
+  });
+  if (data.indexOf(ZIP_SIGNATURE) === 0) return readSheets(await readExcelSheets(data));
+
   const sample = decodeText(data.subarray(0, SAMPLE_BYTES));
   if (/BEGIN:VCALENDAR/i.test(sample)) {
     if (listName !== 'events') throw createFileError('This is a calendar file. Import it under Events.');
@@ -38,11 +44,6 @@ export async function readImportFile(
     return { listName, calendar: range, candidates: await readCalendar(data, range, time.timeZone) };
   }
 
-  const isExcel = sample.startsWith(ZIP_SIGNATURE);
-  if (!isExcel && UNSUPPORTED_FORMAT.test(sample))
-    throw createFileError(
-      'This kind of file cannot be read. Save it as CSV, or as an Excel workbook (.xlsx) with no password.',
-    );
-  const sheets = isExcel ? await readExcelSheets(data) : [readCsvSheet(listName, decodeText(data))];
-  return { listName, ...readSpreadsheet(listName, sheets, options, time.timeZone) };
+  if (UNSUPPORTED_FORMAT.test(sample)) throw createUnsupportedFormatError();
+  return readSheets([readCsvSheet(listName, decodeText(data))]);
 }

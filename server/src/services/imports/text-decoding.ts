@@ -1,15 +1,18 @@
-import { isUtf8 } from 'node:buffer';
-import { analyse } from 'chardet';
+import { LIMITS } from '@fingerpost/domain/limits';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
+import { createUnsupportedFormatError } from './file-errors';
 
-const SAMPLE_BYTES = 1024;
+const DETECTION_OPTIONS = {
+  // The encodings that an English-language Excel writes.
+  includeEncodings: ['utf-8', 'utf-16', 'cp1252'],
+  // A file's only accent may be in its last row.
+  maxBytes: LIMITS.importBytes,
+  compatNames: false,
+};
 
-/**
- * Decodes the encodings that an English-language Excel writes. Left to choose among all encodings,
- * chardet reads "Crème" as Czech, and UTF-8 with few accents as Latin-1.
- */
 export function decodeText(data: Buffer): string {
-  const utf16Match = analyse(data.subarray(0, SAMPLE_BYTES)).find(({ name }) => name.startsWith('UTF-16'));
-  const encoding = utf16Match?.name ?? (isUtf8(data) ? 'UTF-8' : 'windows-1252');
+  const { encoding } = chardet.detect(data, DETECTION_OPTIONS);
+  if (!encoding) throw createUnsupportedFormatError();
   return iconv.decode(data, encoding).replace(/\r\n?/g, '\n');
 }
