@@ -2,7 +2,7 @@ import type { RequestListener } from 'node:http';
 import { API_PREFIX } from '@fingerpost/domain/routes/route';
 import express from 'express';
 import { openDatabase } from './db/database';
-import { startJobs } from './jobs/runner';
+import { startJobs } from './jobs/supervisor';
 import { createBindings } from './routes/bindings';
 import { createErrorHandler } from './routes/http/error-handler';
 import { createRequestLogger } from './routes/http/request-logger';

@@ -1,7 +1,7 @@
 import type { Profile } from '@fingerpost/domain/records/account';
 import type { Access } from '@fingerpost/domain/routes/route';
 import type { Request } from 'express';
-import { createUnauthenticatedError, ServiceError } from '../../errors';
+import { createStaffOnlyError, createUnauthenticatedError, ServiceError } from '../../errors';
 import { computeHash } from '../../services/secrets';
 import type { Authentication } from './binding';
 
@@ -32,7 +32,7 @@ export async function authorizeRequest(
   const actor = bearerToken ? await authenticateSession(bearerToken) : null;
   if (!bearerToken || !actor) throw createUnauthenticatedError();
   if (access === 'staff' && actor.role !== 'staff') {
-    throw new ServiceError('forbidden', 'staff_only', 'Only council staff can do that.');
+    throw createStaffOnlyError();
   }
   return { actor, sessionToken: bearerToken };
 }
