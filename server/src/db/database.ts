@@ -1,4 +1,5 @@
 import type { Profile } from '@fingerpost/domain/records/account';
+import type { Pool } from 'pg';
 import type { EntityManager } from 'typeorm';
 import type { Clock } from '../clock';
 import { createStaffOnlyError, createUnauthenticatedError } from '../errors';
@@ -8,12 +9,15 @@ import { isDeadlockError, translateConstraintError } from './driver-errors';
 import type { Executor, Transaction } from './executor';
 import { migrateDatabase } from './migrate';
 import { lockProfile } from './queries/profiles';
+import { createQueuePool } from './queue-pool';
 
 const MAX_TRANSACTION_ATTEMPTS = 3;
 
 type TransactionBody<Result> = (transaction: Transaction) => Promise<Result>;
 
 export interface Database extends Executor {
+  /** The job runner's connections. */
+  queuePool: Pool;
   /**
    * Runs every write. It locks `actor`'s profile first, which serializes one person's writes and so
    * enforces per-person limits. `body` is retried after a deadlock, so it must only use `transaction`.
@@ -26,7 +30,8 @@ export interface Database extends Executor {
 
 export async function openDatabase(url: string, clock: Clock, logger: Logger): Promise<Database> {
   const dataSource = await connectDataSource(url, logger);
-  await migrateDatabase(dataSource, url, logger);
+  const queuePool = createQueuePool(url, logger);
+  await migrateDatabase(dataSource, queuePool, logger);
   let commitCount = 0;
 
   async function beginTransaction(manager: EntityManager, actor: Profile | null): Promise<Transaction> {
@@ -39,6 +44,7 @@ export async function openDatabase(url: string, clock: Clock, logger: Logger): P
 
   return {
     manager: dataSource.manager,
+    queuePool,
     async runTransaction(actor, body) {
       for (let attempt = 1; ; attempt += 1) {
         try {
@@ -54,6 +60,8 @@ export async function openDatabase(url: string, clock: Clock, logger: Logger): P
       }
     },
     getCommitCount: () => commitCount,
-    close: () => dataSource.destroy(),
+    async close() {
+      await Promise.all([dataSource.destroy(), queuePool.end()]);
+    },
   };
 }

@@ -1,5 +1,5 @@
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
-import { startJobs } from '../../src/jobs/runner';
+import { startJobs } from '../../src/jobs/supervisor';
 import { setUpTestServer } from '../support/test-server';
 
 const server = await setUpTestServer();

@@ -2,7 +2,7 @@ import { createTemporaryDatabase } from '@fingerpost/dev/database/admin';
 import { takeSnapshot } from '@fingerpost/dev/database/snapshot';
 import { createPushRecorder } from '@fingerpost/dev/stand-ins/push-recorder';
 import { runOnce } from 'graphile-worker';
-import { afterAll, beforeEach } from 'vitest';
+import { afterAll, beforeEach, vi } from 'vitest';
 import { startApplication } from '../../src/application';
 import { startHttpServer } from '../../src/http-server';
 import { buildRunnerOptions } from '../../src/jobs/runner';
@@ -66,7 +66,15 @@ export async function startTestServer(databaseUrl, { settings = {}, gateways = {
     ...createApiClients(url, context),
     runSql: (sql, parameters) => context.database.manager.query(sql, parameters),
     /** Runs the queued jobs that are due. */
-    runJobs: () => runOnce(buildRunnerOptions(context)),
+    async runJobs() {
+      const pgPool = context.database.queuePool;
+      await runOnce({ ...buildRunnerOptions(context), connectionString: undefined, pgPool });
+      // `runOnce` does not await the query that completes or fails its last job.
+      await vi.waitUntil(() => pgPool.waitingCount === 0 && pgPool.idleCount === pgPool.totalCount, {
+        interval: 2,
+        timeout: 30_000,
+      });
+    },
     async stop() {
       await httpServer.stop();
       await application.stop();
