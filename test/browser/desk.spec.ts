@@ -176,6 +176,18 @@ test('an overview figure opens a list of the same length', async ({ page }) => {
   await expect(getQueueRows(page)).toHaveCount(2);
 });
 
+test('reopening the categories shows a colleague’s newer target', async ({ page }) => {
+  await openDesk(page, staff, '/staff/categories');
+  const targetField = page.getByRole('group', { name: 'Pothole' }).getByLabel('Target in days');
+  await expect(targetField).toHaveValue('');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await savePolicy(staff, { target_days: 9 });
+
+  await page.getByRole('button', { name: 'Report categories' }).click();
+
+  await expect(targetField).toHaveValue('9');
+});
+
 test('after a colleague’s save, category edits are kept and combined with theirs', async ({ page }) => {
   await openDesk(page, staff, '/staff/categories');
   await page.getByRole('group', { name: 'Pothole' }).getByLabel('Target in days').fill('5');

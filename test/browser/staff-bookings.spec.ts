@@ -64,6 +64,17 @@ test('staff find a booking, reschedule it and cancel it, with the filters in the
   expect(booking).toMatchObject({ collection_date: laterDate.date, cancellation_reason: 'Road works' });
 });
 
+test('a date range with a mistyped year is refused beside its field', async ({ page }) => {
+  await page.goto('/staff/bookings?status=requested');
+  await page.getByRole('button', { name: 'Dates', exact: true }).click();
+  await page.getByLabel('From', { exact: true }).fill('0027-03-01');
+
+  await clickButton(page, 'Apply');
+
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('from 1970 to 2199');
+  await expect(page).toHaveURL('/staff/bookings?status=requested');
+});
+
 test('a cleanup figure in the overview opens the bookings that it counts', async ({ page, server }) => {
   const resident = await server.signInResident();
   const date = await createCollectionDate(server, 5);

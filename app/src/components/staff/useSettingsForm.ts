@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import type { DefaultValues, FieldValues, FormState } from 'react-hook-form';
+import { type DefaultValues, type FieldValues, type FormState, useFormState } from 'react-hook-form';
 import type { GenericSchema } from 'valibot';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
@@ -21,7 +21,7 @@ export function useSettingsForm<Input extends FieldValues, Output>({
   saveValues,
 }: SettingsFormOptions<Input, Output>) {
   const { form, createSubmitHandler } = useSchemaForm(schema, storedValues as DefaultValues<Input>);
-  const { defaultValues, dirtyFields, errors, isDirty } = form.formState;
+  const { defaultValues, dirtyFields, errors, isDirty } = useFormState({ control: form.control });
   const isOutdated = getVersion(storedValues) > getVersion(defaultValues as Input);
   useUnsavedChangesGuard(isDirty);
 

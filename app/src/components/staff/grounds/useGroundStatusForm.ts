@@ -8,7 +8,7 @@ import {
 } from '@fingerpost/domain/rules/ground-condition';
 import { formatCount } from '@fingerpost/domain/text';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useVillageTime } from '@/hooks/useVillage';
@@ -28,7 +28,7 @@ export function useGroundStatusForm({ grounds, initialStatus, onSaved }: GroundS
     getSharedCondition(grounds, initialStatus, now),
   );
   const [status, typedNote] = useWatch({ control: form.control, name: ['status', 'note'] });
-  const { dirtyFields } = form.formState;
+  const { dirtyFields } = useFormState({ control: form.control });
   const outcome = `${formatCount(grounds.length, 'ground')} ${GROUND_STATUS_LABELS[status].toLowerCase()}`;
 
   /** Omits the untouched fields, so that closing every ground keeps the note of one that was already closed. */

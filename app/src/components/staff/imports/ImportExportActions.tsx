@@ -1,9 +1,9 @@
 import type { ListName } from '@fingerpost/domain/lists/names';
 import { isImportListName } from '@fingerpost/domain/records/imports';
 import { getExportRoute } from '@fingerpost/domain/routes/imports';
-import { HeaderButton } from '@/components/screen/HeaderButton';
 import { useNavigate } from '@/hooks/useNavigate';
 import { ExportButton } from '../ExportButton';
+import { StaffHeaderButton } from '../StaffHeaderButton';
 
 /** The `actions` of a staff list's header. */
 export function ImportExportActions({ listName }: { listName: ListName }) {
@@ -11,7 +11,7 @@ export function ImportExportActions({ listName }: { listName: ListName }) {
   return (
     <>
       {isImportListName(listName) && (
-        <HeaderButton
+        <StaffHeaderButton
           label="Import"
           icon="upload"
 

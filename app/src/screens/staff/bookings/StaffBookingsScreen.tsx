@@ -3,7 +3,6 @@ import { isCollectionFinished } from '@fingerpost/domain/rules/collection-date-e
 import { getToday } from '@fingerpost/domain/time/calendar';
 import * as v from 'valibot';
 import { Stack } from '@/components/base/Layout';
-import { HeaderButton } from '@/components/screen/HeaderButton';
 import { Screen } from '@/components/screen/Screen';
 import { SplitView } from '@/components/screen/SplitView';
 import { BookingFilters } from '@/components/staff/bookings/list/BookingFilters';
@@ -11,6 +10,7 @@ import { BookingList } from '@/components/staff/bookings/list/BookingList';
 import { CollectionList } from '@/components/staff/bookings/list/CollectionList';
 import { ExportButton } from '@/components/staff/ExportButton';
 import { STAFF_POLLING } from '@/components/staff/polling';
+import { StaffHeaderButton } from '@/components/staff/StaffHeaderButton';
 import { useNavigate } from '@/hooks/useNavigate';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
@@ -47,12 +47,12 @@ export function StaffBookingsScreen({ navigation, route }: ScreenProps<'StaffBoo
       isScrollable={false}
       actions={
         <>
-          <HeaderButton
+          <StaffHeaderButton
             label="Collection dates"
             icon="calendar-check-outline"
             onPress={() => navigateTo('StaffCollectionDates')}
           />
-          <HeaderButton
+          <StaffHeaderButton
             label="Lodge a booking"
             icon="phone-plus"
             onPress={() => navigateTo('StaffLodgeBooking')}

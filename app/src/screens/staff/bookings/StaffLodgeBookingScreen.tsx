@@ -1,6 +1,6 @@
 import { staffBookingRoutes } from '@fingerpost/domain/routes/staff-bookings';
 import { useState } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useFormState } from 'react-hook-form';
 import { BookingFields, createBookingValues } from '@/components/bookings/form/BookingFields';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { Screen } from '@/components/screen/Screen';
@@ -15,7 +15,8 @@ export function StaffLodgeBookingScreen() {
   const { replaceWith } = useNavigate();
   const [initialValues] = useState(() => ({ ...createBookingValues(), caller: EMPTY_CALLER }));
   const { form, createSubmitHandler } = useSchemaForm(staffBookingRoutes.lodge.body, initialValues);
-  const { leaveWithoutAsking } = useUnsavedChangesGuard(form.formState.isDirty);
+  const { isDirty } = useFormState({ control: form.control });
+  const { leaveWithoutAsking } = useUnsavedChangesGuard(isDirty);
   const lodgement = useRouteMutation(staffBookingRoutes.lodge);
 
   const submitForm = createSubmitHandler(async (body) => {

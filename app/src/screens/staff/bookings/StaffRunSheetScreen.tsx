@@ -2,12 +2,12 @@ import { staffBookingRoutes } from '@fingerpost/domain/routes/staff-bookings';
 import { formatDate } from '@fingerpost/domain/time/format';
 import { FlatList } from 'react-native';
 import { ListPlaceholder } from '@/components/base/ListPlaceholder';
-import { HeaderButton } from '@/components/screen/HeaderButton';
 import { getScrollProps, Screen } from '@/components/screen/Screen';
 import { printRunSheet } from '@/components/staff/bookings/run-sheet/printRunSheet';
 import { RunSummaryCard } from '@/components/staff/bookings/run-sheet/RunSummaryCard';
 import { StreetCard } from '@/components/staff/bookings/run-sheet/StreetCard';
 import { STAFF_POLLING } from '@/components/staff/polling';
+import { StaffHeaderButton } from '@/components/staff/StaffHeaderButton';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { useVillage } from '@/hooks/useVillage';
 import { showErrorToast } from '@/lib/toasts';
@@ -28,7 +28,7 @@ export function StaffRunSheetScreen({ route }: ScreenProps<'StaffRunSheet'>) {
       isScrollable={false}
       actions={
         hasStops && (
-          <HeaderButton
+          <StaffHeaderButton
             label="Print"
             icon="printer-outline"
 

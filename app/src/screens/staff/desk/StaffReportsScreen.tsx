@@ -2,7 +2,6 @@ import { reportDeskRoutes } from '@fingerpost/domain/routes/report-desk';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import type { View } from 'react-native';
-import { HeaderButton } from '@/components/screen/HeaderButton';
 import { Screen } from '@/components/screen/Screen';
 import { DeskPanes } from '@/components/staff/desk/DeskPanes';
 import { QueueToolbar } from '@/components/staff/desk/queue/QueueToolbar';
@@ -10,6 +9,7 @@ import { ReportQueue } from '@/components/staff/desk/queue/ReportQueue';
 import { useQueueFilter } from '@/components/staff/desk/queue/useQueueFilter';
 import { ExportButton } from '@/components/staff/ExportButton';
 import { STAFF_POLLING } from '@/components/staff/polling';
+import { StaffHeaderButton } from '@/components/staff/StaffHeaderButton';
 import { moveFocusTo } from '@/device/focus';
 import { useNavigate } from '@/hooks/useNavigate';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -62,7 +62,7 @@ export function StaffReportsScreen({ route, navigation }: ScreenProps<'StaffRepo
       toolbar={<QueueToolbar {...filterState} />}
       actions={
         <>
-          <HeaderButton
+          <StaffHeaderButton
             label="Lodge a report"
             icon="phone-plus"
             onPress={() => navigateTo('StaffLodgeReport')}

@@ -1,6 +1,6 @@
 import { reportActionRoutes } from '@fingerpost/domain/routes/report-actions';
 import { useState } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useFormState } from 'react-hook-form';
 import { Grid, Stack } from '@/components/base/Layout';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { AlreadySentDialog } from '@/components/reports/form/AlreadySentDialog';
@@ -22,7 +22,8 @@ export function StaffLodgeReportScreen() {
   const { isDesk } = useBreakpoints();
   const [initialValues] = useState(() => ({ ...createReportValues(), caller: EMPTY_CALLER }));
   const { form, createSubmitHandler } = useSchemaForm(reportActionRoutes.lodge.body, initialValues);
-  const { leaveWithoutAsking } = useUnsavedChangesGuard(form.formState.isDirty);
+  const { isDirty } = useFormState({ control: form.control });
+  const { leaveWithoutAsking } = useUnsavedChangesGuard(isDirty);
   const submission = useRouteMutation(reportActionRoutes.lodge);
 
   function openLodgedReport(): void {

@@ -1,5 +1,6 @@
 import type { StaffBooking } from '@fingerpost/domain/records/bookings';
 import { staffBookingRoutes } from '@fingerpost/domain/routes/staff-bookings';
+import { useFormState } from 'react-hook-form';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -14,6 +15,7 @@ export function CancelDialog({
   onClose(): void;
 }) {
   const { form, createSubmitHandler } = useSchemaForm(staffBookingRoutes.cancel.body, { reason: '' });
+  const { isDirty } = useFormState({ control: form.control });
   const cancellation = useRouteMutation(staffBookingRoutes.cancel);
 
   const submitForm = createSubmitHandler(async (body) => {
@@ -28,7 +30,7 @@ export function CancelDialog({
       control={form.control}
       submitLabel="Cancel booking"
       isDestructive
-      hasTypedText={form.formState.isDirty}
+      hasTypedText={isDirty}
       onSubmit={submitForm}
       onClose={onClose}
     >

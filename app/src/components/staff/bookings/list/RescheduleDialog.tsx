@@ -2,10 +2,9 @@ import type { StaffBooking } from '@fingerpost/domain/records/bookings';
 import { staffBookingRoutes } from '@fingerpost/domain/routes/staff-bookings';
 import { formatDate } from '@fingerpost/domain/time/format';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 import { Text } from '@/components/base/Text';
 import { Checkbox } from '@/components/form/Checkbox';
-import { FieldError } from '@/components/form/Field';
+import { ChoiceGroup } from '@/components/form/ChoiceGroup';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { showToast } from '@/lib/toasts';
@@ -41,8 +40,7 @@ export function RescheduleDialog({ booking, onClose }: { booking: StaffBooking; 
           ? 'Choose the new date.'
           : 'No other date has room, so add a date or more slots first.'}
       </Text>
-      <FieldError message={fieldState.error?.message} />
-      <View role="radiogroup" aria-label="New date">
+      <ChoiceGroup label="New date" error={fieldState.error?.message}>
         {targets.map((load) => (
           <Checkbox
             key={load.id}
@@ -53,7 +51,7 @@ export function RescheduleDialog({ booking, onClose }: { booking: StaffBooking; 
             onChange={() => field.onChange(load.id)}
           />
         ))}
-      </View>
+      </ChoiceGroup>
     </FormDialog>
   );
 }

@@ -4,13 +4,12 @@ import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
 import { Row } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
-import { BarChart } from '@/components/charts/BarChart';
-import type { ChartData } from '@/components/charts/chartData';
-import { fitChartLabels } from '@/components/charts/chartLabels';
-import { ChartTable } from '@/components/charts/ChartTable';
-import { useBreakpoints, useFontScale } from '@/styles';
+import { useBreakpoints } from '@/styles';
+import { BarChart } from '../../charts/BarChart';
+import type { ChartData } from '../../charts/chartData';
+import { ChartTable } from '../../charts/ChartTable';
 
-const MIN_TABLE_WIDTH = 250;
+const LARGE_TEXT_TABLE_WIDTH = 520;
 
 interface ChartCardProps extends ChartData {
   /** Unless false, it is shown instead of the chart. */
@@ -19,7 +18,6 @@ interface ChartCardProps extends ChartData {
 
 /** A bar chart that switches to a table, whose figures are full-size keyboard and touch targets. */
 export function ChartCard({ emptyMessage, ...chart }: ChartCardProps) {
-  const fontScale = useFontScale();
   const { isLargeText } = useBreakpoints();
   const [isTableShown, setIsTableShown] = useState(false);
   const [width, setWidth] = useState(0);
@@ -50,12 +48,12 @@ export function ChartCard({ emptyMessage, ...chart }: ChartCardProps) {
       <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         {isTableShown ? (
           <ScrollView horizontal>
-            <View style={{ width: Math.max(width, MIN_TABLE_WIDTH * fontScale) }}>
+            <View style={{ width: isLargeText ? LARGE_TEXT_TABLE_WIDTH : width }}>
               <ChartTable {...chart} />
             </View>
           </ScrollView>
         ) : (
-          <BarChart {...chart} {...fitChartLabels(chart.groups, width)} height={180} />
+          <BarChart {...chart} width={width} />
         )}
       </View>
     </Card>

@@ -7,15 +7,14 @@ export interface ChartGroup {
   axisLabel?: string;
   /** One value for each series; null where there is no data. */
   values: (number | null)[];
-  isHighlighted?: boolean;
 }
 
 export interface ChartData {
   /** The accessible name of the table. */
   label: string;
-  /** What a group is, such as "Week" or "Hour". */
+  /** What a group is, such as "Week" or "Category". */
   groupHeading: string;
   series: { name: string; tone: Tone }[];
   groups: ChartGroup[];
-  onSelect?(groupIndex: number, seriesIndex: number): void;
+  onSelect(groupIndex: number, seriesIndex: number): void;
 }

@@ -1,13 +1,19 @@
 import { formatNumber } from '@fingerpost/domain/text';
 import { View } from 'react-native';
+import { Button } from '@/components/base/Button';
+import { Row } from '@/components/base/Layout';
+import { Text } from '@/components/base/Text';
 import { createStyles, MIN_TARGET_SIZE } from '@/styles';
-import { Button } from '../base/Button';
-import { Row } from '../base/Layout';
-import { Text } from '../base/Text';
 import type { ChartData } from './chartData';
 
 /** A chart's values as a table. With `onSelect`, each value is a button. */
-export function ChartTable({ label, groupHeading, series, groups, onSelect }: ChartData) {
+export function ChartTable({
+  label,
+  groupHeading,
+  series,
+  groups,
+  onSelect,
+}: Omit<ChartData, 'onSelect'> & Partial<Pick<ChartData, 'onSelect'>>) {
   const styles = useStyles();
   return (
     <View role="table" aria-label={label}>
@@ -19,8 +25,7 @@ export function ChartTable({ label, groupHeading, series, groups, onSelect }: Ch
         ))}
       </Row>
       {groups.map((group, groupIndex) => (
-        // Phones have no table navigation, so their screen readers get a row at a time.
-        <Row key={group.label} role="row" accessible={!onSelect} style={styles.row}>
+        <Row key={group.label} role="row" style={styles.row}>
           <View role="rowheader" style={styles.rowHeader}>
             <Text>{group.label}</Text>
           </View>

@@ -1,15 +1,16 @@
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Row, Stack } from '@/components/base/Layout';
+import { Text } from '@/components/base/Text';
 import { radius, useTheme } from '@/styles';
-import { Row, Stack } from '../base/Layout';
-import { Text } from '../base/Text';
-import { BarPlot, type BarPlotProps } from './BarPlot';
+import { BarPlot } from './BarPlot';
 import type { ChartData } from './chartData';
+import { fitChartLabels } from './chartLabels';
 import { ChartTable } from './ChartTable';
 
 // TalkBack skips clipped views, so phones get a spoken description instead of the hidden table.
 const HAS_HIDDEN_TABLE = Platform.OS === 'web';
 
-function describeChart({ label, series, groups }: ChartData): string {
+function describeChart({ label, series, groups }: Omit<ChartData, 'onSelect'>): string {
   const descriptions = groups.map(
     ({ label: groupLabel, values }) =>
       `${groupLabel}: ${series.map(({ name }, index) => `${name} ${values[index] ?? 'unknown'}`).join(', ')}`,
@@ -18,7 +19,7 @@ function describeChart({ label, series, groups }: ChartData): string {
 }
 
 /** Grouped bars for sighted users, and the same values for screen readers. */
-export function BarChart({ onSelect, ...props }: ChartData & BarPlotProps) {
+export function BarChart({ width, onSelect, ...props }: ChartData & { width: number }) {
   const { colors } = useTheme();
   const { series, groups } = props;
   return (
@@ -35,21 +36,20 @@ export function BarChart({ onSelect, ...props }: ChartData & BarPlotProps) {
           </Row>
         )}
         <View>
-          <BarPlot {...props} />
-          {onSelect && (
-            <View style={[StyleSheet.absoluteFill, styles.targets]}>
-              {groups.flatMap((group, groupIndex) =>
-                series.map(({ name }, seriesIndex) => (
-                  <Pressable
-                    key={`${group.label} ${name}`}
-                    tabIndex={-1}
-                    onPress={() => onSelect(groupIndex, seriesIndex)}
-                    style={({ pressed }) => [styles.target, pressed && { backgroundColor: colors.shadow }]}
-                  />
-                )),
-              )}
-            </View>
-          )}
+          <BarPlot series={series} {...fitChartLabels(groups, width)} />
+
+          <View style={[StyleSheet.absoluteFill, styles.targets]}>
+            {groups.flatMap((group, groupIndex) =>
+              series.map(({ name }, seriesIndex) => (
+                <Pressable
+                  key={`${group.label} ${name}`}
+                  tabIndex={-1}
+                  onPress={() => onSelect(groupIndex, seriesIndex)}
+                  style={({ pressed }) => [styles.target, pressed && { backgroundColor: colors.shadow }]}
+                />
+              )),
+            )}
+          </View>
         </View>
       </Stack>
       {HAS_HIDDEN_TABLE && (
