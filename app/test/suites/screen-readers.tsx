@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { Callout } from '@/components/base/Callout';
-import { BarChart } from '@/components/charts/BarChart';
+import { BarChart } from '@/components/staff/charts/BarChart';
 import { TabBar } from '@/navigation/TabBar';
 import { renderScreen } from '../support/renderScreen';
 
@@ -24,6 +24,7 @@ test('a tab has a role that the platform announces', async () => {
 test('a chart’s accessible name has its values', async () => {
   await renderScreen(() => (
     <BarChart
+      width={320}
       label="Usual spaces"
       groupHeading="Hour"
       series={[{ name: 'Free', tone: 'success' }]}
