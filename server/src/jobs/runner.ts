@@ -6,7 +6,7 @@ import { SCHEDULED_JOBS } from './scheduled-jobs';
 
 export function buildRunnerOptions(context: ServiceContext) {
   return {
-    connectionString: context.settings.DATABASE_URL,
+    pgPool: context.database.queuePool,
     logger: createQueueLogger(context.logger),
     noHandleSignals: true,
     taskList: Object.fromEntries([
@@ -23,7 +23,6 @@ export async function startRunner(context: ServiceContext): Promise<Runner> {
   const runner = await run({
     ...buildRunnerOptions(context),
     concurrency: 6,
-    maxPoolSize: 6,
     parsedCronItems: parseCronItems(
       SCHEDULED_JOBS.map(({ name, schedule }) => ({
         task: name,

@@ -68,7 +68,7 @@ export async function startTestServer(databaseUrl, { settings = {}, gateways = {
     /** Runs the queued jobs that are due. */
     async runJobs() {
       const pgPool = context.database.queuePool;
-      await runOnce({ ...buildRunnerOptions(context), connectionString: undefined, pgPool });
+      await runOnce(buildRunnerOptions(context));
       // `runOnce` does not await the query that completes or fails its last job.
       await vi.waitUntil(() => pgPool.waitingCount === 0 && pgPool.idleCount === pgPool.totalCount, {
         interval: 2,
