@@ -13,6 +13,7 @@ import { useAppFonts } from '@/device/fonts';
 import { AppServicesContext } from '@/hooks/useAppServices';
 import { type AppDependencies, createAppServices } from '@/lib/appServices';
 import { startBackgroundRefresh } from '@/lib/backgroundRefresh';
+import { prefetchHome } from '@/lib/homePrefetch';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { darkTheme, lightTheme, ThemeContext } from '@/styles';
 
@@ -25,6 +26,7 @@ export function App(dependencies: AppDependencies) {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
 
   useEffect(() => {
+    prefetchHome(services);
     // If the stored session cannot be read, the app starts signed out.
     void Promise.allSettled([services.session.restore()]).then(() => setIsSessionRestored(true));
     return startBackgroundRefresh(services);

@@ -20,3 +20,8 @@ export function getPublicListRoute<Name extends PublicListName>(listName: Name) 
     reply: describeJsonReply<PublicRecords[Name][]>(),
   } as const satisfies Route;
 }
+
+const HOME_LIST_NAMES = ['car-parks', 'grounds', 'notices', 'events', 'offers'] as const;
+
+/** Everything that Home reads. */
+export const HOME_ROUTES: Route[] = [publicRoutes.getVillage, ...HOME_LIST_NAMES.map(getPublicListRoute)];

@@ -56,7 +56,7 @@ function parseAddress(address: string): StreetAddress {
   };
 }
 
-/** Returns the same key for "3/12 Wattle St." and "Unit 3, 12 wattle street, Wattle Cove". */
+/** Returns the same key for "3/12 Main St." and "Unit 3, 12 main street, Hillside". */
 export function getAddressKey(address: string): string {
   const { numbers, street } = parseAddress(address);
   return normalizeText(`${numbers.join('/')} ${street}`);

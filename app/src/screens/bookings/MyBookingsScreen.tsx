@@ -7,9 +7,9 @@ import { Grid } from '@/components/base/Layout';
 import { QueryView } from '@/components/base/QueryView';
 import { Section } from '@/components/base/Section';
 import { BookingCard } from '@/components/bookings/BookingCard';
+import { HeaderButton } from '@/components/screen/HeaderButton';
 import { Screen } from '@/components/screen/Screen';
 import { useNavigate } from '@/hooks/useNavigate';
-import { HeaderButton } from '@/components/screen/HeaderButton';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { useBreakpoints } from '@/styles';
 

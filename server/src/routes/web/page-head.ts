@@ -1,15 +1,13 @@
 import { html, type Markup } from '@fingerpost/domain/html';
-import { getPublicListRoute, publicRoutes } from '@fingerpost/domain/routes/public';
+import { HOME_ROUTES } from '@fingerpost/domain/routes/public';
 import { buildRoutePath } from '@fingerpost/domain/routes/route';
 import type { LinkPreview } from '../../services/link-previews';
 import type { Settings } from '../../settings';
 
 const MAX_DESCRIPTION_LENGTH = 200;
 
-const HOME_LISTS = ['car-parks', 'grounds', 'notices', 'events', 'offers'] as const;
-
 // Home's data then downloads beside the script instead of after it.
-const HOME_PRELOADS = [publicRoutes.getVillage, ...HOME_LISTS.map(getPublicListRoute)].map(
+const HOME_PRELOADS = HOME_ROUTES.map(
   (route) => html`<link rel="preload" as="fetch" href="${buildRoutePath(route)}" crossorigin />`,
 );
 

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { spacing } from '@/styles';
 import { useVillage } from '@/hooks/useVillage';
+import { spacing } from '@/styles';
 import { Chip } from '../../base/Chip';
 import { ChoiceGroup } from '../../form/ChoiceGroup';
 import { useBookingField } from './useBookingField';

@@ -1,11 +1,10 @@
 import { hasEventStarted } from '@fingerpost/domain/rules/event-schedule';
 import { addDays, getToday } from '@fingerpost/domain/time/calendar';
 import { formatDate, formatRelativeDate } from '@fingerpost/domain/time/format';
-import { SectionList } from 'react-native';
 import type { EventSchedule } from '@/hooks/useEventSchedule';
 import { useVillageTime } from '@/hooks/useVillage';
 import { getScrollProps } from '../../screen/Screen';
-import { StickyHeading } from '../StickyHeading';
+import { StickySectionList } from '../StickySectionList';
 import { EventCard } from './EventCard';
 import { NoEvents } from './NoEvents';
 
@@ -19,19 +18,14 @@ export function EventList({ schedule, selectedId, onOpen }: EventListProps) {
   const time = useVillageTime();
   const today = getToday(time);
   return (
-    <SectionList
+    <StickySectionList
       {...getScrollProps([schedule.query], 'wide')}
-      initialNumToRender={12}
-      windowSize={3}
-      stickySectionHeadersEnabled
-      sections={schedule.days.map(({ date, events }) => ({ key: date, date, data: events }))}
-      renderSectionHeader={({ section: { date } }) => (
-        <StickyHeading
-          title={formatRelativeDate(date, today)}
-          caption={date <= addDays(today, 1) ? formatDate(date) : undefined}
-        />
-      )}
-      renderItem={({ item: event }) => (
+      sections={schedule.days.map(({ date, events }) => ({
+        title: formatRelativeDate(date, today),
+        caption: date <= addDays(today, 1) ? formatDate(date) : undefined,
+        data: events,
+      }))}
+      renderItem={(event) => (
         <EventCard
           event={event}
           isInProgress={hasEventStarted(event, time.now)}
@@ -39,7 +33,7 @@ export function EventList({ schedule, selectedId, onOpen }: EventListProps) {
           onOpen={onOpen}
         />
       )}
-      ListEmptyComponent={<NoEvents schedule={schedule} />}
+      placeholder={<NoEvents schedule={schedule} />}
     />
   );
 }

@@ -1,6 +1,5 @@
 import type { CommunityService } from '@fingerpost/domain/records/guide';
 import { groupByCategory } from '@fingerpost/domain/rules/categories';
-import { SectionList } from 'react-native';
 import type { QueryState } from '@/hooks/useRouteQuery';
 import { Card } from '../../base/Card';
 import { ListPlaceholder } from '../../base/ListPlaceholder';
@@ -8,7 +7,7 @@ import { Chevron, ListRow } from '../../base/ListRow';
 import { Text } from '../../base/Text';
 import { getScrollProps } from '../../screen/Screen';
 import { getServiceAppearance } from '../categoryAppearance';
-import { StickyHeading } from '../StickyHeading';
+import { StickySectionList } from '../StickySectionList';
 
 interface ServiceListProps {
   services: QueryState<CommunityService[]>;
@@ -18,16 +17,10 @@ interface ServiceListProps {
 
 export function ServiceList({ services, selectedId, onOpen }: ServiceListProps) {
   return (
-    <SectionList
+    <StickySectionList
       {...getScrollProps([services], 'wide')}
-      stickySectionHeadersEnabled
-      sections={groupByCategory(services.data ?? []).map(({ name, items }) => ({
-        key: name,
-        name,
-        data: items,
-      }))}
-      renderSectionHeader={({ section }) => <StickyHeading title={section.name} />}
-      renderItem={({ item: service }) => (
+      sections={groupByCategory(services.data ?? []).map(({ name, items }) => ({ title: name, data: items }))}
+      renderItem={(service) => (
         <Card onPress={() => onOpen(service.id)} isSelected={service.id === selectedId} testID="service-card">
           <ListRow title={service.name} {...getServiceAppearance(service.category)} trailing={<Chevron />}>
             {service.description !== '' && (
@@ -38,7 +31,7 @@ export function ServiceList({ services, selectedId, onOpen }: ServiceListProps) 
           </ListRow>
         </Card>
       )}
-      ListEmptyComponent={
+      placeholder={
         <ListPlaceholder
           query={services}
           icon="hand-heart-outline"
