@@ -2,7 +2,7 @@ import { CommonActions, StackActions, useNavigation } from '@react-navigation/na
 import { useMemo } from 'react';
 import { isTabName, type ScreenName, type ScreenTarget } from '@/navigation/screenTable';
 
-export function buildNavigateAction(name: ScreenName, params?: object) {
+function buildNavigateAction(name: ScreenName, params?: object) {
   return isTabName(name)
     ? CommonActions.navigate('Tabs', { screen: name, params }, { pop: true })
     : CommonActions.navigate(name, params, { pop: true });

@@ -13,7 +13,7 @@ export function clampFreeSpaces(freeSpaces: number, capacity: number): number {
   return Math.min(Math.max(freeSpaces, 0), capacity);
 }
 
-export function getParkingBand(freeSpaces: number, capacity: number): ParkingBand {
+function getParkingBand(freeSpaces: number, capacity: number): ParkingBand {
   const freeRatio = freeSpaces / capacity;
   if (freeRatio >= 0.3) return 'green';
   return freeRatio >= 0.1 ? 'amber' : 'red';

@@ -7,7 +7,7 @@ import usedGlyphs from '../../../assets/fonts/icon-glyphs.json';
 /** Any Material Community icon, written as a literal: `npm run fonts` keeps those that the source names. */
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
-export const ICON_GLYPHS = usedGlyphs as Record<IconName, number>;
+const ICON_GLYPHS = usedGlyphs as Record<IconName, number>;
 
 const IconSet = createIconSet(ICON_GLYPHS, FONT_NAMES.icons, iconFont);
 
@@ -18,5 +18,5 @@ interface IconProps {
 }
 
 export function Icon({ name, size = 20, color = 'accentText' }: IconProps) {
-  return <IconSet name={name} size={size} color={useColor(color)} aria-hidden testID="icon" />;
+  return <IconSet name={name} size={size} color={useColor(color)} aria-hidden />;
 }
