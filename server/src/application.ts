@@ -5,6 +5,7 @@ import { openDatabase } from './db/database';
 import { startJobs } from './jobs/supervisor';
 import { createBindings } from './routes/bindings';
 import { createErrorHandler } from './routes/http/error-handler';
+import { addPublicListShortcut } from './routes/http/public-list-shortcut';
 import { createRequestLogger } from './routes/http/request-logger';
 import { buildRouter } from './routes/http/router';
 import { createSecurityHeaders } from './routes/http/security-headers';
@@ -53,7 +54,7 @@ export async function startApplication({
   let stopJobs: (() => Promise<void>) | undefined;
   return {
     context,
-    handleRequest: app,
+    handleRequest: addPublicListShortcut(app, publicCache),
     async startJobs() {
       stopJobs = await startJobs(context);
     },

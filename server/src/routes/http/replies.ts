@@ -1,18 +1,25 @@
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import { pipeline } from 'node:stream/promises';
 import type { Route } from '@fingerpost/domain/routes/route';
 import type { Request, Response } from 'express';
+import Negotiator from 'negotiator';
 import { EncodedJson } from '../../services/encoded-json';
 import type { FileReply } from './binding';
 
 export const IMMUTABLE_CACHE_CONTROL = 'public, max-age=31536000, immutable';
 
-function sendEncodedJson(request: Request, response: Response, { etag, bodies }: EncodedJson<unknown>): void {
+export function sendEncodedJson(
+  request: IncomingMessage,
+  response: ServerResponse,
+  { etag, bodies }: EncodedJson<unknown>,
+): void {
   const headers = { ETag: etag, 'Cache-Control': 'no-cache', Vary: 'Accept-Encoding' };
   if (request.headers['if-none-match']?.includes(etag)) {
     response.writeHead(304, headers).end();
     return;
   }
-  const encoding = (['br', 'gzip'] as const).find((name) => request.acceptsEncodings(name));
+  const acceptedEncodings = new Negotiator(request).encodings();
+  const encoding = (['br', 'gzip'] as const).find((name) => acceptedEncodings.includes(name));
   const body = bodies[encoding ?? 'identity'];
   response
     .writeHead(200, {
@@ -20,6 +27,7 @@ function sendEncodedJson(request: Request, response: Response, { etag, bodies }:
       ...(encoding && { 'Content-Encoding': encoding }),
       'Content-Type': 'application/json; charset=utf-8',
       'Content-Length': body.length,
+      'X-Content-Type-Options': 'nosniff',
     })
     .end(body);
 }
