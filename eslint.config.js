@@ -30,7 +30,8 @@ export default defineConfig([
       'import/ignore': ['node_modules'],
     },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The rule's SCC pass rebuilds the import graph for each file, which is slower than searching it.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-restricted-paths': ['error', { zones: LAYER_ZONES }],
       'import/order': [
         'error',

@@ -17,6 +17,8 @@ export default defineConfig({
     // Not the village's zone, so that a time shown in the device's zone fails a test.
     timezoneId: 'Europe/London',
     locale: 'en-AU',
+    // Installing it costs every test time, so only the offline and release tests allow it.
+    serviceWorkers: 'block',
   },
   projects: [
     { name: 'browser', testDir: 'browser' },

@@ -31,14 +31,16 @@ async function compressFile(name: string): Promise<void> {
   await writeFile(`${filePath}.gz`, await promisify(gzip)(content, { level: 9 }));
 }
 
-async function buildWeb(): Promise<void> {
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', '--platform', 'web'], {
+/** `isOptimized` minifies and compresses, which takes about half of the build's time. */
+async function buildWeb(isOptimized: boolean): Promise<void> {
+  const exportArguments = ['export', '--platform', 'web', ...(isOptimized ? [] : ['--no-minify'])];
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...exportArguments], {
     stdio: 'inherit',
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
   await addFontPreloads();
   await buildServiceWorker(OUTPUT_DIRECTORY);
-  await Promise.all((await findOutputFiles(/\.(js|css|ico)$/)).map(compressFile));
+  if (isOptimized) await Promise.all((await findOutputFiles(/\.(js|css|ico)$/)).map(compressFile));
 }
 
-void buildWeb();
+void buildWeb(!process.argv.includes('--unoptimized'));

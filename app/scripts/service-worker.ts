@@ -12,6 +12,8 @@ export async function buildServiceWorker(outputDirectory: string): Promise<void>
       '**/*.{css,woff2}',
     ],
     dontCacheBustURLsMatching: /[\da-f]{32}/,
+    // The default of 2 MB would silently leave out a larger script.
+    maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
     navigateFallback: '/index.html',
     // Only a screen's URL gets the cached page: not the API, a file, or the development console.
     navigateFallbackDenylist: [/^\/(api|dev)\b/, /^[^?]*\./],

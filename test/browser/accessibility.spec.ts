@@ -27,7 +27,7 @@ async function findViolations(page) {
 }
 
 // axe measures the contrast only of text that is scrolled into view.
-test.use({ viewport: { ...PHONE_VIEWPORT, height: 1600 }, serviceWorkers: 'block' });
+test.use({ viewport: { ...PHONE_VIEWPORT, height: 1600 } });
 
 // One page load serves all three checks, since loading takes most of the time.
 for (const scene of SCENES) {

@@ -1,6 +1,8 @@
 import { createRecord } from '../../server/test/support/records';
 import { expect, test } from '../support/fixtures';
 
+test.use({ serviceWorkers: 'allow' });
+
 test.beforeEach(async ({ page, server }) => {
   await createRecord(await server.signInStaff(), 'businesses', { name: 'Corner Bakery' });
   await page.goto('/directory');

@@ -5,6 +5,8 @@ import { startDatabaseBackend } from '@fingerpost/dev/database/backend';
 import { startDevStack } from '@fingerpost/dev/stack';
 import { test as baseTest, expect, storeSession } from '../support/fixtures';
 
+baseTest.use({ serviceWorkers: 'allow' });
+
 async function replaceInFile(filePath, pattern, replacement) {
   await writeFile(filePath, (await readFile(filePath, 'utf8')).replace(pattern, replacement));
 }
