@@ -41,3 +41,15 @@ test('arrow keys select within a radio group and wrap at its ends', async ({ pag
 
   await expect(page.getByRole('radio', { name: 'Saved', checked: true })).toBeFocused();
 });
+
+test('Back returns to the tab that was left from one of its nested screens', async ({ page }) => {
+  await page.goto('/more');
+  await page.getByRole('button', { name: 'Contact council' }).click();
+  await expect(page).toHaveURL('/contact');
+  await page.getByRole('tab', { name: 'Events' }).click();
+  await expect(page).toHaveURL('/events');
+
+  await page.goBack();
+
+  await expect(page.getByRole('heading', { name: 'More' })).toBeVisible();
+});

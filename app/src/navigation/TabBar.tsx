@@ -4,9 +4,9 @@ import { Icon, type IconName } from '@/components/base/Icon';
 import { Logo } from '@/components/base/Logo';
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
-import { useNavigate } from '@/hooks/useNavigate';
 import { createStyles, radius, spacing } from '@/styles';
 import { TAB_NAMES, type TabName } from './screenTable';
+import { useOpenTab } from './useOpenTab';
 
 const TAB_ICONS: Record<TabName, { active: IconName; inactive: IconName }> = {
   Home: { active: 'home-variant', inactive: 'home-variant-outline' },
@@ -22,7 +22,7 @@ interface TabBarProps {
 
 function TabList({ activeTab, isVertical = false }: TabBarProps & { isVertical?: boolean }) {
   const styles = useStyles();
-  const { navigateTo } = useNavigate();
+  const openTab = useOpenTab();
   return (
     <View role="tablist" style={isVertical ? styles.verticalList : styles.horizontalList}>
       {TAB_NAMES.map((name) => {
@@ -34,7 +34,7 @@ function TabList({ activeTab, isVertical = false }: TabBarProps & { isVertical?:
             role={Platform.OS === 'ios' ? 'button' : 'tab'}
             aria-label={name}
             aria-selected={isActive}
-            onPress={() => navigateTo(name)}
+            onPress={() => openTab(name)}
             style={[styles.tab, !isVertical && styles.horizontalTab]}
           >
             <View style={[styles.iconPill, isActive && styles.activeIconPill]}>
