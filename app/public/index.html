@@ -37,6 +37,10 @@
       #root {
         display: flex;
       }
+      #splash {
+        margin: auto;
+        border-radius: 20px;
+      }
       /* Keeps a focused control and its label clear of the bars. */
       :is(input, textarea, [tabindex='0']) {
         scroll-margin-block: 40px;
@@ -72,6 +76,8 @@
   </head>
   <body>
     <noscript>Fingerpost needs JavaScript. Please turn it on and reload this page.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <img id="splash" src="/icons/icon-192.png" alt="Fingerpost is loading" width="72" height="72" />
+    </div>
   </body>
 </html>

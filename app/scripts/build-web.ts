@@ -8,22 +8,6 @@ import { buildServiceWorker } from './service-worker';
 // Relative to the working directory, since the dev workspace also runs this script.
 const OUTPUT_DIRECTORY = path.resolve('dist');
 
-async function findOutputFiles(pattern: RegExp): Promise<string[]> {
-  return (await readdir(OUTPUT_DIRECTORY, { recursive: true })).filter((name) => pattern.test(name));
-}
-
-/** Without these links the fonts would start to download only after the script has run. */
-async function addFontPreloads(): Promise<void> {
-  const pagePath = path.join(OUTPUT_DIRECTORY, 'index.html');
-  const links = (await findOutputFiles(/\.woff2$/)).map(
-    (name) => `<link rel="preload" as="font" href="/${name.replaceAll(path.sep, '/')}" crossorigin>`,
-  );
-  await writeFile(
-    pagePath,
-    (await readFile(pagePath, 'utf8')).replace('</head>', `${links.join('')}</head>`),
-  );
-}
-
 async function compressFile(name: string): Promise<void> {
   const filePath = path.join(OUTPUT_DIRECTORY, name);
   const content = await readFile(filePath);
@@ -38,9 +22,10 @@ async function buildWeb(isOptimized: boolean): Promise<void> {
     stdio: 'inherit',
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
-  await addFontPreloads();
   await buildServiceWorker(OUTPUT_DIRECTORY);
-  if (isOptimized) await Promise.all((await findOutputFiles(/\.(js|css|ico)$/)).map(compressFile));
+  if (!isOptimized) return;
+  const fileNames = await readdir(OUTPUT_DIRECTORY, { recursive: true });
+  await Promise.all(fileNames.filter((name) => /\.(js|css|ico)$/.test(name)).map(compressFile));
 }
 
 void buildWeb(!process.argv.includes('--unoptimized'));

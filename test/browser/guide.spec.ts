@@ -92,3 +92,16 @@ test('a saved business and event are listed in Search after a reload', async ({ 
   await expect(page.getByRole('button', { name: /Night market|Corner Bakery/ })).toHaveCount(2);
   await expect(page.getByText('Wharf Espresso')).toBeHidden();
 });
+
+test('scrolling a long list of events reaches the last one', async ({ page, server }) => {
+  const staff = await server.signInStaff();
+  for (let index = 10; index < 40; index += 1)
+    await createRecord(staff, 'events', { title: `Event ${index}` });
+  await page.goto('/events');
+  const lastCard = page.getByTestId('event-card').last();
+
+  await expect(async () => {
+    await lastCard.scrollIntoViewIfNeeded();
+    await expect(lastCard).toContainText('Event 39', { timeout: 100 });
+  }).toPass({ intervals: [0] });
+});

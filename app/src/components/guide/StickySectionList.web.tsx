@@ -4,7 +4,7 @@ import { Stack } from '../base/Layout';
 import { StickyHeading } from './StickyHeading';
 import type { StickySection, StickySectionListProps } from './stickySectionTypes';
 
-const BATCH_SIZE = 6;
+const BATCH_SIZE = 4;
 
 function truncateSections<Item>(sections: StickySection<Item>[], itemLimit: number): StickySection<Item>[] {
   const shownSections = [];
