@@ -26,8 +26,9 @@ export function startMetro({ port, serverUrl, isLan }: MetroOptions): ChildProce
         EXPO_PUBLIC_SERVER_URL: serverUrl,
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
-        // Skips a DevTools download that fails without internet access.
-        EXPO_UNSTABLE_HEADLESS: '1',
+        REACT_NATIVE_PACKAGER_HOSTNAME: new URL(serverUrl).hostname,
+        // Skips a DevTools download that fails without internet access, but also hides the QR code.
+        EXPO_UNSTABLE_HEADLESS: isLan ? '0' : '1',
       },
     },
   );
