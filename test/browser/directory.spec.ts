@@ -117,3 +117,15 @@ test('at desk width the keyboard focus moves into a business and back to its row
 
   await expect(row).toBeFocused();
 });
+
+test('the first businesses show while the whole directory is still downloading', async ({ page, server }) => {
+  const staff = await server.signInStaff();
+  await createRecord(staff, 'businesses', { name: 'Aardvark Antiques' });
+  await createRecord(staff, 'businesses', { name: 'Abandoned Arcade', active: false });
+  await page.route('**/api/businesses', () => {});
+
+  await page.goto('/directory');
+
+  await expect(page.getByTestId('business-card').first()).toContainText('Aardvark Antiques');
+  await expect(page.getByText('Abandoned Arcade')).toBeHidden();
+});

@@ -1,6 +1,7 @@
 import { connectionRoutes } from '@fingerpost/domain/routes/connections';
 import { overviewRoutes } from '@fingerpost/domain/routes/overview';
 import { parkingRoutes } from '@fingerpost/domain/routes/parking';
+import { publicRoutes } from '@fingerpost/domain/routes/public';
 import { reportDeskRoutes } from '@fingerpost/domain/routes/report-desk';
 import { reportRoutes } from '@fingerpost/domain/routes/reports';
 import { staffMemberRoutes } from '@fingerpost/domain/routes/staff-members';
@@ -13,6 +14,7 @@ const EMPTY_LIST_ROUTES = [
   connectionRoutes.list,
   parkingRoutes.listPatterns,
   parkingRoutes.listSources,
+  publicRoutes.getDirectoryPreview,
   reportDeskRoutes.listPhoneCalls,
   reportDeskRoutes.listPolicies,
   reportRoutes.listNearby,

@@ -9,6 +9,12 @@ export const publicRoutes = defineRoutes({
     access: 'public',
     reply: describeJsonReply<{ status: 'ok' }>(),
   },
+  getDirectoryPreview: {
+    method: 'GET',
+    path: '/directory-preview',
+    access: 'public',
+    reply: describeJsonReply<PublicRecords['businesses'][]>(),
+  },
   getVillage: { method: 'GET', path: '/village', access: 'public', reply: describeJsonReply<Village>() },
 });
 

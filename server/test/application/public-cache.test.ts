@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@fingerpost/domain/time/calendar';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { createBooking } from '../support/bookings';
 import { createRecord } from '../support/records';
 import { setUpTestServer, startTestServer } from '../support/test-server';
 
@@ -64,6 +65,15 @@ test('a cached event disappears when it ends', async () => {
   server.clock.advanceTime(HOUR_MS);
 
   expect(await fetchList('events')).toEqual([]);
+});
+
+test('a cached collection date disappears when its last slot is taken', async () => {
+  const date = await createRecord(staff, 'collection-dates', { slots: 1 });
+  expect(await fetchList('collection-dates')).toHaveLength(1);
+
+  await createBooking(await server.signInResident(), date);
+
+  expect(await fetchList('collection-dates')).toEqual([]);
 });
 
 test('a notice appears when its period starts', async () => {

@@ -24,6 +24,7 @@ export const RESIDENT_CASES = {
     ...Object.fromEntries(PUBLIC_LIST_NAMES.map((listName) => [`GET /${listName}`, {}])),
     'GET /health': {},
     'GET /village': {},
+    'GET /directory-preview': {},
     'GET /events.ics': {},
     'GET /parking-patterns': {},
     'GET /library/search': () => ({ query: { q: randomUUID() } }),

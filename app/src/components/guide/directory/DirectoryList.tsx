@@ -8,6 +8,7 @@ import { spacing } from '@/styles';
 import { QueryView } from '../../base/QueryView';
 import { getScrollProps } from '../../screen/Screen';
 import { DirectoryFilters } from './DirectoryFilters';
+import { DirectoryPreview } from './DirectoryPreview';
 import { NoBusinesses } from './NoBusinesses';
 
 interface DirectoryListProps {
@@ -29,7 +30,14 @@ export function DirectoryList({ directory, queries, renderBusiness }: DirectoryL
       renderItem={({ item }) => renderBusiness(item)}
       ListHeaderComponent={query.data?.length ? <DirectoryFilters directory={directory} /> : null}
       ListHeaderComponentStyle={styles.filters}
-      ListEmptyComponent={<QueryView query={query}>{() => <NoBusinesses directory={directory} />}</QueryView>}
+      ListEmptyComponent={
+        <QueryView
+          query={query}
+          skeleton={filters.searchText ? undefined : <DirectoryPreview renderBusiness={renderBusiness} />}
+        >
+          {() => <NoBusinesses directory={directory} />}
+        </QueryView>
+      }
     />
   );
 }
