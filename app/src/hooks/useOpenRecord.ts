@@ -4,7 +4,9 @@ import { useBreakpoints } from '@/styles';
 import { useNavigate } from './useNavigate';
 
 /** At desk width a record opens beside its list, through the `selected` URL parameter; otherwise on `detailScreen`. */
-export function useOpenRecord(detailScreen: 'BusinessDetail' | 'EventDetail' | 'ReportDetail' | 'ServiceDetail') {
+export function useOpenRecord(
+  detailScreen: 'BusinessDetail' | 'EventDetail' | 'ReportDetail' | 'ServiceDetail',
+) {
   const navigation = useNavigation();
   const { navigateTo } = useNavigate();
   const { isDesk } = useBreakpoints();

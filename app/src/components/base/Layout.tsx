@@ -33,7 +33,14 @@ export function Grid({ columns, gap = 'sm', fill, children }: GridProps) {
   const columnCount = useBreakpoints().isLargeText ? 1 : columns;
   const cellPadding = spacing[gap] / 2;
   return (
-    <View style={[styles.row, styles.wrap, fill && styles.fill, { alignContent: 'stretch', margin: -cellPadding }]}>
+    <View
+      style={[
+        styles.row,
+        styles.wrap,
+        fill && styles.fill,
+        { alignContent: 'stretch', margin: -cellPadding },
+      ]}
+    >
       {Children.toArray(children)
         .filter(isValidElement)
         .map((child) => (

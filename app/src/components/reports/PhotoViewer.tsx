@@ -18,7 +18,12 @@ export function PhotoViewer({ source, onClose }: { source: ImageSource; onClose(
       onRequestClose={onClose}
     >
       {/* The scroll view provides pinch to zoom on iOS. */}
-      <ScrollView maximumZoomScale={4} onAccessibilityEscape={onClose} style={styles.backdrop} contentContainerStyle={styles.fill}>
+      <ScrollView
+        maximumZoomScale={4}
+        onAccessibilityEscape={onClose}
+        style={styles.backdrop}
+        contentContainerStyle={styles.fill}
+      >
         <Image {...PRIVATE_PHOTO_PROPS} source={source} style={styles.fill} />
       </ScrollView>
       <IconButton label="Close" icon="close" onPress={onClose} style={[styles.closeButton, { top, right }]} />

@@ -40,9 +40,13 @@ export function HomeScreen() {
         </QueryView>
       </Stack>
       <Grid columns={2} fill={isDesk}>
-<IconTile label="Report an issue" icon="map-marker-alert-outline" onPress={() => navigateTo('NewReport')} />
-<IconTile label="Book a cleanup" icon="truck-outline" onPress={() => navigateTo('NewBooking')} />
-</Grid>
+        <IconTile
+          label="Report an issue"
+          icon="map-marker-alert-outline"
+          onPress={() => navigateTo('NewReport')}
+        />
+        <IconTile label="Book a cleanup" icon="truck-outline" onPress={() => navigateTo('NewBooking')} />
+      </Grid>
     </>
   );
 

@@ -82,11 +82,12 @@ export function ParkingScreen() {
             data={orderedCarParks}
             ListHeaderComponent={header}
             ListEmptyComponent={
-              <ListPlaceholder query={query}
-                    icon="parking"
-                    title="No car parks listed"
-                    message="Free spaces will show here once the council adds its car parks."
-                  />
+              <ListPlaceholder
+                query={query}
+                icon="parking"
+                title="No car parks listed"
+                message="Free spaces will show here once the council adds its car parks."
+              />
             }
             renderItem={({ item: carPark }) => (
               <CarParkCard

@@ -15,7 +15,7 @@ interface ChoiceCardProps extends Pick<TouchableProps, 'ref'> {
 }
 
 export function ChoiceCard({
-ref,
+  ref,
   title,
   description,
   accessibleTitle = title,
@@ -27,7 +27,7 @@ ref,
   return (
     <Touchable
       ref={ref}
-role="radio"
+      role="radio"
       aria-label={`${accessibleTitle}, ${description}`}
       aria-checked={isSelected}
       onPress={onSelect}

@@ -20,18 +20,20 @@ export function ItemChoices() {
 
   return (
     <ChoiceGroup role="group" label="Items" error={error} style={styles.chips}>
-        {items.map((item, index) => (
-          <Chip
-            key={item}
-ref={index === 0 ? ref : undefined}
-            label={item}
-            icon="plus"
-            isSelected={selectedItems.includes(item)}
-            onPress={() => toggleItem(item)}
-          />
-        ))}
-      </ChoiceGroup>
+      {items.map((item, index) => (
+        <Chip
+          key={item}
+          ref={index === 0 ? ref : undefined}
+          label={item}
+          icon="plus"
+          isSelected={selectedItems.includes(item)}
+          onPress={() => toggleItem(item)}
+        />
+      ))}
+    </ChoiceGroup>
   );
 }
 
-const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm } });
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -29,18 +29,18 @@ export function VolumeChoices() {
   const { ref, value, onChange, error } = useBookingField('volume_m3');
   return (
     <ChoiceGroup label="Estimated volume" error={error} gap="sm">
-        {VOLUMES.map(({ volume, example }, index) => (
-          <ChoiceCard
-            key={volume}
-ref={index === 0 ? ref : undefined}
-            title={formatCount(volume, 'cubic metre')}
-            description={example}
-            picture={<BoxPile boxCount={volume} />}
-            isSelected={volume === value}
-            onSelect={() => onChange(volume)}
-          />
-        ))}
-      </ChoiceGroup>
+      {VOLUMES.map(({ volume, example }, index) => (
+        <ChoiceCard
+          key={volume}
+          ref={index === 0 ? ref : undefined}
+          title={formatCount(volume, 'cubic metre')}
+          description={example}
+          picture={<BoxPile boxCount={volume} />}
+          isSelected={volume === value}
+          onSelect={() => onChange(volume)}
+        />
+      ))}
+    </ChoiceGroup>
   );
 }
 

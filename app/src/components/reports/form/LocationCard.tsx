@@ -13,7 +13,10 @@ export function usePin(): Coordinates | null {
 
 export function LocationCard() {
   const { control } = useFormContext<NewReportInput>();
-  const { field: { ref, onChange: setLatitude }, fieldState } = useController({ control, name: 'lat' });
+  const {
+    field: { ref, onChange: setLatitude },
+    fieldState,
+  } = useController({ control, name: 'lat' });
   const setLongitude = useController({ control, name: 'lng' }).field.onChange;
 
   function placePin({ lat, lng }: Coordinates): void {

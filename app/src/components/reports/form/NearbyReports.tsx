@@ -64,7 +64,11 @@ export function NearbyReports({ onFollowed }: FollowProps) {
   if (reports.length === 0) return null;
   return (
     <Card title="Already reported?" gap="sm">
-      <Callout role="alert" tone="info" message={`The council has ${formatCount(reports.length, 'open report')} like this near your pin. If yours is something else, send it below.`} />
+      <Callout
+        role="alert"
+        tone="info"
+        message={`The council has ${formatCount(reports.length, 'open report')} like this near your pin. If yours is something else, send it below.`}
+      />
       {reports.map((report) => (
         <NearbyReportRow key={report.id} report={report} onFollowed={onFollowed} />
       ))}
