@@ -6,7 +6,7 @@ import { Stack } from '../../base/Layout';
 import { Skeleton } from '../../base/Skeleton';
 
 // The height of the filters and the count, which appear with the whole list.
-const FILTERS_HEIGHT = 58;
+const FILTERS_HEIGHT = 50;
 
 /** The first rows, shown while the whole directory downloads, which takes seconds on a weak signal. */
 export function DirectoryPreview({
@@ -16,11 +16,11 @@ export function DirectoryPreview({
 }) {
   const { data: businesses } = useRouteQuery(publicRoutes.getDirectoryPreview, {});
   return (
-    <Stack gap="sm" style={{ paddingTop: FILTERS_HEIGHT }}>
+    <Stack gap="sm">
+      <Skeleton rowCount={1} rowHeight={FILTERS_HEIGHT} />
       {businesses?.map((business) => (
         <Fragment key={business.id}>{renderBusiness(business)}</Fragment>
       ))}
-      <Skeleton />
     </Stack>
   );
 }
