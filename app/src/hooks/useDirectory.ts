@@ -44,7 +44,7 @@ export function useDirectory({ query, records: businesses, index }: SearchableLi
   const matches = useMemo(() => {
     let items = businesses;
     if (filters.searchText.trim() !== '')
-      items = index.findMatches(buildSearchTerms(filters.searchText, [index])).map(({ item }) => item);
+      items = index.findMatches(buildSearchTerms(filters.searchText, [index])).items;
     if (category) items = intersectItems(items, category.items);
     if (filters.isSavedOnly) items = items.filter(({ id }) => savedIds.includes(id));
     return businessesByDistance ? intersectItems(businessesByDistance, items) : items;

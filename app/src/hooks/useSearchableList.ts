@@ -1,7 +1,8 @@
 import type { PublicRecords } from '@fingerpost/domain/lists/names';
-import { useEffect, useMemo } from 'react';
-import { SEARCH_FIELDS, type SearchableListName } from '@/lib/search/searchFields';
-import { createSearchIndex, type SearchIndex } from '@/lib/search/searchIndex';
+import { useEffect } from 'react';
+import { getListIndex } from '@/lib/search/listIndexes';
+import type { SearchableListName } from '@/lib/search/searchFields';
+import type { SearchIndex } from '@/lib/search/searchIndex';
 import { usePublicList } from './usePublicList';
 import type { QueryState } from './useRouteQuery';
 
@@ -13,13 +14,13 @@ export interface SearchableList<Item> {
   index: SearchIndex<Item>;
 }
 
-/** Reads a public list with its search index, which is prepared in the background. */
+/** Reads a public list with its search index, which is built in the background. */
 export function useSearchableList<Name extends SearchableListName>(
   listName: Name,
 ): SearchableList<PublicRecords[Name]> {
   const query = usePublicList(listName);
   const records: PublicRecords[Name][] = query.data ?? NO_RECORDS;
-  const index = useMemo(() => createSearchIndex(records, SEARCH_FIELDS[listName]), [records, listName]);
-  useEffect(() => index.prepareInBackground(), [index]);
+  const index = getListIndex(listName, records);
+  useEffect(() => index.buildInBackground(), [index]);
   return { query, records, index };
 }

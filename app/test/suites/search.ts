@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { taskIndex } from '@/components/search/appTasks';
+import { getListIndex } from '@/lib/search/listIndexes';
 import { SEARCH_FIELDS } from '@/lib/search/searchFields';
 import { createSearchIndex } from '@/lib/search/searchIndex';
 import { buildSearchTerms } from '@/lib/search/searchTerms';
@@ -16,7 +17,7 @@ const BUSINESSES = [
 ].map(([name, category, address, description]) => ({ name, category, address, description }));
 
 function findItems(index, query) {
-  return index.findMatches(buildSearchTerms(query, [index])).map(({ item }) => item);
+  return index.findMatches(buildSearchTerms(query, [index])).items;
 }
 
 function findNames(query, businesses = BUSINESSES) {
@@ -61,7 +62,7 @@ test.each([
 test('a word that matches in one index is not corrected in another', () => {
   const businessIndex = createSearchIndex([{ ...BUSINESSES[0], name: 'Soda Bar' }], SEARCH_FIELDS.businesses);
 
-  expect(businessIndex.findMatches(buildSearchTerms('sofa', [taskIndex, businessIndex]))).toEqual([]);
+  expect(businessIndex.findMatches(buildSearchTerms('sofa', [taskIndex, businessIndex])).items).toEqual([]);
 });
 
 test('any one typo in a name still finds it', () => {
@@ -93,15 +94,51 @@ test('a name with any characters is found by typing it', () => {
   );
 });
 
-test('background preparation leaves a search no text to read, then stops', () => {
+test('a background build leaves a search no text to read, then stops', () => {
   jest.useFakeTimers();
   const getTitle = jest.fn((number) => `Shop ${number}`);
   const index = createSearchIndex([...Array(1000).keys()], { getTitle });
-  index.prepareInBackground();
+  index.buildInBackground();
   jest.runAllTimers();
   jest.useRealTimers();
   getTitle.mockClear();
 
   expect(findItems(index, 'shpo 999')).toEqual([999]);
   expect(getTitle).not.toHaveBeenCalled();
+});
+
+test('a search during the background build finds every item once', () => {
+  jest.useFakeTimers();
+  const numbers = [...Array(1000).keys()];
+  const index = createSearchIndex(numbers, { getTitle: (number) => `Shop ${number}` });
+  const cancelBuild = index.buildInBackground();
+  jest.runOnlyPendingTimers();
+  cancelBuild();
+  jest.useRealTimers();
+
+  expect(findItems(index, 'shop')).toEqual(numbers);
+});
+
+test('the index finds the same items as a scan of their words', () => {
+  const words = fc.stringMatching(/^[bcd]{2,3}$/);
+  const separators = fc.constantFrom(' ', '  ', '\n', ', ', '-', '\u00a0');
+  const wordLists = fc.array(words, { minLength: 1, maxLength: 5 });
+
+  fc.assert(
+    fc.property(fc.array(wordLists), separators, words, words, (items, separator, ...queryWords) => {
+      const index = createSearchIndex(items, {
+        getTitle: (itemWords) => itemWords[0],
+        getDetails: (itemWords) => itemWords.slice(1).join(separator),
+      });
+      const expectedItems = items.filter((itemWords) =>
+        queryWords.every((queryWord) => itemWords.some((word) => word.startsWith(queryWord))),
+      );
+
+      expect(findItems(index, queryWords.join(' ')).sort()).toEqual(expectedItems.sort());
+    }),
+  );
+});
+
+test('screens that search the same records share one index', () => {
+  expect(getListIndex('businesses', BUSINESSES)).toBe(getListIndex('businesses', BUSINESSES));
 });

@@ -25,12 +25,8 @@ function createSearchSource<Item>(
     title,
     index,
     findResults(terms, limit) {
-      const matches = index.findMatches(terms);
-      return {
-        results: matches.slice(0, limit).map(({ item }) => buildResult(item)),
-        matchCount: matches.length,
-        bestRank: matches[0]?.rank ?? Infinity,
-      };
+      const { items, bestRank } = index.findMatches(terms);
+      return { results: items.slice(0, limit).map(buildResult), matchCount: items.length, bestRank };
     },
   };
 }

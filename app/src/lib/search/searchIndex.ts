@@ -1,11 +1,14 @@
-import { createSpellChecker } from './spelling';
-import { splitWords, toSearchText } from './words';
+import SearchableMap from 'minisearch/SearchableMap';
+import { findCorrections } from './spelling';
+import { splitWords } from './words';
 
-const PREPARATION_BATCH_SIZE = 50;
-const PREPARATION_INTERVAL_MS = 4;
+const BACKGROUND_BATCH_SIZE = 200;
 
 /** The rank of one term. A match's rank is the sum over its terms, and lower ranks are listed first. */
 const RANKS = { titleStart: 0, title: 1, keywords: 2, details: 4, none: Infinity };
+// Worst first, so that an item's better rank overwrites its worse one.
+const TITLE_RANKS = [RANKS.title, RANKS.titleStart];
+const ALL_RANKS = [RANKS.details, RANKS.keywords, ...TITLE_RANKS];
 
 export interface SearchFields<Item> {
   getTitle(item: Item): string;
@@ -13,94 +16,107 @@ export interface SearchFields<Item> {
   getDetails?(item: Item): string;
 }
 
+/** One word of a query. An item satisfies it with any of these spellings. */
 export interface SearchTerm {
-  pattern: RegExp;
+  prefixes: string[];
+  wholeWords: string[];
   isTitleOnly: boolean;
 }
 
 export interface SearchIndex<Item> {
-  /** Does a search's work ahead of time, in short tasks. Returns the function that cancels it. */
-  prepareInBackground(): () => void;
+  /** Indexes the items in short tasks, ahead of the first search. Returns the function that cancels it. */
+  buildInBackground(): () => void;
   hasMatch(term: SearchTerm): boolean;
   findCorrections(word: string): string[];
   /** Returns the items that satisfy every term, best first. Equal ranks keep their original order. */
-  findMatches(terms: SearchTerm[]): { item: Item; rank: number }[];
+  findMatches(terms: SearchTerm[]): { items: Item[]; bestRank: number };
 }
 
-/** An item with the search text of each field that has been read. */
-interface Entry<Item> {
-  item: Item;
-  title?: string;
-  keywords?: string;
-  details?: string;
-}
+/** The indexes of the items that contain one word, by its rank in them. */
+type Postings = Partial<Record<number, number[]>>;
 
-/**
- * A search scans text that is normalized on first use. With thousands of items, an inverted index
- * would take too long to build before the first keystroke.
- */
+/** Creates an inverted index. A search first indexes whatever `buildInBackground` has not reached. */
 export function createSearchIndex<Item>(items: Item[], fields: SearchFields<Item>): SearchIndex<Item> {
-  const entries = items.map((item): Entry<Item> => ({ item }));
-  const spellChecker = createSpellChecker();
-  let normalizedCount = 0;
-  let vocabularyEntryCount = 0;
+  const vocabulary = new SearchableMap<Postings>();
+  // Normalization is the costly step and most tokens repeat, so each distinct token is normalized once.
+  const postingsByToken = new Map<string, Postings[]>();
+  let indexedCount = 0;
 
-  const readTitle = (entry: Entry<Item>) => (entry.title ??= toSearchText(fields.getTitle(entry.item)));
-  const readKeywords = (entry: Entry<Item>) =>
-    (entry.keywords ??= toSearchText(fields.getKeywords?.(entry.item)));
-  const readDetails = (entry: Entry<Item>) =>
-    (entry.details ??= toSearchText(fields.getDetails?.(entry.item)));
-  const readAllText = (entry: Entry<Item>) => readTitle(entry) + readKeywords(entry) + readDetails(entry);
-
-  function extendVocabulary(entryCount: number): void {
-    const batch = entries.slice(vocabularyEntryCount, vocabularyEntryCount + entryCount);
-    for (const entry of batch) splitWords(readAllText(entry)).forEach(spellChecker.addWord);
-    vocabularyEntryCount += batch.length;
+  function resolveToken(token: string): Postings[] {
+    const knownPostings = postingsByToken.get(token);
+    if (knownPostings) return knownPostings;
+    const postings = splitWords(token).map((word) => vocabulary.fetch(word, () => ({})));
+    postingsByToken.set(token, postings);
+    return postings;
   }
 
-  /** Every search needs the text but only a typo needs the vocabulary, so the text comes first. */
-  function prepareBatch(): void {
-    const batch = entries.slice(normalizedCount, normalizedCount + PREPARATION_BATCH_SIZE);
-    batch.forEach(readAllText);
-    normalizedCount += batch.length;
-    if (batch.length === 0) extendVocabulary(PREPARATION_BATCH_SIZE);
+  function indexText(itemIndex: number, text: string | undefined, rank: number, firstWordRank = rank): void {
+    let wordRank = firstWordRank;
+    for (const token of text?.split(' ') ?? []) {
+      for (const postings of resolveToken(token)) {
+        (postings[wordRank] ??= []).push(itemIndex);
+        wordRank = rank;
+      }
+    }
   }
 
-  function getRank(entry: Entry<Item>, { pattern, isTitleOnly }: SearchTerm): number {
-    const title = readTitle(entry);
-    if (pattern.test(title)) return title.search(pattern) === 0 ? RANKS.titleStart : RANKS.title;
-    if (isTitleOnly) return RANKS.none;
-    if (pattern.test(readKeywords(entry))) return RANKS.keywords;
-    return pattern.test(readDetails(entry)) ? RANKS.details : RANKS.none;
+  function indexItems(maxCount: number): void {
+    for (const item of items.slice(indexedCount, indexedCount + maxCount)) {
+      indexText(indexedCount, fields.getTitle(item), RANKS.title, RANKS.titleStart);
+      indexText(indexedCount, fields.getKeywords?.(item), RANKS.keywords);
+      indexText(indexedCount, fields.getDetails?.(item), RANKS.details);
+      indexedCount++;
+    }
   }
 
-  function getTotalRank(entry: Entry<Item>, terms: SearchTerm[]): number {
-    let rank = 0;
-    for (const term of terms) if (rank !== RANKS.none) rank += getRank(entry, term);
-    return rank;
+  function getVocabulary(): SearchableMap<Postings> {
+    indexItems(items.length);
+    return vocabulary;
+  }
+
+  function findPostings({ prefixes, wholeWords }: SearchTerm): Postings[] {
+    return [
+      ...prefixes.flatMap((prefix) => [...getVocabulary().atPrefix(prefix).values()]),
+      ...wholeWords.map((word) => getVocabulary().get(word)).filter((postings) => postings !== undefined),
+    ];
+  }
+
+  /** Returns each item's best rank for `term`. */
+  function rankItems(term: SearchTerm): Float32Array {
+    const termPostings = findPostings(term);
+    const bestRanks = new Float32Array(items.length).fill(RANKS.none);
+    for (const rank of term.isTitleOnly ? TITLE_RANKS : ALL_RANKS) {
+      for (const postings of termPostings) {
+        for (const itemIndex of postings[rank] ?? []) bestRanks[itemIndex] = rank;
+      }
+    }
+    return bestRanks;
   }
 
   return {
-    prepareInBackground() {
+    buildInBackground() {
       const interval = setInterval(() => {
-        prepareBatch();
-        if (vocabularyEntryCount === entries.length) clearInterval(interval);
-      }, PREPARATION_INTERVAL_MS);
+        indexItems(BACKGROUND_BATCH_SIZE);
+        if (indexedCount === items.length) clearInterval(interval);
+      });
       return () => clearInterval(interval);
     },
-    hasMatch: (term) => entries.some((entry) => getRank(entry, term) !== RANKS.none),
-    findCorrections(word) {
-      extendVocabulary(entries.length);
-      return spellChecker.findCorrections(word);
-    },
+    hasMatch: (term) => findPostings(term).length > 0,
+    findCorrections: (word) => findCorrections(word, getVocabulary()),
     findMatches(terms) {
-      if (terms.length === 0) return [];
-      const matches = [];
-      for (const entry of entries) {
-        const rank = getTotalRank(entry, terms);
-        if (rank !== RANKS.none) matches.push({ item: entry.item, rank });
-      }
-      return matches.sort((first, second) => first.rank - second.rank);
+      if (terms.length === 0) return { items: [], bestRank: RANKS.none };
+      const termRanks = terms.map(rankItems);
+      // Ranks are small integers, so a bucket sort takes one pass.
+      const itemsByRank: Item[][] = [];
+      let bestRank = RANKS.none;
+      items.forEach((item, itemIndex) => {
+        let rank = 0;
+        for (const ranks of termRanks) rank += ranks[itemIndex] ?? RANKS.none;
+        if (rank === RANKS.none) return;
+        (itemsByRank[rank] ??= []).push(item);
+        bestRank = Math.min(bestRank, rank);
+      });
+      return { items: itemsByRank.flat(), bestRank };
     },
   };
 }

@@ -2,11 +2,6 @@ import type { SearchIndex, SearchTerm } from './searchIndex';
 import { isCorrectable } from './spelling';
 import { listInflections, parseQuery } from './words';
 
-/** Words contain no ASCII punctuation, so they need no escaping. */
-function buildWordStartPattern(spellings: string[]): RegExp {
-  return new RegExp(` (?:${spellings.join('|')})`);
-}
-
 /** Each word matches as a prefix. Its spelling is corrected only when none of `indexes` has it as typed. */
 export function buildSearchTerms(query: string, indexes: SearchIndex<unknown>[]): SearchTerm[] {
   const words = parseQuery(query);
@@ -14,11 +9,10 @@ export function buildSearchTerms(query: string, indexes: SearchIndex<unknown>[])
   const isTitleOnly = words.join('').length === 1;
 
   return words.map((word) => {
-    // The trailing space matches an inflection as a whole word: "cars" finds "car" but not "care".
-    const inflections = listInflections(word).map((inflection) => `${inflection} `);
-    const term = { pattern: buildWordStartPattern([word, ...inflections]), isTitleOnly };
+    // An inflection matches only as a whole word: "cars" finds "car" but not "care".
+    const term = { prefixes: [word], wholeWords: listInflections(word), isTitleOnly };
     if (!isCorrectable(word) || indexes.some((index) => index.hasMatch(term))) return term;
-    const corrections = indexes.flatMap((index) => index.findCorrections(word));
-    return { pattern: buildWordStartPattern([word, ...corrections]), isTitleOnly };
+    const corrections = new Set(indexes.flatMap((index) => index.findCorrections(word)));
+    return { prefixes: [...corrections], wholeWords: [], isTitleOnly };
   });
 }

@@ -1,40 +1,25 @@
-import SearchableMap from 'minisearch/SearchableMap';
+import type SearchableMap from 'minisearch/SearchableMap';
 
 const MIN_CORRECTABLE_LENGTH = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
-const TRANSPOSITION_DISTANCE = 2;
-
-function sortLetters(word: string): string {
-  return [...word].sort().join('');
-}
 
 /** A short word is near too many others, and a street number with one digit changed is another address. */
 export function isCorrectable(word: string): boolean {
   return word.length >= MIN_CORRECTABLE_LENGTH && !/^\d+$/.test(word);
 }
 
-/** A vocabulary that suggests what a mistyped word may have been. */
-export function createSpellChecker() {
-  const knownWords = new Set<string>();
-  const radixTree = new SearchableMap<true>();
+/** Returns `word` with each pair of adjacent letters swapped. */
+function listTranspositions(word: string): string[] {
+  return Array.from(
+    { length: word.length - 1 },
+    (_, index) => word.slice(0, index) + word.charAt(index + 1) + word.charAt(index) + word.slice(index + 2),
+  );
+}
 
-  function addWord(word: string): void {
-    // Most words repeat, and a set lookup costs a fraction of a tree insertion.
-    if (knownWords.has(word)) return;
-    knownWords.add(word);
-    radixTree.set(word, true);
-  }
-
-  function findCorrections(word: string): string[] {
-    const maxDistance = word.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2;
-    // Swapping two letters is one typo but two edits, so those candidates are found by their letters.
-    return [...radixTree.fuzzyGet(word, TRANSPOSITION_DISTANCE)]
-      .filter(
-        ([candidate, [, distance]]) =>
-          distance <= maxDistance || sortLetters(candidate) === sortLetters(word),
-      )
-      .map(([candidate]) => candidate);
-  }
-
-  return { addWord, findCorrections };
+/** Returns the words of `vocabulary` that the mistyped `word` may have been. */
+export function findCorrections(word: string, vocabulary: SearchableMap<unknown>): string[] {
+  const maxDistance = word.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2;
+  // A transposition is one typo but two edits. Looking each one up costs less than a wider fuzzy search.
+  const transpositions = listTranspositions(word).filter((candidate) => vocabulary.has(candidate));
+  return [...vocabulary.fuzzyGet(word, maxDistance).keys(), ...transpositions];
 }

@@ -1,22 +1,18 @@
 import { normalizeText } from '@fingerpost/domain/text';
 
-// ASCII punctuation, then dashes, quotation marks and bullets.
-const PUNCTUATION = /[!-/:-@[-`{-~\u2010-\u2027]/g;
+// A word ends at a space, ASCII punctuation, a dash, a quotation mark or a bullet.
+const WORD = /[^ -/:-@[-`{-~\u2010-\u2027]+/g;
 const STOP_WORDS = new Set(['a', 'an', 'and', 'at', 'for', 'in', 'is', 'my', 'of', 'on', 'the', 'to']);
 const MIN_INFLECTION_LENGTH = 3;
 
-/** Returns " joes cafe ": each word has a space on both sides, so `includes` can match word boundaries. */
-export function toSearchText(text = ''): string {
-  return ` ${normalizeText(text).replace(PUNCTUATION, ' ')} `;
-}
-
-export function splitWords(searchText: string): string[] {
-  return searchText.match(/\S+/g) ?? [];
+/** Returns ["joes", "cafe"] for "Joe’s Café". */
+export function splitWords(text: string): string[] {
+  return normalizeText(text).match(WORD) ?? [];
 }
 
 /** Returns the distinct words of `query`, without its stop words unless it has no others. */
 export function parseQuery(query: string): string[] {
-  const words = [...new Set(splitWords(toSearchText(query)))];
+  const words = [...new Set(splitWords(query))];
   const significantWords = words.filter((word) => !STOP_WORDS.has(word));
   return significantWords.length > 0 ? significantWords : words;
 }
