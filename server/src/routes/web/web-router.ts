@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import compression from 'compression';
 import { type RequestHandler, Router } from 'express';
 import serveCompressed from 'express-static-gzip';
 import { findLinkPreview, getDefaultPreview } from '../../services/link-previews';
@@ -33,5 +34,5 @@ export function createWebRouter(settings: Settings, publicCache: PublicCache, we
     response.set('Cache-Control', 'no-cache').send(page.replace(/<title>.*<\/title>/, () => head.source));
   };
 
-  return Router().use(serveFile).get(PATH_WITHOUT_EXTENSION, servePage);
+  return Router().use(serveFile).get(PATH_WITHOUT_EXTENSION, compression(), servePage);
 }
