@@ -3,7 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmationHost } from '@/components/shell/ConfirmationHost';
 import { ErrorBoundary } from '@/components/shell/ErrorBoundary';
@@ -15,7 +15,7 @@ import { type AppDependencies, createAppServices } from '@/lib/appServices';
 import { startBackgroundRefresh } from '@/lib/backgroundRefresh';
 import { prefetchHome } from '@/lib/homePrefetch';
 import { RootNavigator } from '@/navigation/RootNavigator';
-import { darkTheme, lightTheme, ThemeContext } from '@/styles';
+import { BreakpointsProvider, darkTheme, lightTheme, ThemeContext } from '@/styles';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -41,8 +41,8 @@ export function App(dependencies: AppDependencies) {
     <AppServicesContext value={services}>
       <QueryClientProvider client={services.queryClient}>
         <ThemeContext value={theme}>
-          <SafeAreaProvider>
-            <View style={{ flex: 1, backgroundColor: theme.colors.page }}>
+          <SafeAreaProvider style={{ backgroundColor: theme.colors.page }}>
+            <BreakpointsProvider>
               <StatusBar />
               <ErrorBoundary>
                 <VillageProvider>
@@ -51,7 +51,7 @@ export function App(dependencies: AppDependencies) {
               </ErrorBoundary>
               <ConfirmationHost />
               <ToastHost />
-            </View>
+            </BreakpointsProvider>
           </SafeAreaProvider>
         </ThemeContext>
       </QueryClientProvider>

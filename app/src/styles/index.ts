@@ -1,5 +1,6 @@
-export { CONTENT_WIDTHS, useBreakpoints } from './breakpoints';
+export { BreakpointsProvider, CONTENT_WIDTHS, useBreakpoints } from './breakpoints';
 export { useFontScale } from './fontScale';
+export { createStyleCache } from './styleCache';
 export {
   type ColorName,
   createStyles,

@@ -8,6 +8,7 @@ import { AppServicesContext } from '@/hooks/useAppServices';
 import { VillageContext } from '@/hooks/useVillage';
 import { createAppServices } from '@/lib/appServices';
 import { SCREEN_TABLE } from '@/navigation/screenTable';
+import { BreakpointsProvider } from '@/styles';
 
 export const SERVER_URL = 'https://guide.village.example';
 
@@ -83,6 +84,7 @@ export async function renderScreen(Component, { name = 'Home', params, profile, 
         </VillageContext>
       </QueryClientProvider>
     </AppServicesContext>,
+    { wrapper: BreakpointsProvider },
   );
   return { services, navigation };
 }

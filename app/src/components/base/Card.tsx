@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
-import { createStyles, radius, spacing, type SpacingName } from '@/styles';
+import { createStyleCache, createStyles, radius, spacing, type SpacingName } from '@/styles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -30,12 +30,7 @@ export function Card({
   const styles = useStyles();
   const props = {
     testID,
-    style: [
-      styles.card,
-      isSelected && styles.selected,
-      { gap: spacing[gap], padding: spacing[padding] },
-      style,
-    ],
+    style: [styles.card, isSelected && styles.selected, getSpacingStyle(gap, padding), style],
     children: (
       <>
         {title !== undefined && (
@@ -53,6 +48,11 @@ export function Card({
 export function Divider() {
   return <View style={useStyles().divider} />;
 }
+
+const getSpacingStyle = createStyleCache((gap: SpacingName, padding: SpacingName) => ({
+  gap: spacing[gap],
+  padding: spacing[padding],
+}));
 
 const useStyles = createStyles(({ colors, shadows }) => ({
   card: {

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { radius, type Tone, useTheme } from '@/styles';
+import { View } from 'react-native';
+import { createStyleCache, radius, type Tone, useTheme } from '@/styles';
 import { Icon, type IconName } from './Icon';
 
 /** An icon on a tinted disc. */
@@ -14,12 +14,17 @@ export function IconBadge({
 }) {
   const { colors } = useTheme();
   return (
-    <View style={[styles.disc, { width: size, height: size, backgroundColor: colors.tones[tone].tint }]}>
+    <View style={getDiscStyle(size, colors.tones[tone].tint)}>
       <Icon name={icon} size={Math.round(size * 0.52)} color={tone} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
-});
+const getDiscStyle = createStyleCache((size: number, backgroundColor: string) => ({
+  width: size,
+  height: size,
+  alignItems: 'center',
+  justifyContent: 'center',
+  borderRadius: radius.pill,
+  backgroundColor,
+}));

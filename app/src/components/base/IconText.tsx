@@ -1,5 +1,5 @@
-import { View } from 'react-native';
-import { type ColorName, getTextStyle, type TextVariant, typography } from '@/styles';
+import { StyleSheet, View } from 'react-native';
+import { type ColorName, createStyleCache, getTextStyle, type TextVariant, typography } from '@/styles';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -14,8 +14,8 @@ interface IconTextProps {
 /** One fact, such as a time or an address, with its icon aligned to the first line. */
 export function IconText({ icon, text, variant = 'caption', color }: IconTextProps) {
   return (
-    <Row align="flex-start" gap={variant === 'body' ? 'sm' : 'xs'} style={{ maxWidth: '100%' }}>
-      <View style={{ height: getTextStyle(variant).lineHeight, justifyContent: 'center' }}>
+    <Row align="flex-start" gap={variant === 'body' ? 'sm' : 'xs'} style={styles.row}>
+      <View style={getFirstLineStyle(variant)}>
         <Icon name={icon} size={typography[variant].fontSize + 2} color={color} />
       </View>
       <Text variant={variant} color={color}>
@@ -24,3 +24,10 @@ export function IconText({ icon, text, variant = 'caption', color }: IconTextPro
     </Row>
   );
 }
+
+const getFirstLineStyle = createStyleCache((variant: TextVariant) => ({
+  height: getTextStyle(variant).lineHeight,
+  justifyContent: 'center',
+}));
+
+const styles = StyleSheet.create({ row: { maxWidth: '100%' } });

@@ -1,6 +1,6 @@
 import { Children, isValidElement, type Ref } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
-import { spacing, type SpacingName, useBreakpoints } from '@/styles';
+import { createStyleCache, spacing, type SpacingName, useBreakpoints } from '@/styles';
 
 export interface StackProps extends ViewProps {
   gap?: SpacingName;
@@ -15,7 +15,7 @@ export function Stack({ gap = 'md', align, justify, fill, style, ...props }: Sta
   return (
     <View
       {...props}
-      style={[fill && styles.fill, gapStyles[gap], { alignItems: align, justifyContent: justify }, style]}
+      style={[fill && styles.fill, gapStyles[gap], getAlignmentStyle(align, justify), style]}
     />
   );
 }
@@ -55,6 +55,13 @@ export function Grid({ columns, gap = 'sm', fill, children }: GridProps) {
     </View>
   );
 }
+
+const getAlignmentStyle = createStyleCache(
+  (alignItems: StackProps['align'], justifyContent: StackProps['justify']) => ({
+    alignItems,
+    justifyContent,
+  }),
+);
 
 const gapStyles = StyleSheet.create(
   Object.fromEntries(Object.entries(spacing).map(([name, gap]) => [name, { gap }])),

@@ -1,16 +1,9 @@
 import { selectPictureWidth } from '@fingerpost/domain/rules/picture-size';
 import { Image } from 'expo-image';
 import { useState } from 'react';
-import {
-  PixelRatio,
-  type StyleProp,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { PixelRatio, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useAppServices } from '@/hooks/useAppServices';
-import { radius, type Tone, useTheme } from '@/styles';
+import { createStyleCache, radius, type Tone, useTheme } from '@/styles';
 import { Icon, type IconName } from './Icon';
 
 interface PictureProps {
@@ -30,18 +23,11 @@ export function Picture({ url, icon, tone, width, style }: PictureProps) {
   const { serverUrl } = useAppServices();
   const { colors } = useTheme();
   const [failedUri, setFailedUri] = useState<string | null>(null);
-  const pixelWidth = PixelRatio.getPixelSizeForLayoutSize(Math.min(width, useWindowDimensions().width));
+  const pixelWidth = PixelRatio.getPixelSizeForLayoutSize(width);
   const uri = url ? `${serverUrl}${url}?width=${selectPictureWidth(pixelWidth)}` : null;
 
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.tile,
-        { backgroundColor: colors.tones[tone].tint },
-        style ?? { width, height: width, borderRadius: radius.control },
-      ]}
-    >
+    <View aria-hidden style={[getTileStyle(colors.tones[tone].tint), style ?? getSquareStyle(width)]}>
       <Icon name={icon} size={Math.min(56, Math.round(width * 0.44))} color={tone} />
       {uri !== null && uri !== failedUri && (
         <Image
@@ -57,6 +43,15 @@ export function Picture({ url, icon, tone, width, style }: PictureProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  tile: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-});
+const getTileStyle = createStyleCache((backgroundColor: string) => ({
+  alignItems: 'center',
+  justifyContent: 'center',
+  overflow: 'hidden',
+  backgroundColor,
+}));
+
+const getSquareStyle = createStyleCache((size: number) => ({
+  width: size,
+  height: size,
+  borderRadius: radius.control,
+}));

@@ -1,6 +1,13 @@
 import { createContext, type Ref, use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { type ColorName, getTextStyle, MAX_FONT_SCALES, type TextVariant, useColor } from '@/styles';
+import {
+  type ColorName,
+  createStyleCache,
+  getTextStyle,
+  MAX_FONT_SCALES,
+  type TextVariant,
+  useColor,
+} from '@/styles';
 
 /** The default `maxFontSizeMultiplier`. Fixed bars set it, so that large text leaves room for the content. */
 export const MaxFontScaleContext = createContext<number | undefined>(undefined);
@@ -32,12 +39,17 @@ export function Text({ variant = 'body', color, align, headingLevel, fill, style
         styles.text,
         getTextStyle(variant, maxScale),
         fill && styles.fill,
-        { color: textColor, textAlign: align },
+        getAppearanceStyle(textColor, align),
         style,
       ]}
     />
   );
 }
+
+const getAppearanceStyle = createStyleCache((color: string, textAlign: TextProps['align']) => ({
+  color,
+  textAlign,
+}));
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },

@@ -12,7 +12,7 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   onChangeText(text: string): void;
 }
 
-export function SearchField({ label, ...inputProps }: SearchFieldProps) {
+export function SearchField({ label, onChangeText, ...inputProps }: SearchFieldProps) {
   const styles = useStyles();
   const controlStyles = useControlStyles();
   const { colors } = useTheme();
@@ -29,6 +29,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
         maxFontSizeMultiplier={FIXED_BAR_MAX_FONT_SCALE}
         maxLength={200}
         {...inputProps}
+        onChangeText={onChangeText}
         style={[controlStyles.box, controlStyles.text, styles.input]}
       />
       <View style={styles.icon}>
@@ -39,7 +40,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
           label="Clear search"
           icon="close"
           variant="quiet"
-          onPress={() => inputProps.onChangeText('')}
+          onPress={() => onChangeText('')}
           style={styles.clearButton}
         />
       )}

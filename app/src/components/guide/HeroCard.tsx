@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { CONTENT_WIDTHS, spacing, type Tone, useBreakpoints } from '@/styles';
 import { Card } from '../base/Card';
 import type { IconName } from '../base/Icon';
@@ -19,13 +19,14 @@ interface HeroCardProps {
 /** The first card of a detail. It holds the whole title, which the title bar may truncate. */
 export function HeroCard({ pictureUrl, icon, tone, eyebrow, title, children }: HeroCardProps) {
   const pictureStyle = useBreakpoints().isPhone ? styles.picture : styles.widePicture;
+  const pictureWidth = Math.min(useWindowDimensions().width, CONTENT_WIDTHS.narrow);
   return (
     <Card padding="none" gap="none">
       <Picture
         url={pictureUrl}
         icon={icon}
         tone={tone}
-        width={CONTENT_WIDTHS.narrow}
+        width={pictureWidth}
         style={pictureUrl ? pictureStyle : styles.placeholder}
       />
       <Stack gap="sm" style={styles.body}>

@@ -1,5 +1,6 @@
-import { Platform, StyleSheet, type TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 import { toScalableSize } from '../fontScale';
+import { createStyleCache } from '../styleCache';
 
 export const FONT_NAMES = {
   heading: 'Poppins-SemiBold',
@@ -37,22 +38,12 @@ export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   heading: 1.8,
 };
 
-const textStyles = new Map<string, TextStyle>();
-
 /** The style of `variant`, with sizes that follow the user's text size up to `maxScale`. */
-export function getTextStyle(variant: TextVariant, maxScale?: number): TextStyle {
-  const key = `${variant}:${maxScale}`;
-  const cachedStyle = textStyles.get(key);
-  if (cachedStyle) return cachedStyle;
-
+export const getTextStyle = createStyleCache((variant: TextVariant, maxScale?: number): TextStyle => {
   const { fontSize, lineHeight, ...font } = typography[variant];
-  const { style } = StyleSheet.create({
-    style: {
-      ...font,
-      fontSize: toScalableSize(fontSize, maxScale),
-      lineHeight: toScalableSize(lineHeight, maxScale),
-    },
-  });
-  textStyles.set(key, style);
-  return style;
-}
+  return {
+    ...font,
+    fontSize: toScalableSize(fontSize, maxScale),
+    lineHeight: toScalableSize(lineHeight, maxScale),
+  };
+});
