@@ -13,7 +13,7 @@ import { useAppFonts } from '@/device/fonts';
 import { AppServicesContext } from '@/hooks/useAppServices';
 import { type AppDependencies, createAppServices } from '@/lib/appServices';
 import { startBackgroundRefresh } from '@/lib/backgroundRefresh';
-import { prefetchHome } from '@/lib/homePrefetch';
+import { prefetchHome } from '@/lib/prefetch';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { BreakpointsProvider, darkTheme, lightTheme, ThemeContext } from '@/styles';
 

@@ -6,7 +6,7 @@ test.use({ serviceWorkers: 'allow' });
 test.beforeEach(async ({ page, server }) => {
   await createRecord(await server.signInStaff(), 'businesses', { name: 'Corner Bakery' });
   await page.goto('/directory');
-  await expect(page.getByText('Corner Bakery')).toBeVisible();
+  await expect(page.getByText('1 business')).toBeVisible();
 });
 
 test('Acceptance 11: offline reading', async ({ page, context, server }) => {
@@ -45,4 +45,21 @@ test('pulling the list down refreshes it', async ({ page, server }) => {
   }
 
   await expect(page.getByText('New Florist')).toBeVisible();
+});
+
+test('a stored list takes no room from the drafts in localStorage', async ({ page }) => {
+  const readLocalStorage = () => page.evaluate(() => JSON.stringify(localStorage));
+
+  await expect.poll(readLocalStorage).toContain('/api/businesses');
+
+  expect(await readLocalStorage()).not.toContain('Corner Bakery');
+});
+
+test('after a reload, an unchanged list is answered with 304', async ({ page }) => {
+  const response = page.waitForResponse('**/api/businesses');
+
+  await page.reload();
+
+  expect((await response).status()).toBe(304);
+  await expect(page.getByText('Corner Bakery')).toBeVisible();
 });

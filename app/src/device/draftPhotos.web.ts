@@ -1,6 +1,6 @@
 import type { DraftPhoto } from './photoTypes';
 
-// Cache Storage holds binary data, and does not share localStorage's 5 MB with the offline lists.
+// Cache Storage holds binary data, which localStorage cannot.
 const CACHE_NAME = 'draft-photos';
 
 function getCacheKey(draftName: string): string {

@@ -1,11 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { del, get, set } from 'idb-keyval';
 
+/** IndexedDB. A large directory would fill localStorage, which holds the drafts and blocks while it loads. */
 export const offlineStorage = {
-  getItem: (key: string) => AsyncStorage.getItem(key),
-  removeItem: (key: string) => AsyncStorage.removeItem(key),
-  async setItem(key: string, value: string) {
-    // The write is synchronous in browsers, so it waits until the list has been painted.
-    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
-    await AsyncStorage.setItem(key, value);
-  },
+  getItem: async (key: string) => (await get<string>(key)) ?? null,
+  setItem: async (key: string, value: string) => set(key, value),
+  removeItem: async (key: string) => del(key),
 };

@@ -1,25 +1,30 @@
 import type { PublicListName, PublicRecords } from '@fingerpost/domain/lists/names';
-import { getPublicListRoute } from '@fingerpost/domain/routes/public';
 import { selectVisibleRecords } from '@fingerpost/domain/rules/visibility';
+import { MINUTE_MS } from '@fingerpost/domain/time/calendar';
 import { useMemo } from 'react';
-import { type QueryState, type RouteQueryOptions, useRouteQuery } from './useRouteQuery';
+import { buildPublicListQuery } from '@/lib/queryCache';
+import { useAppServices } from './useAppServices';
+import { type QueryState, useScreenQuery } from './useRouteQuery';
 import { useVillageTime } from './useVillage';
 
 /** Reads a public list and re-applies its visibility rules, so that a cached record expires on time. */
 export function usePublicList<Name extends PublicListName>(
   listName: Name,
-  options?: RouteQueryOptions<PublicRecords[Name][]>,
+  options?: { refetchInterval: number },
 ): QueryState<PublicRecords[Name][]> {
+  const { api } = useAppServices();
   const {
-    data: records,
+    data: reply,
     error,
     dataUpdatedAt,
     refetch,
-  } = useRouteQuery(getPublicListRoute(listName), {}, options);
+  } = useScreenQuery({ ...buildPublicListQuery(api, listName), ...options });
+  const records = reply?.value;
   const time = useVillageTime();
   const data = useMemo(
     () => records && selectVisibleRecords(listName, records, time),
     [listName, records, time],
   );
-  return { data, error, dataUpdatedAt, refetch };
+  // The time is shown to the minute. Rounding it keeps an unchanged refresh from re-rendering the screen.
+  return { data, error, dataUpdatedAt: dataUpdatedAt - (dataUpdatedAt % MINUTE_MS), refetch };
 }

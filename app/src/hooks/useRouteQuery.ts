@@ -18,17 +18,22 @@ export type RouteQueryOptions<Data> = Pick<UseQueryOptions<Data>, 'placeholderDa
   refetchInterval?: number;
 };
 
-/** Reads a GET route: the stored copy first, refreshed behind it. It pauses while its screen is hidden. */
+/** `useQuery` that neither fetches nor re-renders while its screen is hidden. */
+export function useScreenQuery<Data>(options: UseQueryOptions<Data>) {
+  const isFocused = useIsFocused();
+  return useQuery({
+    ...options,
+    enabled: isFocused && options.enabled !== false,
+    notifyOnChangeProps: isFocused ? undefined : [],
+  });
+}
+
+/** Reads a GET route: the stored copy first, refreshed behind it. */
 export function useRouteQuery<R extends Route>(
   route: R,
   input: CallInput<R>,
   options: RouteQueryOptions<ReplyOf<R>> = {},
 ) {
   const { api } = useAppServices();
-  const isFocused = useIsFocused();
-  return useQuery({
-    ...buildQueryOptions(api, route, input),
-    ...options,
-    enabled: isFocused && options.enabled !== false,
-  });
+  return useScreenQuery({ ...buildQueryOptions(api, route, input), ...options });
 }

@@ -4,6 +4,7 @@ import { ApiError, NetworkError } from './apiErrors';
 const READ_TIMEOUT_MS = 10_000;
 const WRITE_TIMEOUT_MS = 30_000;
 const TRANSFER_TIMEOUT_MS = 120_000;
+const NOT_MODIFIED_STATUS = 304;
 
 interface RequestOptions {
   /** Sends multipart. On phones this is an expo-file-system `File`. */
@@ -13,7 +14,13 @@ interface RequestOptions {
 
 export type CallInput<R extends Route> = RouteInput<R> & RequestOptions;
 
-type UntypedInput = RequestOptions & { id?: string; query?: object; body?: object };
+type UntypedInput = RequestOptions & { id?: string; query?: object; body?: object; etag?: string | null };
+
+/** A reply with the `ETag` that identifies its content. */
+export interface TaggedReply<Value> {
+  etag: string | null;
+  value: Value;
+}
 
 export interface DownloadedFile {
   bytes: Uint8Array<ArrayBuffer>;
@@ -24,6 +31,11 @@ export interface DownloadedFile {
 export interface ApiClient {
   call<R extends Route>(route: R, input: CallInput<R>): Promise<ReplyOf<R>>;
   download<R extends Route>(route: R, input: CallInput<R>): Promise<DownloadedFile>;
+  /** A conditional GET. It resolves with `cachedReply` itself when the server's copy is the same. */
+  revalidate<R extends Route>(
+    route: R,
+    cachedReply: TaggedReply<ReplyOf<R>> | undefined,
+  ): Promise<TaggedReply<ReplyOf<R>>>;
 }
 
 interface ApiClientOptions {
@@ -55,6 +67,17 @@ async function readJson(response: Response) {
   return response.status === 204 ? undefined : response.json();
 }
 
+async function readTaggedReply<Value>(
+  response: Response,
+  cachedReply: TaggedReply<Value> | undefined,
+): Promise<TaggedReply<Value>> {
+  const etag = response.headers.get('ETag');
+  // The device's HTTP cache may turn a 304 into a 200 with the stored body, which need not be parsed either.
+  const isUnchanged =
+    response.status === NOT_MODIFIED_STATUS || (etag !== null && etag === cachedReply?.etag);
+  return cachedReply && isUnchanged ? cachedReply : { etag, value: await response.json() };
+}
+
 async function readFile(response: Response): Promise<DownloadedFile> {
   return {
     bytes: new Uint8Array(await response.arrayBuffer()),
@@ -82,14 +105,19 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     try {
       const response = await fetch(options.serverUrl + buildRoutePath(route, input), {
         method: route.method,
-        headers: token ? { ...headers, Authorization: `Bearer ${token}` } : headers,
+        headers: {
+          ...headers,
+          ...(token && { Authorization: `Bearer ${token}` }),
+          ...(input.etag && { 'If-None-Match': input.etag }),
+        },
         body,
         signal: abortController.signal,
       });
       // A proxy's or captive portal's page is not JSON, so it is reported as a network error below.
-      const result = response.ok
-        ? await readReply(response)
-        : new ApiError(response.status, await response.json());
+      const result =
+        response.ok || response.status === NOT_MODIFIED_STATUS
+          ? await readReply(response)
+          : new ApiError(response.status, await response.json());
       options.onReply(response.headers.get('Date'));
       if (response.status === 401 && token !== null && token === options.getToken()) options.onUnauthorized();
       if (result instanceof ApiError) throw result;
@@ -106,5 +134,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   return {
     call: (route, input) => sendRequest(route, input, readJson),
     download: (route, input) => sendRequest(route, input, readFile),
+    revalidate: (route, cachedReply) =>
+      sendRequest(route, { etag: cachedReply?.etag }, (response) => readTaggedReply(response, cachedReply)),
   };
 }

@@ -1,16 +1,21 @@
+import type { PublicListName, PublicRecords } from '@fingerpost/domain/lists/names';
+import { getPublicListRoute } from '@fingerpost/domain/routes/public';
 import { buildRoutePath, type ReplyOf, type Route } from '@fingerpost/domain/routes/route';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { QueryClient, queryOptions } from '@tanstack/react-query';
+import { hashKey, QueryClient, type QueryKey, queryOptions } from '@tanstack/react-query';
 import { offlineStorage } from '@/device/offlineStorage';
-import type { ApiClient, CallInput } from './apiClient';
+import type { ApiClient, CallInput, TaggedReply } from './apiClient';
 import { createPersister } from './queryPersister';
+import { yieldToFrame } from './scheduling';
 import { PRIVATE_KEY_PREFIX } from './storage';
 
 export const PRIVATE_QUERIES = { queryKey: ['private'] };
 
+const PUBLIC_KEY_PREFIX = 'cache';
+
 // Staff replies hold residents' details, so they are never written to the device.
 const PERSISTERS: Partial<Record<Route['access'], ReturnType<typeof createPersister>>> = {
-  public: createPersister('cache', offlineStorage),
+  public: createPersister(PUBLIC_KEY_PREFIX, offlineStorage),
   signedIn: createPersister(`${PRIVATE_KEY_PREFIX}cache`, AsyncStorage),
 };
 
@@ -24,11 +29,36 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-export function buildQueryOptions<R extends Route>(api: ApiClient, route: R, input: CallInput<R>) {
-  return queryOptions<ReplyOf<R>>({
-    queryKey: [route.access === 'public' ? 'public' : 'private', buildRoutePath(route, input as object)],
-    queryFn: () => api.call(route, input),
+function buildRouteQuery<Data>(
+  route: Route,
+  input: object,
+  fetchData: (cachedData: Data | undefined) => Promise<Data>,
+) {
+  return queryOptions<Data>({
+    queryKey: [route.access === 'public' ? 'public' : 'private', buildRoutePath(route, input)],
+    async queryFn({ client, queryKey }) {
+      const cachedData = client.getQueryData<Data>(queryKey);
+      // Starting a request takes milliseconds, so a screen that has data is drawn before it is refreshed.
+      if (cachedData !== undefined) await yieldToFrame();
+      return fetchData(cachedData);
+    },
     // A route with query parameters is a search, whose replies would accumulate without bound.
     persister: route.query ? undefined : PERSISTERS[route.access],
   });
+}
+
+export function buildQueryOptions<R extends Route>(api: ApiClient, route: R, input: CallInput<R>) {
+  return buildRouteQuery<ReplyOf<R>>(route, input, () => api.call(route, input));
+}
+
+/** The data keeps its `ETag`, so that an unchanged list is neither downloaded nor parsed again. */
+export function buildPublicListQuery<Name extends PublicListName>(api: ApiClient, listName: Name) {
+  const route = getPublicListRoute(listName);
+  return buildRouteQuery<TaggedReply<PublicRecords[Name][]>>(route, {}, (cachedReply) =>
+    api.revalidate(route, cachedReply),
+  );
+}
+
+export async function hasOfflineCopy(publicQueryKey: QueryKey): Promise<boolean> {
+  return (await AsyncStorage.getItem(`${PUBLIC_KEY_PREFIX}-${hashKey(publicQueryKey)}`)) !== null;
 }

@@ -1,19 +1,17 @@
-import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
+import { experimental_createQueryPersister, type PersistedQuery } from '@tanstack/query-persist-client-core';
 import type { OfflineStorage } from '@/device/offlineStorage';
+import { createQueryStorage } from './queryStorage';
 
-/** Returns a persister that answers a query's first fetch from storage, then refreshes it. */
+/** Returns a persister that answers a query's first fetch from storage, and marks that copy as stale. */
 export function createPersister(keyPrefix: string, storage: OfflineStorage) {
-  const { persisterFn } = experimental_createQueryPersister({
+  const { persisterFn } = experimental_createQueryPersister<PersistedQuery>({
     prefix: keyPrefix,
     maxAge: Infinity,
     // The library's own refetch is an unhandled rejection while offline.
     refetchOnRestore: false,
-    storage: {
-      getItem: (key) => storage.getItem(key),
-      removeItem: (key) => storage.removeItem(key),
-      // When storage is full, no offline copy is better than an outdated one.
-      setItem: (key, value) => storage.setItem(key, value).catch(() => storage.removeItem(key)),
-    },
+    storage: createQueryStorage(storage),
+    serialize: (query) => query,
+    deserialize: (query) => query,
   });
 
   const restoreOrFetch: typeof persisterFn = async (fetchData, context, query) => {
@@ -29,7 +27,7 @@ export function createPersister(keyPrefix: string, storage: OfflineStorage) {
     }
 
     const data = await persisterFn(fetchForStorage, context, query);
-    if (wasRestored) setTimeout(() => void client.refetchQueries({ queryKey, exact: true }));
+    if (wasRestored) setTimeout(() => void client.invalidateQueries({ queryKey, exact: true }));
     return data;
   };
   return restoreOrFetch;

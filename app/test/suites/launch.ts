@@ -20,11 +20,11 @@ test('offline, a list opens from a file outside AsyncStorage and the cache direc
   await launchWithServer('/grounds');
   await findByRole('heading', 'Top Oval');
   await screen.unmountAsync();
-  await AsyncStorage.clear();
   Paths.cache.list().forEach((entry) => entry.delete());
   fetch.mockRejectedValue(new TypeError('Offline'));
 
   await launchApp('/grounds');
 
   expect(await findByRole('heading', 'Top Oval')).toBeOnTheScreen();
+  expect(String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain('Top Oval');
 });

@@ -27,7 +27,5 @@ export function getPublicListRoute<Name extends PublicListName>(listName: Name) 
   } as const satisfies Route;
 }
 
-const HOME_LIST_NAMES = ['car-parks', 'grounds', 'notices', 'events', 'offers'] as const;
-
-/** Everything that Home reads. */
-export const HOME_ROUTES: Route[] = [publicRoutes.getVillage, ...HOME_LIST_NAMES.map(getPublicListRoute)];
+/** The lists at the top of Home. They stay small however large the village is. */
+export const HOME_SUMMARY_LIST_NAMES = ['car-parks', 'grounds', 'notices'] as const;

@@ -1,13 +1,13 @@
 import { html, type Markup } from '@fingerpost/domain/html';
-import { HOME_ROUTES } from '@fingerpost/domain/routes/public';
+import { getPublicListRoute, HOME_SUMMARY_LIST_NAMES, publicRoutes } from '@fingerpost/domain/routes/public';
 import { buildRoutePath } from '@fingerpost/domain/routes/route';
 import type { LinkPreview } from '../../services/link-previews';
 import type { Settings } from '../../settings';
 
 const MAX_DESCRIPTION_LENGTH = 200;
 
-// Home's data then downloads beside the script instead of after it.
-const HOME_PRELOADS = HOME_ROUTES.map(
+// The top of Home then downloads beside the script. Its longer lists would delay the script, so they follow it.
+const HOME_PRELOADS = [publicRoutes.getVillage, ...HOME_SUMMARY_LIST_NAMES.map(getPublicListRoute)].map(
   (route) => html`<link rel="preload" as="fetch" href="${buildRoutePath(route)}" crossorigin />`,
 );
 
