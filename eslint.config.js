@@ -71,6 +71,17 @@ export default defineConfig([
       ],
     },
   },
+  {
+    files: ['app/src/**'],
+    // The system's calendar editor takes the zone's name.
+    ignores: ['app/src/device/calendar.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'time_zone', message: 'Hermes cannot resolve a zone name. Use `useTimeZone()`.' },
+      ],
+    },
+  },
   // Playwright requires a fixture's first parameter to be an object pattern, even an empty one.
   { files: ['test/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
 ]);

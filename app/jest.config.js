@@ -4,7 +4,6 @@ const UNCOMPILED_PACKAGES = [
   'expo',
   '@expo',
   '@react-navigation',
-  '@formatjs',
   'standard-navigation',
   'supercluster',
   'kdbush',

@@ -1,4 +1,3 @@
-import '@/device/intlPolyfills';
 import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';

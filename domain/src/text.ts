@@ -1,4 +1,4 @@
-/** Returns "1,234.5". `toLocaleString` is slow in a long list, and runs through a polyfill on phones. */
+/** Returns "1,234.5". `toLocaleString` is slow in a long list. */
 export function formatNumber(value: number): string {
   return String(value).replace(/\d+/, (integerPart) => integerPart.replace(/\B(?=(\d{3})+$)/g, ','));
 }

@@ -1,3 +1,4 @@
+import type { Village } from '@fingerpost/domain/records/village';
 import { getEventDates } from '@fingerpost/domain/rules/event-schedule';
 import type { CalendarEntry } from '@fingerpost/domain/schemas/calendar-entry';
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
@@ -9,7 +10,7 @@ import { showToast } from '@/lib/toasts';
 const FIRST_IOS_VERSION_WITHOUT_PERMISSION = 17;
 
 export interface CalendarContext {
-  timeZone: string;
+  village: Village;
   api: ApiClient;
 }
 
@@ -19,16 +20,20 @@ async function requestEditorAccess(): Promise<boolean> {
   return !needsPermission || (await requestCalendarPermissionsAsync()).granted;
 }
 
-function toEditorTimes(entry: CalendarEntry, timeZone: string) {
+function toEditorTimes(entry: CalendarEntry, village: Village) {
   if (!entry.all_day)
-    return { startDate: new Date(entry.starts_at), endDate: new Date(entry.ends_at), timeZone };
+    return {
+      startDate: new Date(entry.starts_at),
+      endDate: new Date(entry.ends_at),
+      timeZone: village.time_zone,
+    };
   // The editor reads all-day dates in the device's zone. Noon avoids a midnight end, whose meaning varies by app.
-  const { firstDate, lastDate } = getEventDates(entry, timeZone);
+  const { firstDate, lastDate } = getEventDates(entry, village.utc_offsets);
   return { startDate: new Date(`${firstDate}T12:00:00`), endDate: new Date(`${lastDate}T12:00:00`) };
 }
 
 /** Opens the system's event editor, filled in with `entry`. */
-export async function addToCalendar(entry: CalendarEntry, { timeZone }: CalendarContext): Promise<void> {
+export async function addToCalendar(entry: CalendarEntry, { village }: CalendarContext): Promise<void> {
   if (!(await requestEditorAccess())) {
     showToast('Allow calendar access in Settings to add this.', 'info', {
       label: 'Open settings',
@@ -42,7 +47,7 @@ export async function addToCalendar(entry: CalendarEntry, { timeZone }: Calendar
       location: entry.venue,
       notes: entry.description,
       allDay: entry.all_day,
-      ...toEditorTimes(entry, timeZone),
+      ...toEditorTimes(entry, village),
     });
     // Android reports `done` whether or not the event was saved.
     if (action === 'saved') showToast('Added to your calendar.');

@@ -1,6 +1,7 @@
 import type { Village } from '@fingerpost/domain/records/village';
 import type { VillageTime } from '@fingerpost/domain/time/calendar';
-import { createContext, use, useMemo } from 'react';
+import type { TimeZone } from '@fingerpost/domain/time/zone-offset';
+import { createContext, use, useDeferredValue, useMemo } from 'react';
 import { useAppServices } from './useAppServices';
 import { useStore } from './useStore';
 
@@ -12,14 +13,20 @@ export function useVillage(): Village {
   return village;
 }
 
+export function useTimeZone(): TimeZone {
+  return useVillage().utc_offsets;
+}
+
+// Both clocks are deferred. A tick re-renders hidden screens too, which must not delay a tap or a key.
+
 /** Returns the server's time, and re-renders every few seconds. */
 export function useNow(): Date {
-  return useStore(useAppServices().serverClock.store);
+  return useDeferredValue(useStore(useAppServices().serverClock.store));
 }
 
 /** Returns the server's time with the village's zone, and re-renders once a minute. */
 export function useVillageTime(): VillageTime {
-  const now = useStore(useAppServices().serverClock.minuteStore);
-  const timeZone = useVillage().time_zone;
+  const now = useDeferredValue(useStore(useAppServices().serverClock.minuteStore));
+  const timeZone = useTimeZone();
   return useMemo(() => ({ now, timeZone }), [now, timeZone]);
 }

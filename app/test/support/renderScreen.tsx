@@ -1,3 +1,4 @@
+import { listOffsetPeriods } from '@fingerpost/domain/time/offset-periods';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
@@ -17,6 +18,7 @@ export const VILLAGE = {
   council_name: 'Test Council',
   public_url: SERVER_URL,
   time_zone: 'Australia/Sydney',
+  utc_offsets: listOffsetPeriods('Australia/Sydney'),
   centre: { lat: -33.815, lng: 151.17 },
   boundary: null,
   map_tile_url: null,

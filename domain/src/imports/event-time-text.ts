@@ -3,6 +3,7 @@ import type { DateOrder, ImportRecord } from '../records/imports';
 import { validateInput } from '../schemas/validate';
 import { timestampSchema } from '../schemas/values';
 import { addDays, getStartOfDay, toCalendarDate, toClockTime, toTimestamp } from '../time/calendar';
+import type { TimeZone } from '../time/zone-offset';
 import { type ImportCandidate, quoteText, RowError } from './candidate';
 import { parseDate } from './date-text';
 import {
@@ -15,7 +16,7 @@ import {
 } from './time-text';
 
 export interface DateSettings {
-  timeZone: string;
+  timeZone: TimeZone;
   dateOrder?: DateOrder;
 }
 
@@ -57,7 +58,12 @@ function parseCells(texts: string[], dateOrder: DateOrder | undefined): DateTime
   return Object.assign({}, ...texts.map((text) => parseDateTime(text, dateOrder)));
 }
 
-function resolveEndTime(startsAt: Timestamp, time: TimeOfDay, timeZone: string, notes: string[]): Timestamp {
+function resolveEndTime(
+  startsAt: Timestamp,
+  time: TimeOfDay,
+  timeZone: TimeZone,
+  notes: string[],
+): Timestamp {
   const startDate = toCalendarDate(startsAt, timeZone);
   const sameDayEnd = combineDateAndTime(startDate, time, timeZone);
   if (sameDayEnd >= startsAt) return sameDayEnd;
@@ -96,14 +102,14 @@ export function readEventEnd(
 }
 
 /** Uses village time, or UTC when that would lose seconds or name the repeated hour of a DST change. */
-export function formatTimestampCell(instant: Timestamp, timeZone: string): string {
+export function formatTimestampCell(instant: Timestamp, timeZone: TimeZone): string {
   const date = toCalendarDate(instant, timeZone);
   const time = toClockTime(instant, timeZone);
   return toTimestamp(date, time, timeZone) === instant ? `${date} ${time}` : instant;
 }
 
 /** Formats an all-day event's start as its first day, or its exclusive end as its last day. */
-export function formatAllDayCell(instant: Timestamp, timeZone: string, isEnd: boolean): string {
+export function formatAllDayCell(instant: Timestamp, timeZone: TimeZone, isEnd: boolean): string {
   const date = toCalendarDate(instant, timeZone);
   if (getStartOfDay(date, timeZone) !== instant) return formatTimestampCell(instant, timeZone);
   return isEnd ? addDays(date, -1) : date;

@@ -3,10 +3,11 @@ import type { Field } from '../lists/field';
 import type { ImportListName, ImportRecord, ImportRow } from '../records/imports';
 import { formatEventTimes, getEventDates } from '../rules/event-schedule';
 import { formatDate } from '../time/format';
+import type { TimeZone } from '../time/zone-offset';
 import { quoteText } from './candidate';
 import { formatCell } from './export-rows';
 
-function describeTimes({ starts_at, ends_at, all_day = false }: ImportRecord, timeZone: string): string {
+function describeTimes({ starts_at, ends_at, all_day = false }: ImportRecord, timeZone: TimeZone): string {
   if (!starts_at || !ends_at) return '';
   const times = { starts_at, ends_at, all_day };
   const { firstDate, lastDate } = getEventDates(times, timeZone);
@@ -17,7 +18,7 @@ function describeTimes({ starts_at, ends_at, all_day = false }: ImportRecord, ti
 }
 
 /** Returns the facts that a preview shows below a record's name. */
-export function describeRecord(record: ImportRecord, timeZone: string): string[] {
+export function describeRecord(record: ImportRecord, timeZone: TimeZone): string[] {
   const { category, address, phone, venue } = record;
   return [describeTimes(record, timeZone), venue, category, address, phone].flatMap((fact) => fact || []);
 }
@@ -26,7 +27,7 @@ export function describeRecord(record: ImportRecord, timeZone: string): string[]
 export function describeChanges(
   listName: ImportListName,
   { record, previous }: ImportRow,
-  timeZone: string,
+  timeZone: TimeZone,
 ): string[] {
   const describeValue = (values: ImportRecord, entry: [string, Field]) => {
     const text = String(formatCell(values, entry, timeZone));

@@ -1,5 +1,6 @@
 import type { CalendarDate, Timestamp } from '../records/common';
 import { toTimestamp } from '../time/calendar';
+import type { TimeZone } from '../time/zone-offset';
 
 /** A wall-clock time as `HH:mm:ss`. `24:00:00` is the end of the day. */
 export type TimeOfDay = string;
@@ -34,7 +35,7 @@ export function parseTimeRange(text: string): { start: TimeOfDay; end: TimeOfDay
   return start ? { start, end } : undefined;
 }
 
-export function combineDateAndTime(date: CalendarDate, time: TimeOfDay, timeZone: string): Timestamp {
+export function combineDateAndTime(date: CalendarDate, time: TimeOfDay, timeZone: TimeZone): Timestamp {
   const minuteStart = Date.parse(toTimestamp(date, time.slice(0, 5), timeZone));
   return new Date(minuteStart + Number(time.slice(6)) * 1000).toISOString();
 }

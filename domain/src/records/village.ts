@@ -1,4 +1,5 @@
 import type { MultiPolygon } from 'geojson';
+import type { OffsetPeriod } from '../time/zone-offset';
 import type { Coordinates } from './common';
 
 /** The options that staff edit in the app, as opposed to the server's environment settings. */
@@ -17,6 +18,8 @@ export interface Village extends CouncilOptions {
   council_name: string;
   public_url: string;
   time_zone: string;
+  /** The offsets of `time_zone`. Hermes cannot derive them without a large polyfill, and a browser takes long to. */
+  utc_offsets: OffsetPeriod[];
   centre: Coordinates;
   boundary: MultiPolygon | null;
   map_tile_url: string | null;

@@ -9,12 +9,13 @@ import {
   type VillageTime,
 } from '../time/calendar';
 import { formatDate, formatTime } from '../time/format';
+import type { TimeZone } from '../time/zone-offset';
 
 const SUNDAY = 7;
 
 type EventTimes = Pick<VillageEvent, 'starts_at' | 'ends_at' | 'all_day'>;
 
-export function getAllDayTimes(date: CalendarDate, timeZone: string): EventTimes {
+export function getAllDayTimes(date: CalendarDate, timeZone: TimeZone): EventTimes {
   return {
     starts_at: getStartOfDay(date, timeZone),
     ends_at: getStartOfDay(addDays(date, 1), timeZone),
@@ -23,7 +24,7 @@ export function getAllDayTimes(date: CalendarDate, timeZone: string): EventTimes
 }
 
 /** Returns the first and last village dates that the event occupies. */
-export function getEventDates({ starts_at, ends_at }: EventTimes, timeZone: string) {
+export function getEventDates({ starts_at, ends_at }: EventTimes, timeZone: TimeZone) {
   return {
     firstDate: toCalendarDate(starts_at, timeZone),
     // `ends_at` is exclusive, so an event that ends at midnight does not occupy the next date.
@@ -49,7 +50,7 @@ interface EventDay<Event> {
 export function groupEventsByDay<Event extends EventTimes>(
   events: Event[],
   today: CalendarDate,
-  timeZone: string,
+  timeZone: TimeZone,
 ) {
   const startOfToday = { now: new Date(getStartOfDay(today, timeZone)), timeZone };
   const days: EventDay<Event>[] = [];
@@ -68,7 +69,7 @@ export function isInThisWeek(date: CalendarDate, today: CalendarDate): boolean {
 }
 
 /** Returns "9 am – 1 pm" or "All day", with both dates when the event spans several. */
-export function formatEventTimes(event: EventTimes, timeZone: string): string {
+export function formatEventTimes(event: EventTimes, timeZone: TimeZone): string {
   const { firstDate, lastDate } = getEventDates(event, timeZone);
   const startTime = formatTime(event.starts_at, timeZone);
   const endTime = formatTime(event.ends_at, timeZone);

@@ -1,6 +1,7 @@
 import type { ListName, ListRecords } from '../lists/names';
 import type { CalendarDate, Timestamp } from '../records/common';
 import type { Business } from '../records/guide';
+import type { TimeZone } from '../time/zone-offset';
 import { isDateBookable } from './collection-dates';
 import { isBusinessVisible } from './visibility';
 
@@ -10,7 +11,7 @@ export type HiddenReason =
 export interface ListingContext {
   now: Timestamp;
   today: CalendarDate;
-  timeZone: string;
+  timeZone: TimeZone;
   /** Only offers need it. */
   businessesById: ReadonlyMap<string, Business>;
 }

@@ -1,6 +1,7 @@
 import type { CalendarDate, Timestamp } from '../records/common';
 import type { ParkingPattern } from '../records/parking';
 import { addDays, toClockTime } from '../time/calendar';
+import type { TimeZone } from '../time/zone-offset';
 
 const HISTORY_WEEKS = 8;
 const MIN_DAYS_PER_HOUR = 3;
@@ -16,7 +17,7 @@ export interface HourSummary {
   day_count: number;
 }
 
-export function getHourOfDay(instant: Date | Timestamp, timeZone: string): number {
+export function getHourOfDay(instant: Date | Timestamp, timeZone: TimeZone): number {
   return Number(toClockTime(instant, timeZone).slice(0, 2));
 }
 

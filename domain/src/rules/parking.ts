@@ -19,8 +19,12 @@ function getParkingBand(freeSpaces: number, capacity: number): ParkingBand {
   return freeRatio >= 0.1 ? 'amber' : 'red';
 }
 
+export function isCarParkClosed(carPark: CarPark): boolean {
+  return carPark.closed || carPark.feed_closed;
+}
+
 export function getParkingStatus(carPark: CarPark, now: Date): ParkingStatus {
-  if (carPark.closed || carPark.feed_closed) return { state: 'closed', band: 'grey' };
+  if (isCarParkClosed(carPark)) return { state: 'closed', band: 'grey' };
   if (carPark.free_spaces === null || carPark.reported_at === null)
     return { state: 'noReading', band: 'grey' };
   const freeSpaces = clampFreeSpaces(carPark.free_spaces, carPark.capacity);

@@ -9,19 +9,20 @@ import {
   toClockTime,
   toTimestamp,
 } from '../time/calendar';
+import type { TimeZone } from '../time/zone-offset';
 import { getEventDates } from './event-schedule';
 
 export type TimeRange = Pick<VillageEvent, 'starts_at' | 'ends_at'>;
 
 /** Returns the wall-clock reading as if it were UTC, where arithmetic meets no DST transition. */
-function toWallClockMs(instant: Timestamp, timeZone: string): number {
+function toWallClockMs(instant: Timestamp, timeZone: TimeZone): number {
   const date = toCalendarDate(instant, timeZone);
   // Where DST skips midnight, that day starts at 1 am.
   const time = instant === getStartOfDay(date, timeZone) ? '00:00' : toClockTime(instant, timeZone);
   return Date.parse(`${date}T${time}Z`);
 }
 
-function shiftRange(range: TimeRange, wallClockDeltaMs: number, timeZone: string): TimeRange {
+function shiftRange(range: TimeRange, wallClockDeltaMs: number, timeZone: TimeZone): TimeRange {
   function shiftInstant(instant: Timestamp): Timestamp {
     const wallClock = new Date(toWallClockMs(instant, timeZone) + wallClockDeltaMs);
     return toTimestamp(toCalendarDate(wallClock, 'UTC'), toClockTime(wallClock, 'UTC'), timeZone);
@@ -35,7 +36,7 @@ function shiftRange(range: TimeRange, wallClockDeltaMs: number, timeZone: string
 }
 
 /** Moves the end by as much as the start, as the village's clocks read. */
-export function moveRangeStart(range: TimeRange, start: Timestamp, timeZone: string): TimeRange {
+export function moveRangeStart(range: TimeRange, start: Timestamp, timeZone: TimeZone): TimeRange {
   return shiftRange(
     range,
     toWallClockMs(start, timeZone) - toWallClockMs(range.starts_at, timeZone),
@@ -44,7 +45,7 @@ export function moveRangeStart(range: TimeRange, start: Timestamp, timeZone: str
 }
 
 /** Starts the range on `date`, at the same wall-clock times. */
-export function moveRangeToDate(range: TimeRange, date: CalendarDate, timeZone: string): TimeRange {
+export function moveRangeToDate(range: TimeRange, date: CalendarDate, timeZone: TimeZone): TimeRange {
   return shiftRange(
     range,
     countDaysBetween(toCalendarDate(range.starts_at, timeZone), date) * DAY_MS,
@@ -53,7 +54,7 @@ export function moveRangeToDate(range: TimeRange, date: CalendarDate, timeZone: 
 }
 
 /** Extends a range to the whole of each date that it occupies. */
-export function toAllDayRange(range: TimeRange, timeZone: string): TimeRange {
+export function toAllDayRange(range: TimeRange, timeZone: TimeZone): TimeRange {
   const { firstDate, lastDate } = getEventDates({ ...range, all_day: false }, timeZone);
   return {
     starts_at: getStartOfDay(firstDate, timeZone),
@@ -65,7 +66,7 @@ export function toAllDayRange(range: TimeRange, timeZone: string): TimeRange {
 export function toTimedRange(
   range: TimeRange,
   timeSource: TimeRange | undefined,
-  timeZone: string,
+  timeZone: TimeZone,
 ): TimeRange {
   const { firstDate, lastDate } = getEventDates({ ...range, all_day: true }, timeZone);
   const startTime = timeSource ? toClockTime(timeSource.starts_at, timeZone) : '09:00';

@@ -1,26 +1,26 @@
 import type { CalendarDate, ClockTime, Timestamp } from '../records/common';
-import { getOffsetMs } from './zone-offset';
+import { getOffsetMs, type TimeZone } from './zone-offset';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-/** The current instant and the village's IANA time zone: the input of every time-dependent rule. */
-export interface VillageTime {
+/** The current instant and the village's time zone: the input of every time-dependent rule. */
+export interface VillageTime<Zone extends TimeZone = TimeZone> {
   now: Date;
-  timeZone: string;
+  timeZone: Zone;
 }
 
-function toLocalIsoString(instant: Date | Timestamp, timeZone: string): string {
+function toLocalIsoString(instant: Date | Timestamp, timeZone: TimeZone): string {
   const instantMs = new Date(instant).getTime();
   return new Date(instantMs + getOffsetMs(instantMs, timeZone)).toISOString();
 }
 
-export function toCalendarDate(instant: Date | Timestamp, timeZone: string): CalendarDate {
+export function toCalendarDate(instant: Date | Timestamp, timeZone: TimeZone): CalendarDate {
   return toLocalIsoString(instant, timeZone).slice(0, 10);
 }
 
-export function toClockTime(instant: Date | Timestamp, timeZone: string): ClockTime {
+export function toClockTime(instant: Date | Timestamp, timeZone: TimeZone): ClockTime {
   return toLocalIsoString(instant, timeZone).slice(11, 16);
 }
 
@@ -28,7 +28,7 @@ export function toClockTime(instant: Date | Timestamp, timeZone: string): ClockT
  * As in RFC 5545, a repeated or skipped time takes the offset from before the DST transition.
  * `TZDate` is not used because it resolves a repeated time by the process's time zone.
  */
-export function toTimestamp(date: CalendarDate, time: ClockTime, timeZone: string): Timestamp {
+export function toTimestamp(date: CalendarDate, time: ClockTime, timeZone: TimeZone): Timestamp {
   const wallClockMs = Date.parse(`${date}T${time}Z`);
   const isInEffect = (offsetMs: number) => getOffsetMs(wallClockMs - offsetMs, timeZone) === offsetMs;
   const earlierOffsetMs = getOffsetMs(wallClockMs - DAY_MS, timeZone);
@@ -41,7 +41,7 @@ export function getToday({ now, timeZone }: VillageTime): CalendarDate {
   return toCalendarDate(now, timeZone);
 }
 
-export function getStartOfDay(date: CalendarDate, timeZone: string): Timestamp {
+export function getStartOfDay(date: CalendarDate, timeZone: TimeZone): Timestamp {
   return toTimestamp(date, '00:00', timeZone);
 }
 

@@ -11,6 +11,7 @@ import {
   toClockTime,
   type VillageTime,
 } from './calendar';
+import type { TimeZone } from './zone-offset';
 
 const DATE_PATTERNS = {
   full: 'EEEE d MMMM yyyy',
@@ -56,7 +57,7 @@ export function formatClockTime(time: ClockTime): string {
   return `${hour % 12 || 12}${minuteText === '00' ? '' : `:${minuteText}`} ${hour < 12 ? 'am' : 'pm'}`;
 }
 
-export function formatTime(instant: Date | Timestamp, timeZone: string): string {
+export function formatTime(instant: Date | Timestamp, timeZone: TimeZone): string {
   return formatClockTime(toClockTime(instant, timeZone));
 }
 

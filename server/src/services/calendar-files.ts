@@ -23,7 +23,7 @@ function toCalendarEvent(entry: CalendarEntry, timeZone: string): ICalEventData 
   };
 }
 
-export function buildCalendarFile(entry: CalendarEntry, { now, timeZone }: VillageTime): string {
+export function buildCalendarFile(entry: CalendarEntry, { now, timeZone }: VillageTime<string>): string {
   const event = { ...toCalendarEvent(entry, timeZone), stamp: now };
   return new ICalCalendar({ prodId: PRODUCT_ID, events: [event] }).toString();
 }

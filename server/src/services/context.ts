@@ -14,6 +14,9 @@ export interface ServiceContext {
   gateways: Gateways;
 }
 
-export function getVillageTime({ clock, settings }: Pick<ServiceContext, 'clock' | 'settings'>): VillageTime {
+export function getVillageTime({
+  clock,
+  settings,
+}: Pick<ServiceContext, 'clock' | 'settings'>): VillageTime<string> {
   return { now: clock.getTime(), timeZone: settings.VILLAGE_TIME_ZONE };
 }

@@ -1,11 +1,22 @@
 import type { Profile } from '@fingerpost/domain/records/account';
 import type { CouncilOptions, LibraryAccess, Village } from '@fingerpost/domain/records/village';
+import { listOffsetPeriods } from '@fingerpost/domain/time/offset-periods';
+import type { OffsetPeriod } from '@fingerpost/domain/time/zone-offset';
 import { recordActivity } from '../db/queries/activity';
 import { findCouncilOptions, updateCouncilOptions } from '../db/queries/council-options';
 import { assertCurrentVersion } from '../errors';
 import type { ServiceContext } from './context';
 
 type VillageSource = Pick<ServiceContext, 'settings' | 'gateways'>;
+
+// Listing a zone's periods takes tens of milliseconds.
+const offsetPeriodsByZone = new Map<string, OffsetPeriod[]>();
+
+function getOffsetPeriods(zoneName: string): OffsetPeriod[] {
+  const periods = offsetPeriodsByZone.get(zoneName) ?? listOffsetPeriods(zoneName);
+  offsetPeriodsByZone.set(zoneName, periods);
+  return periods;
+}
 
 function getLibraryAccess({ settings, gateways }: VillageSource): LibraryAccess {
   if (gateways.catalogue) return { mode: 'search' };
@@ -21,6 +32,7 @@ export function buildVillage(source: VillageSource, options: CouncilOptions): Vi
     council_name: settings.COUNCIL_NAME,
     public_url: settings.PUBLIC_URL,
     time_zone: settings.VILLAGE_TIME_ZONE,
+    utc_offsets: getOffsetPeriods(settings.VILLAGE_TIME_ZONE),
     centre: settings.VILLAGE_CENTRE,
     boundary: settings.VILLAGE_BOUNDARY_FILE ?? null,
     map_tile_url: settings.MAP_TILE_URL ?? null,

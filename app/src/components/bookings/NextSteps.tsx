@@ -13,7 +13,7 @@ import { CancelBookingButton } from './CancelBookingButton';
 import { ExclusionsCallout } from './ExclusionsCallout';
 
 function UpcomingSteps({ booking }: { booking: CleanupBooking }) {
-  const { cleanup_instructions, time_zone } = useVillage();
+  const { cleanup_instructions, utc_offsets } = useVillage();
   const { id, reference, address, collection_date: date } = booking;
   return (
     <Stack>
@@ -40,7 +40,7 @@ function UpcomingSteps({ booking }: { booking: CleanupBooking }) {
             title: `Council cleanup ${reference}`,
             venue: address,
             description: cleanup_instructions,
-            ...getAllDayTimes(date, time_zone),
+            ...getAllDayTimes(date, utc_offsets),
           }}
         />
         <CancelBookingButton booking={booking} variant="danger" />

@@ -12,8 +12,8 @@ interface AddToCalendarButtonProps extends Pick<ButtonProps, 'variant'> {
 
 export function AddToCalendarButton({ entry, variant }: AddToCalendarButtonProps) {
   const { api } = useAppServices();
-  const timeZone = useVillage().time_zone;
-  const { mutate, isPending } = useMutation({ mutationFn: () => addToCalendar(entry, { timeZone, api }) });
+  const village = useVillage();
+  const { mutate, isPending } = useMutation({ mutationFn: () => addToCalendar(entry, { village, api }) });
   return (
     <Button
       label="Add to calendar"

@@ -1,10 +1,11 @@
 import type { CalendarDate, ClockTime, Timestamp } from '@fingerpost/domain/records/common';
 import { calendarDateSchema } from '@fingerpost/domain/schemas/values';
 import { toCalendarDate, toClockTime, toTimestamp } from '@fingerpost/domain/time/calendar';
+import type { TimeZone } from '@fingerpost/domain/time/zone-offset';
 import { useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
-import { useVillage } from '@/hooks/useVillage';
+import { useTimeZone } from '@/hooks/useVillage';
 import { IconButton } from '../base/Button';
 import { Row } from '../base/Layout';
 import { DateTimeInput } from './DateTimeInput';
@@ -21,12 +22,12 @@ interface TimestampParts {
 
 const EMPTY_PARTS: TimestampParts = { date: null, time: null };
 
-function splitTimestamp(value: Timestamp | null, timeZone: string): TimestampParts {
+function splitTimestamp(value: Timestamp | null, timeZone: TimeZone): TimestampParts {
   if (!value || value === INCOMPLETE_TIMESTAMP) return EMPTY_PARTS;
   return { date: toCalendarDate(value, timeZone), time: toClockTime(value, timeZone) };
 }
 
-function joinParts({ date, time }: TimestampParts, timeZone: string): Timestamp | null {
+function joinParts({ date, time }: TimestampParts, timeZone: TimeZone): Timestamp | null {
   if (!date && !time) return null;
   return v.is(calendarDateSchema, date) && time ? toTimestamp(date, time, timeZone) : INCOMPLETE_TIMESTAMP;
 }
@@ -40,7 +41,7 @@ interface DateTimeFieldProps extends FieldProps {
 
 /** Edits an instant as a date and a time in the village's zone. */
 export function DateTimeField({ value, onChange, minDate, ...fieldProps }: DateTimeFieldProps) {
-  const timeZone = useVillage().time_zone;
+  const timeZone = useTimeZone();
   const descriptionId = useId();
   const [enteredParts, setEnteredParts] = useState(EMPTY_PARTS);
   const parts = joinParts(enteredParts, timeZone) === value ? enteredParts : splitTimestamp(value, timeZone);

@@ -27,7 +27,7 @@ export async function readImportFile(
   listName: ImportListName,
   data: Buffer,
   options: SpreadsheetOptions & Partial<DateRange>,
-  time: VillageTime,
+  time: VillageTime<string>,
 ): Promise<ImportFile> {
   const readSheets = (sheets: Sheet[]) => ({
     listName,

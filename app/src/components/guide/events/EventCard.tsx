@@ -2,7 +2,7 @@ import type { VillageEvent } from '@fingerpost/domain/records/guide';
 import { formatEventTimes } from '@fingerpost/domain/rules/event-schedule';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { useVillage } from '@/hooks/useVillage';
+import { useTimeZone } from '@/hooks/useVillage';
 import { spacing } from '@/styles';
 import { Badge } from '../../base/Badge';
 import { Card } from '../../base/Card';
@@ -24,7 +24,7 @@ export const EventCard = memo(function EventCard({
   isSelected,
   onOpen,
 }: EventCardProps) {
-  const timeZone = useVillage().time_zone;
+  const timeZone = useTimeZone();
   return (
     <Card onPress={() => onOpen(event.id)} isSelected={isSelected} style={styles.card} testID="event-card">
       <ListRow

@@ -8,7 +8,7 @@ import { Card } from '@/components/base/Card';
 import { IconText } from '@/components/base/IconText';
 import { Row } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
-import { useVillage } from '@/hooks/useVillage';
+import { useTimeZone } from '@/hooks/useVillage';
 import { ACTION_BADGES } from './actionBadges';
 
 interface ImportRowCardProps {
@@ -17,7 +17,7 @@ interface ImportRowCardProps {
 }
 
 export const ImportRowCard = memo(function ImportRowCard({ listName, row }: ImportRowCardProps) {
-  const timeZone = useVillage().time_zone;
+  const timeZone = useTimeZone();
   const { row_number: rowNumber, action, record, problems, notes } = row;
   return (
     <Card gap="xs" testID="import-row">

@@ -18,7 +18,7 @@ interface JobSheetContent {
 
 /** Leaves out the reporter's details and the private notes, since the sheet leaves the office. */
 export function buildJobSheet({ report, village, photoUrl, nearestPlace }: JobSheetContent): Markup {
-  const formatDay = (time: Timestamp) => formatDate(toCalendarDate(time, village.time_zone), 'full');
+  const formatDay = (time: Timestamp) => formatDate(toCalendarDate(time, village.utc_offsets), 'full');
   const facts = Object.entries({
     Landmark: report.landmark,
     Position: nearestPlace && describePosition(report, nearestPlace),

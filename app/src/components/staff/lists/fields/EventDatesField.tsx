@@ -11,12 +11,12 @@ import { type Control, useController } from 'react-hook-form';
 import * as v from 'valibot';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { SwitchRow } from '@/components/form/SwitchRow';
-import { useVillage } from '@/hooks/useVillage';
+import { useTimeZone } from '@/hooks/useVillage';
 import { MidnightField } from './MidnightField';
 
 /** Edits `all_day`, `starts_at` and `ends_at` together. Moving the start moves the end with it. */
 export function EventDatesField({ control }: { control: Control }) {
-  const timeZone = useVillage().time_zone;
+  const timeZone = useTimeZone();
   const { field: allDay } = useController({ control, name: 'all_day' });
   const { field: start, fieldState: startState } = useController({ control, name: 'starts_at' });
   const { field: end, fieldState: endState } = useController({ control, name: 'ends_at' });

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import * as v from 'valibot';
 import { DateField } from '@/components/form/DateField';
 import type { FieldProps } from '@/components/form/Field';
-import { useVillage } from '@/hooks/useVillage';
+import { useTimeZone } from '@/hooks/useVillage';
 
 interface MidnightFieldProps extends FieldProps {
   /** Whether `value` is the midnight that starts the shown date or the one that ends it. */
@@ -16,7 +16,7 @@ interface MidnightFieldProps extends FieldProps {
 
 /** Edits one end of an all-day event as a date. */
 export function MidnightField({ edge, value, onChange, error, ...fieldProps }: MidnightFieldProps) {
-  const timeZone = useVillage().time_zone;
+  const timeZone = useTimeZone();
   const [enteredDate, setEnteredDate] = useState<CalendarDate | null>(null);
   const dayOffset = edge === 'end' ? 1 : 0;
 

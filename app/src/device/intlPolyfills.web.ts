@@ -1,2 +1,0 @@
-// Browsers implement the Intl APIs that Hermes lacks.
-export {};
