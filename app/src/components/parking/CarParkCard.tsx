@@ -1,5 +1,5 @@
 import type { CarPark, ParkingPattern } from '@fingerpost/domain/records/parking';
-import type { ParkingStatus } from '@fingerpost/domain/rules/parking';
+import { isCarParkClosed } from '@fingerpost/domain/rules/parking';
 import { getHourOfDay } from '@fingerpost/domain/rules/parking-patterns';
 import { getIsoWeekday, getToday } from '@fingerpost/domain/time/calendar';
 import { useVillageTime } from '@/hooks/useVillage';
@@ -12,13 +12,13 @@ import { UsualSpacesChart } from './UsualSpacesChart';
 
 interface CarParkCardProps {
   carPark: CarPark;
-  status: ParkingStatus;
+  isLive: boolean;
   pattern: ParkingPattern | undefined;
   distanceLabel: string | undefined;
   isSelected: boolean;
 }
 
-export function CarParkCard({ carPark, status, pattern, distanceLabel, isSelected }: CarParkCardProps) {
+export function CarParkCard({ carPark, isLive, pattern, distanceLabel, isSelected }: CarParkCardProps) {
   const time = useVillageTime();
   const today = getToday(time);
   return (
@@ -32,9 +32,9 @@ export function CarParkCard({ carPark, status, pattern, distanceLabel, isSelecte
         </Row>
         {!!carPark.note && <Text variant="caption">{carPark.note}</Text>}
       </Stack>
-      <CarParkCount carPark={carPark} status={status} />
+      <CarParkCount carPark={carPark} isLive={isLive} />
       {/* A cached pattern may be another weekday's. */}
-      {pattern?.weekday === getIsoWeekday(today) && status.state !== 'closed' && (
+      {pattern?.weekday === getIsoWeekday(today) && !isCarParkClosed(carPark) && (
         <>
           <Divider />
           <UsualSpacesChart

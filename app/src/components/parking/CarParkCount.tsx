@@ -1,7 +1,7 @@
 import type { CarPark } from '@fingerpost/domain/records/parking';
-import type { ParkingStatus } from '@fingerpost/domain/rules/parking';
 import { formatCount, formatNumber } from '@fingerpost/domain/text';
 import { formatAge } from '@fingerpost/domain/time/format';
+import { getShownStatus } from '@/hooks/useLiveParking';
 import { useNow } from '@/hooks/useVillage';
 import { typography } from '@/styles';
 import { Badge } from '../base/Badge';
@@ -12,9 +12,10 @@ import { Text } from '../base/Text';
 import { BAND_TONES, getParkingBadge } from './parkingAppearance';
 
 /** A car park's count, band and age, or the reason that it has no count. */
-export function CarParkCount({ carPark, status }: { carPark: CarPark; status: ParkingStatus }) {
+export function CarParkCount({ carPark, isLive = true }: { carPark: CarPark; isLive?: boolean }) {
   const { capacity, reported_at } = carPark;
   const now = useNow();
+  const status = getShownStatus(carPark, now, isLive);
   const tone = BAND_TONES[status.band];
 
   if (!('freeSpaces' in status)) {

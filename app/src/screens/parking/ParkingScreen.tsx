@@ -1,14 +1,13 @@
 import type { CarPark } from '@fingerpost/domain/records/parking';
 import { useRef, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList } from 'react-native';
 import { Callout } from '@/components/base/Callout';
 import { Row, Stack } from '@/components/base/Layout';
 import { ListPlaceholder } from '@/components/base/ListPlaceholder';
 import { Text } from '@/components/base/Text';
 import { NearestFirstChip } from '@/components/map/NearestFirstChip';
-import { VillageMap } from '@/components/map/VillageMap';
 import { CarParkCard } from '@/components/parking/CarParkCard';
-import { buildCarParkPin } from '@/components/parking/parkingAppearance';
+import { CarParkMap } from '@/components/parking/CarParkMap';
 import { getScrollProps, Screen } from '@/components/screen/Screen';
 import { SplitView } from '@/components/screen/SplitView';
 import { useLiveParking } from '@/hooks/useLiveParking';
@@ -17,7 +16,7 @@ import { useBreakpoints } from '@/styles';
 
 export function ParkingScreen() {
   const { isDesk } = useBreakpoints();
-  const { query, carParks, isLive, getStatus, getPattern } = useLiveParking();
+  const { query, carParks, patterns, isLive } = useLiveParking();
   const nearestFirst = useNearestFirst(carParks);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const listRef = useRef<FlatList<CarPark>>(null);
@@ -39,13 +38,7 @@ export function ParkingScreen() {
   }
 
   const map = (
-    <VillageMap
-      label="Map of car parks"
-      pins={carParks.map((carPark) => buildCarParkPin(carPark, getStatus(carPark)))}
-      selectedPinId={selectedId}
-      onSelectPin={selectCarPark}
-      style={isDesk ? styles.sideMap : styles.topMap}
-    />
+    <CarParkMap carParks={carParks} isLive={isLive} selectedId={selectedId} onSelect={selectCarPark} />
   );
 
   const header = (
@@ -92,8 +85,8 @@ export function ParkingScreen() {
             renderItem={({ item: carPark }) => (
               <CarParkCard
                 carPark={carPark}
-                status={getStatus(carPark)}
-                pattern={getPattern(carPark)}
+                isLive={isLive}
+                pattern={patterns?.find(({ car_park_id }) => car_park_id === carPark.id)}
                 distanceLabel={nearestFirst.getDistanceLabel(carPark)}
                 isSelected={carPark.id === selectedId}
               />
@@ -104,5 +97,3 @@ export function ParkingScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ topMap: { height: 280 }, sideMap: { flex: 1 } });

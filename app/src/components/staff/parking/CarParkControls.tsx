@@ -1,6 +1,5 @@
 import type { CarPark, ParkingSource } from '@fingerpost/domain/records/parking';
 import { getStaffListRoutes } from '@fingerpost/domain/routes/staff-lists';
-import { getParkingStatus } from '@fingerpost/domain/rules/parking';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/base/Button';
@@ -9,7 +8,6 @@ import { Row, Stack } from '@/components/base/Layout';
 import { Text } from '@/components/base/Text';
 import { CarParkCount } from '@/components/parking/CarParkCount';
 import { useRouteMutation } from '@/hooks/useRouteMutation';
-import { useNow } from '@/hooks/useVillage';
 import { showErrorToast, showToast } from '@/lib/toasts';
 import { CountDialog } from './CountDialog';
 import { FeedIdField } from './FeedIdField';
@@ -21,7 +19,6 @@ interface CarParkControlsProps {
 
 export function CarParkControls({ carPark, unmatchedSources }: CarParkControlsProps) {
   const { id, name, closed, feed_closed } = carPark;
-  const now = useNow();
   const [isCounting, setIsCounting] = useState(false);
   const update = useRouteMutation(getStaffListRoutes('car-parks').update, { onError: showErrorToast });
   const closureVerb = closed ? 'Reopen' : 'Close';
@@ -33,7 +30,7 @@ export function CarParkControls({ carPark, unmatchedSources }: CarParkControlsPr
   return (
     <Card testID="car-park" title={name} gap="sm" style={styles.grow}>
       <Stack gap="xs" style={styles.grow}>
-        <CarParkCount carPark={carPark} status={getParkingStatus(carPark, now)} />
+        <CarParkCount carPark={carPark} />
         {closed && <Text variant="caption">It stays closed until staff reopen it.</Text>}
         {feed_closed && <Text variant="caption">Its counter or feed says that it is closed.</Text>}
       </Stack>
