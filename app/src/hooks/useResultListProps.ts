@@ -18,9 +18,9 @@ export function useResultListProps<Item>(resetKey: unknown) {
     windowSize: isBrowsing ? BROWSING_WINDOW_SIZE : 1,
     keyExtractor: (_item, index) => String(index),
     onScroll: ({ nativeEvent }) => setIsBrowsing(nativeEvent.contentOffset.y > 0),
-    onFocus: () => setIsBrowsing(true),
     // react-native-web blurs the search field on any scroll, including the reset above.
     keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
   } satisfies Partial<FlatListProps<Item>>;
-  return { ref, ...listProps };
+  // Only browsers send this, after Tab. `onFocus` would also follow a tap on a row.
+  return { ref, ...listProps, onKeyUp: () => setIsBrowsing(true) };
 }

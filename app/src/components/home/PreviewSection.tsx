@@ -1,4 +1,4 @@
-import { type ComponentProps, type ReactNode, useDeferredValue } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import type { QueryState } from '@/hooks/useRouteQuery';
 import { Button } from '../base/Button';
 import { Card } from '../base/Card';
@@ -25,8 +25,6 @@ export function PreviewSection<Item>({
   emptyRow,
   onSeeAll,
 }: PreviewSectionProps<Item>) {
-  // Deferred at launch, so that parking and grounds are painted first.
-  const data = useDeferredValue<Item[] | undefined | null>(query.data, null) ?? undefined;
   return (
     <Section
       title={title}
@@ -40,10 +38,7 @@ export function PreviewSection<Item>({
         />
       }
     >
-      <QueryView
-        query={{ ...query, data, error: query.data ? null : query.error }}
-        skeleton={<Skeleton rowCount={PREVIEW_COUNT} rowHeight={96} />}
-      >
+      <QueryView query={query} skeleton={<Skeleton rowCount={PREVIEW_COUNT} rowHeight={96} />}>
         {(items) =>
           items.length > 0 ? (
             items.slice(0, PREVIEW_COUNT).map(renderItem)

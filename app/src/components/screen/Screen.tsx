@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, startTransition, useEffect } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { QueryState } from '@/hooks/useRouteQuery';
@@ -67,7 +67,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const { isDesk } = useBreakpoints();
   const { title } = headerProps;
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  // New options re-render the navigator, which the screen's first frame need not wait for.
+  useEffect(() => startTransition(() => navigation.setOptions({ title })), [navigation, title]);
 
   return (
     <FocusScope style={[styles.fill, { paddingTop: insets.top + (isDesk ? spacing.md : spacing.sm) }]}>

@@ -1,9 +1,10 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { QueryState } from '@/hooks/useRouteQuery';
 import { spacing } from '@/styles';
+import { Deferred } from '../base/Deferred';
 import { SearchField } from '../form/SearchField';
 import { getColumnStyle } from '../screen/Screen';
 import { SearchResults } from './SearchResults';
@@ -12,23 +13,25 @@ import type { SearchSource } from './useSearchSources';
 const URL_UPDATE_DELAY_MS = 600;
 
 interface SearchPanelProps {
-  initialText: string;
+  /** The `q` parameter. It is the field's initial text, and follows it from then on. */
+  urlText: string;
   sources: SearchSource[];
   queries: QueryState<unknown>[];
 }
 
 /** The field and its results. The text is state here, so that a keystroke re-renders nothing else. */
-export function SearchPanel({ initialText, sources, queries }: SearchPanelProps) {
+export function SearchPanel({ urlText, sources, queries }: SearchPanelProps) {
   const navigation = useNavigation();
-  const [inputText, setInputText] = useState(initialText);
+  const [inputText, setInputText] = useState(urlText);
   const searchText = inputText.trim();
 
   // Each change of parameters re-renders the navigator, so the URL waits for a pause in typing.
-  const urlText = useDebouncedValue(searchText, URL_UPDATE_DELAY_MS);
-  useEffect(
-    () => navigation.dispatch(CommonActions.setParams({ q: urlText || undefined })),
-    [navigation, urlText],
-  );
+  const settledText = useDebouncedValue(searchText, URL_UPDATE_DELAY_MS);
+  const updateUrl = useEffectEvent(() => {
+    if (settledText !== urlText)
+      navigation.dispatch(CommonActions.setParams({ q: settledText || undefined }));
+  });
+  useEffect(() => updateUrl(), [settledText]);
 
   return (
     <>
@@ -36,12 +39,14 @@ export function SearchPanel({ initialText, sources, queries }: SearchPanelProps)
         <SearchField
           label="Search the guide"
           placeholder="Try coffee or pothole"
-          autoFocus={initialText === ''}
+          autoFocus={urlText === ''}
           value={inputText}
           onChangeText={setInputText}
         />
       </View>
-      <SearchResults searchText={searchText} sources={sources} queries={queries} />
+      <Deferred>
+        <SearchResults searchText={searchText} sources={sources} queries={queries} />
+      </Deferred>
     </>
   );
 }

@@ -7,7 +7,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>) {
   const { sources, queries } = useSearchSources();
   return (
     <Screen title="Search" queries={queries} isScrollable={false}>
-      <SearchPanel initialText={route.params?.q ?? ''} sources={sources} queries={queries} />
+      <SearchPanel urlText={route.params?.q ?? ''} sources={sources} queries={queries} />
     </Screen>
   );
 }

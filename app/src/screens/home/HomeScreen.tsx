@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@fingerpost/domain/time/calendar';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Deferred } from '@/components/base/Deferred';
 import { IconTile } from '@/components/base/IconTile';
 import { Grid, Row, Stack } from '@/components/base/Layout';
 import { QueryView } from '@/components/base/QueryView';
@@ -67,30 +68,32 @@ export function HomeScreen() {
           <NoticeBanner key={notice.id} notice={notice} />
         ))}
         {!isDesk && groundsAndShortcuts}
-        <Grid columns={isPhone ? 1 : 2} gap="md">
-          <PreviewSection
-            title="Upcoming events"
-            query={events}
-            renderItem={(event) => <UpcomingEventCard key={event.id} event={event} />}
-            emptyRow={{
-              icon: 'calendar-blank-outline',
-              title: 'No upcoming events',
-              subtitle: 'Check back soon for what is on.',
-            }}
-            onSeeAll={() => navigateTo('Events')}
-          />
-          <PreviewSection
-            title="Local offers"
-            query={offers}
-            renderItem={(offer) => <OfferCard key={offer.id} offer={offer} />}
-            emptyRow={{
-              icon: 'tag-outline',
-              title: 'No current offers',
-              subtitle: 'Browse the directory to see who is nearby.',
-            }}
-            onSeeAll={() => navigateTo('Offers')}
-          />
-        </Grid>
+        <Deferred placeholder={<Skeleton rowCount={1} rowHeight={360} />}>
+          <Grid columns={isPhone ? 1 : 2} gap="md">
+            <PreviewSection
+              title="Upcoming events"
+              query={events}
+              renderItem={(event) => <UpcomingEventCard key={event.id} event={event} />}
+              emptyRow={{
+                icon: 'calendar-blank-outline',
+                title: 'No upcoming events',
+                subtitle: 'Check back soon for what is on.',
+              }}
+              onSeeAll={() => navigateTo('Events')}
+            />
+            <PreviewSection
+              title="Local offers"
+              query={offers}
+              renderItem={(offer) => <OfferCard key={offer.id} offer={offer} />}
+              emptyRow={{
+                icon: 'tag-outline',
+                title: 'No current offers',
+                subtitle: 'Browse the directory to see who is nearby.',
+              }}
+              onSeeAll={() => navigateTo('Offers')}
+            />
+          </Grid>
+        </Deferred>
       </ScrollView>
     </FocusScope>
   );

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useLocalTime } from '@/hooks/useLocalTime';
 import { usePublicList } from '@/hooks/usePublicList';
 import { Card } from '../../base/Card';
+import { Deferred } from '../../base/Deferred';
 import { Stack } from '../../base/Layout';
 import { ListRow } from '../../base/ListRow';
 import { Text } from '../../base/Text';
@@ -36,21 +37,23 @@ export function BusinessDetails({ business }: { business: PublicBusiness }) {
         <BusinessActions business={business} />
         {business.description !== '' && <Text selectable>{business.description}</Text>}
       </HeroCard>
-      {offers?.map((offer) => (
-        <OfferCoupon key={offer.id} offer={offer} />
-      ))}
-      <HoursCard business={business} today={localTime.date} />
-      <Card title="Address and contact" gap="sm">
-        <VillageMap
-          label={`Map of ${business.name}`}
-          pins={pins}
-          centre={business}
-          isInteractive={false}
-          style={styles.map}
-        />
-        <ListRow icon="map-marker" title={business.address} />
-        <ContactRows phone={business.phone} website={business.website} />
-      </Card>
+      <Deferred>
+        {offers?.map((offer) => (
+          <OfferCoupon key={offer.id} offer={offer} />
+        ))}
+        <HoursCard business={business} today={localTime.date} />
+        <Card title="Address and contact" gap="sm">
+          <VillageMap
+            label={`Map of ${business.name}`}
+            pins={pins}
+            centre={business}
+            isInteractive={false}
+            style={styles.map}
+          />
+          <ListRow icon="map-marker" title={business.address} />
+          <ContactRows phone={business.phone} website={business.website} />
+        </Card>
+      </Deferred>
     </Stack>
   );
 }
