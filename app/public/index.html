@@ -39,7 +39,28 @@
       }
       #splash {
         margin: auto;
+        font:
+          600 20px/28px system-ui,
+          sans-serif;
+      }
+      #splash img {
+        display: block;
+        margin: 0 auto 8px;
         border-radius: 20px;
+      }
+      [data-screen] {
+        display: contents;
+        /* The tab navigator toggles this inherited property, which would restyle every element of two screens. */
+        pointer-events: auto;
+      }
+      /* Unlike `display: none`, this keeps the screen's layout for when it returns. */
+      [data-screen='inactive'] > * {
+        content-visibility: hidden;
+      }
+      @supports not (content-visibility: hidden) {
+        [data-screen='inactive'] > * {
+          display: none;
+        }
       }
       /* Keeps a focused control and its label clear of the bars. */
       :is(input, textarea, [tabindex='0']) {
@@ -77,7 +98,7 @@
   <body>
     <noscript>Fingerpost needs JavaScript. Please turn it on and reload this page.</noscript>
     <div id="root">
-      <img id="splash" src="/icons/icon-192.png" alt="Fingerpost is loading" width="72" height="72" />
+      <div id="splash"><img src="/icons/icon-192.png" alt="Loading" width="72" height="72" />Fingerpost</div>
     </div>
   </body>
 </html>

@@ -129,3 +129,27 @@ test('the first businesses show while the whole directory is still downloading',
   await expect(page.getByTestId('business-card').first()).toContainText('Aardvark Antiques');
   await expect(page.getByText('Abandoned Arcade')).toBeHidden();
 });
+
+test('the Tab key reaches businesses beyond the first screenful', async ({ page, server }) => {
+  await createBusinesses(
+    server,
+    Array.from({ length: 20 }, (_, index) => ({ name: `Shop ${index + 10}` })),
+  );
+  await page.goto('/directory');
+
+  await page.getByRole('checkbox', { name: 'Saved' }).press('Tab');
+
+  await expect(page.getByRole('button', { name: 'Shop 25' })).toBeAttached();
+});
+
+test('Home prepares the first businesses without downloading the directory', async ({ page, server }) => {
+  await createBusinesses(server, [{ name: 'Aardvark Antiques' }]);
+  const requestedUrls = [];
+  page.on('request', (request) => requestedUrls.push(request.url()));
+
+  await page.goto('/');
+
+  await expect(page.getByText('Aardvark Antiques')).toBeAttached();
+  await expect(page.getByText('Aardvark Antiques')).toBeHidden();
+  expect(requestedUrls).not.toContain(`${server.url}/api/businesses`);
+});

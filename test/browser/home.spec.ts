@@ -46,3 +46,24 @@ test('a first launch without a connection offers Retry instead of an empty state
 
   await expect(page.getByText('No upcoming events')).toBeVisible();
 });
+
+test('an event that ends while its tab is prerendered is gone when the tab opens', async ({
+  page,
+  server,
+}) => {
+  const getTimestamp = (minuteOffset) => new Date(Date.now() + minuteOffset * 60_000).toISOString();
+  await createRecord(await server.signInStaff(), 'events', {
+    starts_at: getTimestamp(-60),
+    ends_at: getTimestamp(5),
+  });
+  await page.clock.install();
+  await page.goto('/');
+  await expect(page.getByTestId('event-card')).toBeAttached();
+  // Offline, no reply resets the app's clock to the server's.
+  await page.context().setOffline(true);
+
+  await page.clock.fastForward('10:00');
+  await page.getByRole('tab', { name: 'Events' }).click();
+
+  expect(await page.getByTestId('event-card').count()).toBe(0);
+});

@@ -53,3 +53,32 @@ test('Back returns to the tab that was left from one of its nested screens', asy
 
   await expect(page.getByRole('heading', { name: 'More' })).toBeVisible();
 });
+
+test('the page title follows the screen', async ({ page }) => {
+  await page.goto('/');
+
+  await page.getByRole('tab', { name: 'More' }).click();
+  await expect(page).toHaveTitle(/^More · /);
+  await page.getByRole('button', { name: 'Contact council' }).click();
+  await expect(page).toHaveTitle(/^Contact council · /);
+});
+
+test('a nested screen that is opened by its URL selects the tab that owns it', async ({ page }) => {
+  await page.goto('/contact');
+
+  await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('More');
+});
+
+test('an inactive tab and a covered screen are neither visible nor focusable', async ({ page }) => {
+  await page.goto('/events');
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Contact council' }).click();
+  await expect(getTitle(page)).toHaveText('Contact council');
+
+  for (const label of ['Subscribe', 'Library']) {
+    const control = page.getByLabel(label, { exact: true });
+    await control.focus();
+    await expect(control).toBeHidden();
+    await expect(control).not.toBeFocused();
+  }
+});

@@ -1,11 +1,24 @@
-import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import {
+  CommonActions,
+  type NavigationState,
+  StackActions,
+  TabActions,
+  useNavigation,
+} from '@react-navigation/native';
 import { useMemo } from 'react';
 import { isTabName, type ScreenName, type ScreenTarget } from '@/navigation/screenTable';
 
-function buildNavigateAction(name: ScreenName, params?: object) {
-  return isTabName(name)
-    ? CommonActions.navigate('Tabs', { screen: name, params }, { pop: true })
-    : CommonActions.navigate(name, params, { pop: true });
+function buildNavigateAction(
+  name: ScreenName,
+  params: object | undefined,
+  state: NavigationState | undefined,
+) {
+  if (!isTabName(name)) return CommonActions.navigate(name, params, { pop: true });
+  const areTabsShown = state?.type === 'tab' || state?.routes.at(-1)?.name === 'Tabs';
+  // An action for the stack renders the navigators twice, so it is used only to uncover the tabs.
+  return areTabsShown
+    ? TabActions.jumpTo(name, params)
+    : CommonActions.navigate('Tabs', { screen: name, params }, { pop: true });
 }
 
 export function buildReplaceAction(name: ScreenName, params?: object) {
@@ -19,7 +32,8 @@ export function useNavigate() {
   const navigation = useNavigation();
   return useMemo(
     () => ({
-      navigateTo: (...[name, params]: ScreenTarget) => navigation.dispatch(buildNavigateAction(name, params)),
+      navigateTo: (...[name, params]: ScreenTarget) =>
+        navigation.dispatch(buildNavigateAction(name, params, navigation.getState())),
       /** Removes the current screen, so that Back does not return to it. */
       replaceWith: (...[name, params]: ScreenTarget) => navigation.dispatch(buildReplaceAction(name, params)),
     }),

@@ -7,7 +7,7 @@ import { useBreakpoints } from '@/styles';
 import type { TabName } from './screenTable';
 import { SideRail, TabBar } from './TabBar';
 
-export function AppFrame({ activeTab, children }: { activeTab: TabName | null; children: ReactNode }) {
+export function AppFrame({ activeTab, children }: { activeTab: TabName; children: ReactNode }) {
   const { isDesk } = useBreakpoints();
   const isKeyboardVisible = useIsKeyboardVisible();
   const insets = useSafeAreaInsets();

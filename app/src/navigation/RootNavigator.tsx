@@ -1,45 +1,48 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   DarkTheme,
   DefaultTheme,
+  getFocusedRouteNameFromRoute,
   NavigationContainer,
-  useNavigationContainerRef,
+  type NavigationState,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentType, useMemo, useState } from 'react';
-import { enableScreens } from 'react-native-screens';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { type ComponentType, useMemo } from 'react';
+import { Platform } from 'react-native';
 import { AccountSync } from '@/components/account/AccountSync';
 import { useAppServices } from '@/hooks/useAppServices';
 import { useVillage } from '@/hooks/useVillage';
 import { useTheme } from '@/styles';
 import { AppFrame } from './AppFrame';
-import { buildLinkingOptions, type RootParams } from './linking';
+import { buildLinkingOptions } from './linking';
 import { ScreenGate } from './ScreenGate';
-import { getOwningTab, type ScreenName, STACK_SCREEN_NAMES, TAB_NAMES, type TabName } from './screenTable';
-
-// Off by default on the web, where inactive tabs would then stay focusable.
-enableScreens();
+import { getOwningTab, type ScreenName, STACK_SCREEN_NAMES, type TabName } from './screenTable';
+import { TabNavigator } from './TabNavigator';
 
 const RootStack = createNativeStackNavigator();
-const Tabs = createBottomTabNavigator();
-const GatedScreen = ScreenGate as ComponentType;
 
-function TabNavigator() {
-  return (
-    // `AppFrame` draws the tab bar, so that it stays visible beside stack screens too.
-    <Tabs.Navigator tabBar={() => null} backBehavior="fullHistory" screenOptions={{ headerShown: false }}>
-      {TAB_NAMES.map((name) => (
-        <Tabs.Screen key={name} name={name} component={GatedScreen} />
-      ))}
-    </Tabs.Navigator>
-  );
+const STACK_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // On the web a card discards the layout of the screens beneath it. `FocusScope` hides them and keeps it.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+};
+
+function getActiveTab({ routes, index }: NavigationState): TabName {
+  const route = routes[index];
+  const screenName = route?.name === 'Tabs' ? getFocusedRouteNameFromRoute(route) : route?.name;
+  return getOwningTab((screenName ?? 'Home') as ScreenName);
 }
 
 const stackNavigator = (
-  <RootStack.Navigator screenOptions={{ headerShown: false }}>
+  <RootStack.Navigator
+    screenOptions={STACK_OPTIONS}
+    layout={({ state, children }) => <AppFrame activeTab={getActiveTab(state)}>{children}</AppFrame>}
+  >
     <RootStack.Screen name="Tabs" component={TabNavigator} />
     {STACK_SCREEN_NAMES.map((name) => (
-      <RootStack.Screen key={name} name={name} component={GatedScreen} />
+      <RootStack.Screen key={name} name={name} component={ScreenGate as ComponentType} />
     ))}
   </RootStack.Navigator>
 );
@@ -48,8 +51,6 @@ export function RootNavigator() {
   const { serverUrl } = useAppServices();
   const village = useVillage();
   const { isDark, colors } = useTheme();
-  const navigationRef = useNavigationContainerRef<RootParams>();
-  const [activeTab, setActiveTab] = useState<TabName | null>(null);
 
   const linking = useMemo(() => buildLinkingOptions(serverUrl), [serverUrl]);
   const navigationTheme = useMemo(() => {
@@ -57,21 +58,13 @@ export function RootNavigator() {
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
   }, [isDark, colors]);
 
-  function updateActiveTab(): void {
-    const route = navigationRef.getCurrentRoute();
-    if (route && route.name !== 'Tabs') setActiveTab(getOwningTab(route.name as ScreenName));
-  }
-
   return (
     <NavigationContainer
-      ref={navigationRef}
       linking={linking}
       theme={navigationTheme}
       documentTitle={{ formatter: (options) => `${options?.title ?? 'Fingerpost'} · ${village.name}` }}
-      onReady={updateActiveTab}
-      onStateChange={updateActiveTab}
     >
-      <AppFrame activeTab={activeTab}>{stackNavigator}</AppFrame>
+      {stackNavigator}
       <AccountSync />
     </NavigationContainer>
   );

@@ -17,44 +17,55 @@ const TAB_ICONS: Record<TabName, { active: IconName; inactive: IconName }> = {
 };
 
 interface TabBarProps {
-  activeTab: TabName | null;
+  activeTab: TabName;
+}
+
+function TabButton({
+  name,
+  isActive,
+  isVertical,
+}: {
+  name: TabName;
+  isActive: boolean;
+  isVertical: boolean;
+}) {
+  const styles = useStyles();
+  const openTab = useOpenTab();
+  return (
+    <Touchable
+      // iOS has no trait for a tab, which VoiceOver would read as plain text.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
+      aria-label={name}
+      aria-selected={isActive}
+      onPress={() => openTab(name)}
+      style={[styles.tab, !isVertical && styles.horizontalTab]}
+    >
+      <View style={[styles.iconPill, isActive && styles.activeIconPill]}>
+        <Icon
+          name={TAB_ICONS[name][isActive ? 'active' : 'inactive']}
+          size={22}
+          color={isActive ? 'onAction' : 'mutedText'}
+        />
+      </View>
+      <Text
+        variant="tabLabel"
+        color={isActive ? 'accentText' : 'mutedText'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+      >
+        {name}
+      </Text>
+    </Touchable>
+  );
 }
 
 function TabList({ activeTab, isVertical = false }: TabBarProps & { isVertical?: boolean }) {
   const styles = useStyles();
-  const openTab = useOpenTab();
   return (
     <View role="tablist" style={isVertical ? styles.verticalList : styles.horizontalList}>
-      {TAB_NAMES.map((name) => {
-        const isActive = name === activeTab;
-        return (
-          <Touchable
-            key={name}
-            // iOS has no trait for a tab, which VoiceOver would read as plain text.
-            role={Platform.OS === 'ios' ? 'button' : 'tab'}
-            aria-label={name}
-            aria-selected={isActive}
-            onPress={() => openTab(name)}
-            style={[styles.tab, !isVertical && styles.horizontalTab]}
-          >
-            <View style={[styles.iconPill, isActive && styles.activeIconPill]}>
-              <Icon
-                name={TAB_ICONS[name][isActive ? 'active' : 'inactive']}
-                size={22}
-                color={isActive ? 'onAction' : 'mutedText'}
-              />
-            </View>
-            <Text
-              variant="tabLabel"
-              color={isActive ? 'accentText' : 'mutedText'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.1}
-            >
-              {name}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {TAB_NAMES.map((name) => (
+        <TabButton key={name} name={name} isActive={name === activeTab} isVertical={isVertical} />
+      ))}
     </View>
   );
 }

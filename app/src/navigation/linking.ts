@@ -3,7 +3,7 @@ import { createURL } from 'expo-linking';
 import { Linking, Platform } from 'react-native';
 import { SCREEN_TABLE, type ScreenName, STACK_SCREEN_NAMES, TAB_NAMES } from './screenTable';
 
-export type RootParams = { Tabs: NavigatorScreenParams<ParamListBase> };
+type RootParams = { Tabs: NavigatorScreenParams<ParamListBase> };
 
 function getPaths(names: readonly ScreenName[]) {
   return Object.fromEntries(names.map((name) => [name, SCREEN_TABLE[name].path]));

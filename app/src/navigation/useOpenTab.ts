@@ -13,6 +13,6 @@ export function useOpenTab(): (name: TabName) => void {
       return navigateTo(name);
     // As one action, the pop would overwrite the previous tab's history entry, and Back would skip that tab.
     navigation.dispatch(StackActions.popTo('Tabs'));
-    setTimeout(() => navigateTo(name));
+    requestAnimationFrame(() => navigateTo(name));
   };
 }

@@ -15,14 +15,14 @@ type PartOf<AllBundles extends ScreenComponents> = Partial<AllBundles>;
 type ScreenBundle = PartOf<typeof HOME_BUNDLE & typeof guideBundle & typeof signedInBundle>;
 
 const HOME_BUNDLE = { HomeScreen };
-const GUIDE_BUNDLE_QUERY = buildChunkQuery('guide', () => import('@/screens/guideBundle'));
+export const GUIDE_BUNDLE_QUERY = buildChunkQuery('guide', () => import('@/screens/guideBundle'));
 // Metro loads whatever two lazy chunks share up front. Residents' and staff screens share the form
 // library and controls, so they are one chunk, which keeps all of that out of a visitor's first load.
 const SIGNED_IN_BUNDLE_QUERY = buildChunkQuery('signedIn', () => import('@/screens/signedInBundle'));
 
 export function useScreenComponent(screenName: ScreenName) {
   const exportName = `${screenName}Screen` as const;
-  const guide = useQuery(GUIDE_BUNDLE_QUERY);
+  const guide = useQuery({ ...GUIDE_BUNDLE_QUERY, enabled: screenName !== 'Home' });
   const isInSignedInBundle = screenName !== 'Home' && guide.data !== undefined && !(exportName in guide.data);
   const shouldPrefetch = useProfile() !== null || screenName === 'More';
   const signedIn = useQuery({ ...SIGNED_IN_BUNDLE_QUERY, enabled: isInSignedInBundle || shouldPrefetch });

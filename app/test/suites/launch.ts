@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
 import { Linking } from 'react-native';
 import { findByRole } from '../support/controls';
@@ -27,4 +27,14 @@ test('offline, a list opens from a file outside AsyncStorage and the cache direc
 
   expect(await findByRole('heading', 'Top Oval')).toBeOnTheScreen();
   expect(String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain('Top Oval');
+});
+
+test('a tab is rendered in advance, and stays hidden until it is opened', async () => {
+  await launchWithServer('/');
+  await screen.findByText('No car parks listed', { includeHiddenElements: true });
+  expect(screen.queryByText('No car parks listed')).toBeNull();
+
+  await userEvent.press(screen.getByLabelText('Parking'));
+
+  expect(await screen.findByText('No car parks listed')).toBeOnTheScreen();
 });

@@ -1,9 +1,13 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-/** A screen's root. It focuses the heading on arrival and, on Back, the control that led away. */
+/**
+ * A screen's root. It focuses the heading on arrival and, on Back, the control that led away.
+ * The page's style sheet hides an inactive one.
+ */
 export function FocusScope(props: ViewProps) {
+  const isFocused = useIsFocused();
   const rootRef = useRef<HTMLDivElement>(null);
   const lastFocusedRef = useRef<HTMLElement>(null);
 
@@ -19,7 +23,7 @@ export function FocusScope(props: ViewProps) {
   return (
     <div
       ref={rootRef}
-      style={{ display: 'contents' }}
+      data-screen={isFocused ? 'active' : 'inactive'}
       onFocus={({ target }) => (lastFocusedRef.current = target)}
       onBlur={({ relatedTarget }) => {
         // A screen that was left through the tab bar starts at its heading again.
