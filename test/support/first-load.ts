@@ -2,9 +2,16 @@ import { request } from 'node:http';
 import { startHttpServer } from '@fingerpost/server/http-server';
 import { PHONE_VIEWPORT } from './viewports';
 
+// What the app downloads after Home has shown, for the other tabs and for offline use.
+const BACKGROUND_PATH = /guideBundle|service-worker|index\.html|parking-patterns|directory-preview/;
+
+function sumKilobytes(transfers) {
+  return transfers.reduce((total, { byteCount }) => total + byteCount, 0) / 1000;
+}
+
 /**
  * Opens Home in a new profile through a counting proxy, which also sees the service worker's requests.
- * Returns each path with its compressed body and header bytes. Listing pictures are omitted.
+ * Returns the paths, and the size of their compressed bodies and headers. Listing pictures are omitted.
  */
 export async function recordFirstLoad(browser, serverUrl) {
   const transfers = [];
@@ -30,6 +37,7 @@ export async function recordFirstLoad(browser, serverUrl) {
   const countedTransfers = transfers.filter(({ path }) => !path.startsWith('/api/pictures/'));
   return {
     paths: countedTransfers.map(({ path }) => path),
-    kilobytes: countedTransfers.reduce((total, { byteCount }) => total + byteCount, 0) / 1000,
+    kilobytes: sumKilobytes(countedTransfers),
+    homeKilobytes: sumKilobytes(countedTransfers.filter(({ path }) => !BACKGROUND_PATH.test(path))),
   };
 }
