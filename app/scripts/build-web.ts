@@ -8,6 +8,13 @@ import { buildServiceWorker } from './service-worker';
 // Relative to the working directory, since the dev workspace also runs this script.
 const OUTPUT_DIRECTORY = path.resolve('dist');
 
+const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  // Exports become plain properties instead of getters, which only import cycles and reassigned exports need.
+  EXPO_UNSTABLE_LIVE_BINDINGS: '0',
+};
+
 const FIRST_LOAD_SCRIPT = /(index|__common|guideBundle)-\w+\.js$/;
 
 /** V8 then compiles the whole script on another thread as it downloads, not each function at its first call. */
@@ -28,7 +35,7 @@ async function buildWeb(isOptimized: boolean): Promise<void> {
   const exportArguments = ['export', '--platform', 'web', ...(isOptimized ? [] : ['--no-minify'])];
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...exportArguments], {
     stdio: 'inherit',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, ...EXPO_ENVIRONMENT },
   });
   await buildServiceWorker(OUTPUT_DIRECTORY);
   if (!isOptimized) return;

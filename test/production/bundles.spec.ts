@@ -24,6 +24,10 @@ for (const [name, directory] of Object.entries({
   });
 }
 
+test('the first load’s three scripts start with the compile hint', () => {
+  expect(readBundle('app/dist').match(/^\/\/# allFunctionsCalledOnLoad$/gm)).toHaveLength(3);
+});
+
 test('the same search does find the stand-in in the dev bundle', () => {
   expect(DEV_CONTENT.test(readBundle('dev/dist'))).toBe(true);
 });
