@@ -1,5 +1,5 @@
 import { createRecord } from '../../server/test/support/records';
-import { expect, test } from '../support/fixtures';
+import { expect, storeSession, test } from '../support/fixtures';
 
 const getTitle = (page) => page.getByRole('heading', { level: 1 });
 
@@ -81,4 +81,51 @@ test('an inactive tab and a covered screen are neither visible nor focusable', a
     await expect(control).toBeHidden();
     await expect(control).not.toBeFocused();
   }
+});
+
+test('a tab keeps its state when it is reopened from one of its nested screens', async ({ page, server }) => {
+  await createRecord(await server.signInStaff(), 'businesses', { name: 'Corner Bakery' });
+  await page.goto('/directory');
+  await page.getByRole('searchbox').fill('bakery');
+  await page.getByRole('button', { name: 'Corner Bakery' }).click();
+  await expect(getTitle(page)).toHaveText('Corner Bakery');
+
+  await page.getByRole('tab', { name: 'Directory' }).click();
+
+  await expect(page).toHaveURL('/directory');
+  await expect(page.getByRole('searchbox')).toHaveValue('bakery');
+});
+
+test('Back and Forward retrace the tabs around a nested screen', async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Contact council' }).click();
+  await page.getByRole('tab', { name: 'Events' }).click();
+  await page.getByRole('tab', { name: 'Parking' }).click();
+  await expect(page).toHaveURL('/parking');
+
+  for (const [action, expectedTab] of [
+    ['goBack', 'Events'],
+    ['goBack', 'More'],
+    ['goBack', 'Home'],
+    ['goForward', 'More'],
+    ['goForward', 'Events'],
+  ]) {
+    await page[action]();
+    await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName(expectedTab);
+  }
+});
+
+test('a tab asks before discarding typed text, then opens', async ({ page, server }) => {
+  await storeSession(page, await server.signInStaff());
+  await page.goto('/more');
+  for (const name of ['Staff area', 'Businesses', /^Add/])
+    await page.getByRole('button', { name }).first().click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Corner Bakery');
+
+  await page.getByRole('tab', { name: 'Events' }).click();
+  await page.getByRole('button', { name: 'Discard' }).click();
+
+  await expect(page).toHaveURL('/events');
+  await expect(getTitle(page)).toHaveText('Events');
 });

@@ -1,4 +1,9 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import {
+  CommonActions,
+  type NavigationState,
+  type PartialState,
+  useNavigation,
+} from '@react-navigation/native';
 import { Platform } from 'react-native';
 import { useNavigate } from '@/hooks/useNavigate';
 import type { TabName } from './screenTable';
@@ -8,11 +13,11 @@ export function useOpenTab(): (name: TabName) => void {
   const { navigateTo } = useNavigate();
 
   return (name) => {
-    const coveredRoutes: { name: string }[] = navigation.getState()?.routes.slice(0, -1) ?? [];
-    if (Platform.OS !== 'web' || !coveredRoutes.some((route) => route.name === 'Tabs'))
-      return navigateTo(name);
-    // As one action, the pop would overwrite the previous tab's history entry, and Back would skip that tab.
-    navigation.dispatch(StackActions.popTo('Tabs'));
-    requestAnimationFrame(() => navigateTo(name));
+    const stackState: NavigationState | undefined = navigation.getState();
+    const coveredTabs = stackState?.routes.slice(0, -1).find((route) => route.name === 'Tabs');
+    if (Platform.OS !== 'web' || !coveredTabs) return navigateTo(name);
+    const state = { routes: [{ ...coveredTabs, params: { screen: name } }] } as PartialState<NavigationState>;
+    // A reset replaces the current history entry. A pop would replace the previous tab's, and Back would skip it.
+    navigation.dispatch(CommonActions.reset(state));
   };
 }
