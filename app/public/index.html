@@ -53,6 +53,10 @@
         /* The tab navigator toggles this inherited property, which would restyle every element of two screens. */
         pointer-events: auto;
       }
+      /* A change within a screen then needs no layout of the navigators around it. */
+      [data-screen] > * {
+        contain: strict;
+      }
       /* Unlike `display: none`, this keeps the screen's layout for when it returns. */
       [data-screen='inactive'] > * {
         content-visibility: hidden;

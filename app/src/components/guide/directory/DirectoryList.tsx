@@ -25,7 +25,8 @@ export function DirectoryList({ directory, queries, renderBusiness }: DirectoryL
     <FlatList
       {...getScrollProps(queries, 'wide')}
       {...resultListProps}
-      initialNumToRender={6}
+      // These rows stay mounted even behind the keyboard, and each keystroke re-renders them.
+      initialNumToRender={filters.searchText ? 1 : 6}
       data={results}
       renderItem={({ item }) => renderBusiness(item)}
       ListHeaderComponent={query.data?.length ? <DirectoryFilters directory={directory} /> : null}
