@@ -101,7 +101,8 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     const token = route.access === 'public' ? null : options.getToken();
     const { body, headers } = encodeBody(route, input);
     const abortController = new AbortController();
-    const timeout = setTimeout(() => abortController.abort(), input.timeoutMs ?? getDefaultTimeout(route));
+    const abortRequest = () => abortController.abort();
+    let timeout = setTimeout(abortRequest, input.timeoutMs ?? getDefaultTimeout(route));
     try {
       const response = await fetch(options.serverUrl + buildRoutePath(route, input), {
         method: route.method,
@@ -113,6 +114,9 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
         body,
         signal: abortController.signal,
       });
+      // The server has answered, but a large list can take longer than that timeout on a weak signal.
+      clearTimeout(timeout);
+      timeout = setTimeout(abortRequest, TRANSFER_TIMEOUT_MS);
       // A proxy's or captive portal's page is not JSON, so it is reported as a network error below.
       const result =
         response.ok || response.status === NOT_MODIFIED_STATUS
