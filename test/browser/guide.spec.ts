@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createRecord } from '../../server/test/support/records';
 import { expect, test } from '../support/fixtures';
+import { waitForOfflineCopies } from '../support/offline-copy';
 
 test('This week keeps an event that is under way and hides a later one', async ({ page, server }) => {
   const staff = await server.signInStaff();
@@ -54,6 +55,7 @@ test('Search finds every kind of record offline, despite a typo', async ({ page,
   await createRecord(staff, 'contacts', { label: 'Harbour master' });
   await page.goto('/search?q=harbour');
   await expect(page.getByText('6 results')).toBeVisible();
+  await waitForOfflineCopies(page, ['businesses', 'offers', 'services', 'events', 'grounds', 'contacts']);
   await context.route('**/api/**', (route) => route.abort());
   await page.goto('/');
 

@@ -1,5 +1,6 @@
 import { createRecord } from '../../server/test/support/records';
 import { expect, test } from '../support/fixtures';
+import { waitForOfflineCopies } from '../support/offline-copy';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -7,6 +8,7 @@ test.beforeEach(async ({ page, server }) => {
   await createRecord(await server.signInStaff(), 'businesses', { name: 'Corner Bakery' });
   await page.goto('/directory');
   await expect(page.getByText('1 business')).toBeVisible();
+  await waitForOfflineCopies(page, ['businesses']);
 });
 
 test('Acceptance 11: offline reading', async ({ page, context, server }) => {
@@ -48,11 +50,7 @@ test('pulling the list down refreshes it', async ({ page, server }) => {
 });
 
 test('a stored list takes no room from the drafts in localStorage', async ({ page }) => {
-  const readLocalStorage = () => page.evaluate(() => JSON.stringify(localStorage));
-
-  await expect.poll(readLocalStorage).toContain('/api/businesses');
-
-  expect(await readLocalStorage()).not.toContain('Corner Bakery');
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Corner Bakery');
 });
 
 test('after a reload, an unchanged list is answered with 304', async ({ page }) => {

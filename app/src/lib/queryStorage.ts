@@ -29,12 +29,10 @@ export function createQueryStorage(dataStorage: OfflineStorage) {
   async function setItem(key: string, query: PersistedQuery): Promise<void> {
     const data = query.state.data as object;
     try {
-      // Both writes start together, so that a sign-out cannot delete the keys between them.
-      await Promise.all([
-        storedData.has(data) || dataStorage.setItem(getDataKey(key), JSON.stringify(data)),
-        writeStoredJson(key, { ...query, state: { ...query.state, data: undefined } }),
-      ]);
+      if (!storedData.has(data)) await dataStorage.setItem(getDataKey(key), JSON.stringify(data));
       storedData.add(data);
+      // The timestamps come last, so that an interrupted write cannot date older data as new.
+      await writeStoredJson(key, { ...query, state: { ...query.state, data: undefined } });
     } catch {
       // When storage is full, no offline copy is better than an outdated one.
       storedData.delete(data);
