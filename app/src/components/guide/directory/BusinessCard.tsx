@@ -33,7 +33,11 @@ export const BusinessCard = memo(function BusinessCard({
   onOpen,
 }: BusinessCardProps) {
   // Each keystroke gives the row another business, so its picture is not downloaded until typing pauses.
-  const isSettled = useDebouncedValue(business.id, PICTURE_DELAY_MS) === business.id;
+  const isSettled = useDebouncedValue(business.photo_url, PICTURE_DELAY_MS) === business.photo_url;
+  const openingStatus = business.weekly_hours && (
+    <OpeningStatusText hours={business.weekly_hours} localTime={localTime} variant="smallLabel" />
+  );
+
   return (
     <Card
       onPress={() => onOpen(business.id)}
@@ -52,13 +56,15 @@ export const BusinessCard = memo(function BusinessCard({
           />
         }
       >
-        <Row wrap gap="xs" style={styles.facts}>
-          {business.weekly_hours && (
-            <OpeningStatusText hours={business.weekly_hours} localTime={localTime} variant="smallLabel" />
-          )}
-          {distanceLabel !== undefined && <Text variant="smallLabel">{distanceLabel}</Text>}
-          {hasOffer && <Badge label="Offer" icon="tag" tone="warning" />}
-        </Row>
+        {distanceLabel === undefined && !hasOffer ? (
+          openingStatus
+        ) : (
+          <Row wrap gap="xs" style={styles.facts}>
+            {openingStatus}
+            {distanceLabel !== undefined && <Text variant="smallLabel">{distanceLabel}</Text>}
+            {hasOffer && <Badge label="Offer" icon="tag" tone="warning" />}
+          </Row>
+        )}
       </ListRow>
     </Card>
   );
