@@ -82,6 +82,20 @@ export default defineConfig([
       ],
     },
   },
+  {
+    files: ['app/src/**'],
+    ignores: ['app/src/components/list/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['FlatList', 'SectionList'],
+          message: 'On the web these can stall. Use `ScreenList` or `StickySectionList`.',
+        },
+      ],
+    },
+  },
   // Playwright requires a fixture's first parameter to be an object pattern, even an empty one.
   { files: ['test/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
 ]);

@@ -3,7 +3,7 @@ import { Button } from './Button';
 import { Callout } from './Callout';
 import { Stack } from './Layout';
 
-/** The `ListFooterComponent` of a list that `usePagedQuery` fills. */
+/** The `footer` of a list that `usePagedQuery` fills. */
 export function LoadMoreFooter({ query }: { query: PagedQuery<unknown> }) {
   if (!query.hasNextPage) return null;
   return (

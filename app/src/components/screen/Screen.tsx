@@ -1,6 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, startTransition, useEffect } from 'react';
-import { ScrollView, type ScrollViewProps, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  ScrollView,
+  type ScrollViewProps,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { QueryState } from '@/hooks/useRouteQuery';
 import { CONTENT_WIDTHS, spacing, useBreakpoints } from '@/styles';
@@ -29,14 +36,14 @@ export function getColumnStyle(width: ContentWidth): ViewStyle {
 export function getScrollProps(
   queries: QueryState<unknown>[],
   width: ContentWidth,
-  gap: number = spacing.sm,
+  contentStyle?: StyleProp<ViewStyle>,
 ) {
   return {
     ...SCROLL_KEYBOARD_PROPS,
     keyboardShouldPersistTaps: 'handled',
     // Android closes a clipped row's dialog and reloads its map.
     removeClippedSubviews: false,
-    contentContainerStyle: [getColumnStyle(width), styles.scrollContent, { gap }],
+    contentContainerStyle: [getColumnStyle(width), styles.scrollContent, contentStyle],
     refreshControl: queries.length > 0 ? <PullToRefresh queries={queries} /> : undefined,
   } satisfies ScrollViewProps;
 }
@@ -80,7 +87,7 @@ export function Screen({
       </Stack>
       {toolbar && <FixedBar contentStyle={[getColumnStyle(width), styles.toolbar]}>{toolbar}</FixedBar>}
       {isScrollable ? (
-        <ScrollView {...getScrollProps(queries, width, spacing.md)}>{children}</ScrollView>
+        <ScrollView {...getScrollProps(queries, width, { gap: spacing.md })}>{children}</ScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { CONTENT_WIDTHS, spacing, useBreakpoints } from '@/styles';
 
 interface SplitViewProps {
-  /** A list that uses `getScrollProps`. */
+  /** A `ScreenList` or `StickySectionList`. */
   list: ReactNode;
   /** Rendered beside the list at desk width only. */
   detail: ReactNode;

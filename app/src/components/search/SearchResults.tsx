@@ -1,10 +1,7 @@
 import { useState } from 'react';
-import { FlatList } from 'react-native';
-import { useResultListProps } from '@/hooks/useResultListProps';
 import type { QueryState } from '@/hooks/useRouteQuery';
 import { buildSearchTerms } from '@/lib/search/searchTerms';
-import { spacing } from '@/styles';
-import { getScrollProps } from '../screen/Screen';
+import { ScreenList } from '../list/ScreenList';
 import { LibrarySuggestion } from './LibrarySuggestion';
 import { SearchResultGroup } from './SearchResultGroup';
 import { SearchStatus } from './SearchStatus';
@@ -34,18 +31,21 @@ export function SearchResults({ searchText, sources, queries }: SearchResultsPro
     })
     .filter(({ matchCount }) => matchCount > 0)
     .sort((first, second) => first.bestRank - second.bestRank);
-  const resultListProps = useResultListProps<(typeof groups)[number]>(searchText);
 
   const totalCount = groups.reduce((sum, { matchCount }) => sum + matchCount, 0);
   const hasSearchText = searchText !== '';
 
   return (
-    <FlatList
-      {...getScrollProps(queries, 'narrow', spacing.md)}
-      {...resultListProps}
-      initialNumToRender={1}
-      data={groups}
-      renderItem={({ item: { title, sizeKey, results, matchCount } }) => (
+    <ScreenList
+      width="narrow"
+      gap="md"
+      queries={queries}
+      searchKey={searchText}
+      minRenderCount={1}
+      items={groups}
+      // Index keys let a keystroke update the mounted rows instead of replacing them.
+      getKey={(_group, index) => index}
+      renderItem={({ title, sizeKey, results, matchCount }) => (
         <SearchResultGroup
           title={title}
           results={results}
@@ -55,10 +55,10 @@ export function SearchResults({ searchText, sources, queries }: SearchResultsPro
           }
         />
       )}
-      ListHeaderComponent={
+      header={
         hasSearchText ? <SearchStatus matchCount={totalCount} queries={queries} /> : <SearchSuggestions />
       }
-      ListFooterComponent={hasSearchText ? <LibrarySuggestion searchText={searchText} /> : null}
+      footer={hasSearchText ? <LibrarySuggestion searchText={searchText} /> : null}
     />
   );
 }

@@ -1,11 +1,13 @@
-import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/base/Button';
+import { Grid } from '@/components/base/Layout';
 import { ListPlaceholder } from '@/components/base/ListPlaceholder';
 import { OfferCard } from '@/components/guide/OfferCard';
-import { getScrollProps, Screen } from '@/components/screen/Screen';
+import { ScreenList } from '@/components/list/ScreenList';
+import { Screen } from '@/components/screen/Screen';
 import { useNavigate } from '@/hooks/useNavigate';
 import { usePublicList } from '@/hooks/usePublicList';
-import { spacing, useBreakpoints } from '@/styles';
+import { splitIntoRows } from '@/lib/splitIntoRows';
+import { useBreakpoints } from '@/styles';
 
 export function OffersScreen() {
   const { navigateTo } = useNavigate();
@@ -15,19 +17,19 @@ export function OffersScreen() {
 
   return (
     <Screen title="Offers" width="wide" queries={[offers]} isScrollable={false}>
-      <FlatList
-        // A mounted FlatList cannot change its `numColumns`.
-        key={columnCount}
-        {...getScrollProps([offers], 'wide')}
-        numColumns={columnCount}
-        columnWrapperStyle={isPhone ? undefined : styles.row}
-        data={offers.data}
-        renderItem={({ item }) => (
-          <View style={!isPhone && styles.halfRow}>
-            <OfferCard offer={item} />
-          </View>
+      <ScreenList
+        width="wide"
+        queries={[offers]}
+        items={splitIntoRows(offers.data ?? [], columnCount)}
+        getKey={(_row, index) => index}
+        renderItem={(row) => (
+          <Grid columns={columnCount}>
+            {row.map((offer) => (
+              <OfferCard key={offer.id} offer={offer} />
+            ))}
+          </Grid>
         )}
-        ListEmptyComponent={
+        placeholder={
           <ListPlaceholder
             query={offers}
             icon="tag-outline"
@@ -45,8 +47,3 @@ export function OffersScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { marginHorizontal: -spacing.xs },
-  halfRow: { width: '50%', paddingHorizontal: spacing.xs },
-});

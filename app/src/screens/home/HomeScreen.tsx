@@ -53,7 +53,7 @@ export function HomeScreen() {
 
   return (
     <FocusScope style={{ flex: 1, paddingTop: insets.top }}>
-      <ScrollView {...getScrollProps(queries, 'wide', spacing.md)}>
+      <ScrollView {...getScrollProps(queries, 'wide', { gap: spacing.md })}>
         <OfflineBanner queries={queries} />
         <View>
           <HomeHeader />

@@ -1,14 +1,14 @@
-import type { CarPark } from '@fingerpost/domain/records/parking';
 import { useRef, useState } from 'react';
-import { FlatList } from 'react-native';
 import { Callout } from '@/components/base/Callout';
 import { Row, Stack } from '@/components/base/Layout';
 import { ListPlaceholder } from '@/components/base/ListPlaceholder';
 import { Text } from '@/components/base/Text';
+import { ScreenList } from '@/components/list/ScreenList';
+import type { ScreenListHandle } from '@/components/list/screenListTypes';
 import { NearestFirstChip } from '@/components/map/NearestFirstChip';
 import { CarParkCard } from '@/components/parking/CarParkCard';
 import { CarParkMap } from '@/components/parking/CarParkMap';
-import { getScrollProps, Screen } from '@/components/screen/Screen';
+import { Screen } from '@/components/screen/Screen';
 import { SplitView } from '@/components/screen/SplitView';
 import { useLiveParking } from '@/hooks/useLiveParking';
 import { useNearestFirst } from '@/hooks/useNearestFirst';
@@ -19,7 +19,7 @@ export function ParkingScreen() {
   const { query, carParks, patterns, isLive } = useLiveParking();
   const nearestFirst = useNearestFirst(carParks);
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const listRef = useRef<FlatList<CarPark>>(null);
+  const listRef = useRef<ScreenListHandle>(null);
 
   // The selected card comes first, so that it and the map are on screen together.
   const orderedCarParks = [
@@ -29,7 +29,7 @@ export function ParkingScreen() {
 
   function selectCarPark(id: string): void {
     setSelectedId(id === selectedId ? null : id);
-    listRef.current?.scrollToOffset({ offset: 0 });
+    listRef.current?.scrollToOffset({ offset: 0, animated: true });
   }
 
   function toggleNearestFirst(): void {
@@ -69,12 +69,14 @@ export function ParkingScreen() {
       <SplitView
         detail={map}
         list={
-          <FlatList
-            {...getScrollProps([query], 'wide')}
+          <ScreenList
+            width="wide"
+            queries={[query]}
             ref={listRef}
-            data={orderedCarParks}
-            ListHeaderComponent={header}
-            ListEmptyComponent={
+            items={orderedCarParks}
+            getKey={({ id }) => id}
+            header={header}
+            placeholder={
               <ListPlaceholder
                 query={query}
                 icon="parking"
@@ -82,7 +84,7 @@ export function ParkingScreen() {
                 message="Free spaces will show here once the council adds its car parks."
               />
             }
-            renderItem={({ item: carPark }) => (
+            renderItem={(carPark) => (
               <CarParkCard
                 carPark={carPark}
                 isLive={isLive}

@@ -1,14 +1,14 @@
 import { reportRoutes } from '@fingerpost/domain/routes/reports';
 import { omitMergedOriginals } from '@fingerpost/domain/rules/report-views';
-import { FlatList } from 'react-native';
 import { Button } from '@/components/base/Button';
 import { EmptyState } from '@/components/base/EmptyState';
 import { QueryView } from '@/components/base/QueryView';
+import { ScreenList } from '@/components/list/ScreenList';
 import { ReportCard } from '@/components/reports/ReportCard';
 import { ReportDetails } from '@/components/reports/ReportDetails';
 import { DetailPane } from '@/components/screen/DetailPane';
 import { HeaderButton } from '@/components/screen/HeaderButton';
-import { getScrollProps, Screen } from '@/components/screen/Screen';
+import { Screen } from '@/components/screen/Screen';
 import { SplitView } from '@/components/screen/SplitView';
 import { useNavigate } from '@/hooks/useNavigate';
 import { useOpenRecord } from '@/hooks/useOpenRecord';
@@ -45,10 +45,12 @@ export function MyReportsScreen({ route }: ScreenProps<'MyReports'>) {
       {selectedReport ? (
         <SplitView
           list={
-            <FlatList
-              {...getScrollProps([query], 'wide')}
-              data={reports}
-              renderItem={({ item }) => (
+            <ScreenList
+              width="wide"
+              queries={[query]}
+              items={reports}
+              getKey={({ id }) => id}
+              renderItem={(item) => (
                 <ReportCard
                   report={item}
                   isSelected={isDesk && item === selectedReport}

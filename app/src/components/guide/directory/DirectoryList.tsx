@@ -1,12 +1,10 @@
 import type { PublicBusiness } from '@fingerpost/domain/records/guide';
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { DirectoryState } from '@/hooks/useDirectory';
-import { useResultListProps } from '@/hooks/useResultListProps';
 import type { QueryState } from '@/hooks/useRouteQuery';
-import { spacing } from '@/styles';
 import { QueryView } from '../../base/QueryView';
-import { getScrollProps } from '../../screen/Screen';
+import { ScreenList } from '../../list/ScreenList';
 import { DirectoryFilters } from './DirectoryFilters';
 import { DirectoryPreview } from './DirectoryPreview';
 import { NoBusinesses } from './NoBusinesses';
@@ -19,19 +17,21 @@ interface DirectoryListProps {
 
 export function DirectoryList({ directory, queries, renderBusiness }: DirectoryListProps) {
   const { query, filters, results } = directory;
-  const resultListProps = useResultListProps<PublicBusiness>(filters);
+  const hasFilters = !!query.data?.length;
 
   return (
-    <FlatList
-      {...getScrollProps(queries, 'wide')}
-      {...resultListProps}
-      // These rows stay mounted even behind the keyboard, and each keystroke re-renders them.
-      initialNumToRender={filters.searchText ? 1 : 6}
-      data={results}
-      renderItem={({ item }) => renderBusiness(item)}
-      ListHeaderComponent={query.data?.length ? <DirectoryFilters directory={directory} /> : null}
-      ListHeaderComponentStyle={styles.filters}
-      ListEmptyComponent={
+    <ScreenList
+      width="wide"
+      queries={queries}
+      searchKey={filters}
+      minRenderCount={6}
+      items={results}
+      // Index keys let a keystroke update the mounted rows instead of replacing them.
+      getKey={(_business, index) => index}
+      renderItem={renderBusiness}
+      header={hasFilters ? <DirectoryFilters directory={directory} /> : null}
+      contentStyle={hasFilters && styles.content}
+      placeholder={
         <QueryView
           query={query}
           skeleton={filters.searchText ? undefined : <DirectoryPreview renderBusiness={renderBusiness} />}
@@ -44,4 +44,4 @@ export function DirectoryList({ directory, queries, renderBusiness }: DirectoryL
 }
 
 // The filters continue the toolbar's chips, so they cancel the list's top padding.
-const styles = StyleSheet.create({ filters: { marginTop: -spacing.md } });
+const styles = StyleSheet.create({ content: { paddingTop: 0 } });

@@ -3,8 +3,7 @@ import { addDays, getToday } from '@fingerpost/domain/time/calendar';
 import { formatDate, formatRelativeDate } from '@fingerpost/domain/time/format';
 import type { EventSchedule } from '@/hooks/useEventSchedule';
 import { useVillageTime } from '@/hooks/useVillage';
-import { getScrollProps } from '../../screen/Screen';
-import { StickySectionList } from '../StickySectionList';
+import { StickySectionList } from '../../list/StickySectionList';
 import { EventCard } from './EventCard';
 import { NoEvents } from './NoEvents';
 
@@ -19,7 +18,7 @@ export function EventList({ schedule, selectedId, onOpen }: EventListProps) {
   const today = getToday(time);
   return (
     <StickySectionList
-      {...getScrollProps([schedule.query], 'wide')}
+      queries={[schedule.query]}
       sections={schedule.days.map(({ date, events }) => ({
         title: formatRelativeDate(date, today),
         caption: date <= addDays(today, 1) ? formatDate(date) : undefined,

@@ -5,9 +5,8 @@ import { Card } from '../../base/Card';
 import { ListPlaceholder } from '../../base/ListPlaceholder';
 import { Chevron, ListRow } from '../../base/ListRow';
 import { Text } from '../../base/Text';
-import { getScrollProps } from '../../screen/Screen';
+import { StickySectionList } from '../../list/StickySectionList';
 import { getServiceAppearance } from '../categoryAppearance';
-import { StickySectionList } from '../StickySectionList';
 
 interface ServiceListProps {
   services: QueryState<CommunityService[]>;
@@ -18,7 +17,7 @@ interface ServiceListProps {
 export function ServiceList({ services, selectedId, onOpen }: ServiceListProps) {
   return (
     <StickySectionList
-      {...getScrollProps([services], 'wide')}
+      queries={[services]}
       sections={groupByCategory(services.data ?? []).map(({ name, items }) => ({ title: name, data: items }))}
       renderItem={(service) => (
         <Card onPress={() => onOpen(service.id)} isSelected={service.id === selectedId} testID="service-card">

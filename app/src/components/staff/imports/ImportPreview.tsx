@@ -29,7 +29,7 @@ export function ImportPreview({ fileImport }: { fileImport: FileImport }) {
   const isCalendar = preview
     ? Boolean(preview.calendar)
     : listName === 'events' && /\.ics$/i.test(file?.name ?? '');
-  const scrollProps = getScrollProps([], 'wide', spacing.md);
+  const scrollProps = getScrollProps([], 'wide', { gap: spacing.md });
   if (!preview && !isCalendar) return <ScrollView {...scrollProps}>{placeholder}</ScrollView>;
 
   const settings = preview?.spreadsheet ? (

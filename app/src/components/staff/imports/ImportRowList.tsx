@@ -2,12 +2,12 @@ import { isMissingPin } from '@fingerpost/domain/imports/summary';
 import type { ImportListName, ImportRow } from '@fingerpost/domain/records/imports';
 import { formatNumber } from '@fingerpost/domain/text';
 import { type ReactNode, useMemo, useState } from 'react';
-import { FlatList, type StyleProp, type ViewStyle } from 'react-native';
+import { type StyleProp, type ViewStyle } from 'react-native';
 import { Chip, ChipGroup } from '@/components/base/Chip';
 import { EmptyState } from '@/components/base/EmptyState';
 import { Stack } from '@/components/base/Layout';
 import { Section } from '@/components/base/Section';
-import { getScrollProps } from '@/components/screen/Screen';
+import { ScreenList } from '@/components/list/ScreenList';
 import { ACTION_BADGES } from './actionBadges';
 import { ImportRowCard } from './ImportRowCard';
 
@@ -64,14 +64,13 @@ export function ImportRowList({ title, listName, rows, header, placeholder, styl
   );
 
   return (
-    <FlatList
-      {...getScrollProps([], 'wide')}
+    <ScreenList
+      width="wide"
       style={style}
-      data={placeholder ? [] : selectedGroup?.rows}
-      windowSize={5}
-      keyExtractor={(row) => String(row.row_number)}
-      renderItem={({ item }) => <ImportRowCard listName={listName} row={item} />}
-      ListHeaderComponent={
+      items={placeholder ? [] : selectedGroup?.rows}
+      getKey={(row) => row.row_number}
+      renderItem={(item) => <ImportRowCard listName={listName} row={item} />}
+      header={
         <Stack>
           {header}
           {placeholder ?? <Section title={title}>{filters}</Section>}

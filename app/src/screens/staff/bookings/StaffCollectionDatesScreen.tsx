@@ -2,16 +2,17 @@ import { staffBookingRoutes } from '@fingerpost/domain/routes/staff-bookings';
 import { isCollectionFinished } from '@fingerpost/domain/rules/collection-date-edits';
 import { getToday } from '@fingerpost/domain/time/calendar';
 import { useState } from 'react';
-import { FlatList } from 'react-native';
 import { Button } from '@/components/base/Button';
 import { Grid, Row } from '@/components/base/Layout';
 import { ListPlaceholder } from '@/components/base/ListPlaceholder';
 import { SegmentedControl } from '@/components/base/SegmentedControl';
-import { getScrollProps, Screen } from '@/components/screen/Screen';
+import { ScreenList } from '@/components/list/ScreenList';
+import { Screen } from '@/components/screen/Screen';
 import { AddDatesDialog } from '@/components/staff/bookings/dates/AddDatesDialog';
 import { CollectionDayCard } from '@/components/staff/bookings/dates/CollectionDayCard';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
 import { useVillageTime } from '@/hooks/useVillage';
+import { splitIntoRows } from '@/lib/splitIntoRows';
 import { useBreakpoints } from '@/styles';
 
 const VIEWS = [
@@ -27,9 +28,6 @@ export function StaffCollectionDatesScreen() {
   const loads = (query.data ?? []).filter((load) => isCollectionFinished(load, today) === isShowingFinished);
   if (isShowingFinished) loads.reverse();
   const columnCount = useBreakpoints().isDesk ? 2 : 1;
-  const rows = loads.flatMap((_, index) =>
-    index % columnCount === 0 ? [loads.slice(index, index + columnCount)] : [],
-  );
   const emptyText = isShowingFinished
     ? {
         title: 'Nothing finished yet',
@@ -56,17 +54,19 @@ export function StaffCollectionDatesScreen() {
         </Row>
       }
     >
-      <FlatList
-        {...getScrollProps([query], 'wide')}
-        data={rows}
-        renderItem={({ item: row }) => (
+      <ScreenList
+        width="wide"
+        queries={[query]}
+        items={splitIntoRows(loads, columnCount)}
+        getKey={(_row, index) => index}
+        renderItem={(row) => (
           <Grid columns={columnCount}>
             {row.map((load) => (
               <CollectionDayCard key={load.id} load={load} />
             ))}
           </Grid>
         )}
-        ListEmptyComponent={<ListPlaceholder query={query} icon="calendar-blank-outline" {...emptyText} />}
+        placeholder={<ListPlaceholder query={query} icon="calendar-blank-outline" {...emptyText} />}
       />
       {isAdding && <AddDatesDialog onClose={() => setIsAdding(false)} />}
     </Screen>

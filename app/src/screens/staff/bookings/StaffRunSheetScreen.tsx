@@ -1,8 +1,8 @@
 import { staffBookingRoutes } from '@fingerpost/domain/routes/staff-bookings';
 import { formatDate } from '@fingerpost/domain/time/format';
-import { FlatList } from 'react-native';
 import { ListPlaceholder } from '@/components/base/ListPlaceholder';
-import { getScrollProps, Screen } from '@/components/screen/Screen';
+import { ScreenList } from '@/components/list/ScreenList';
+import { Screen } from '@/components/screen/Screen';
 import { printRunSheet } from '@/components/staff/bookings/run-sheet/printRunSheet';
 import { RunSummaryCard } from '@/components/staff/bookings/run-sheet/RunSummaryCard';
 import { StreetCard } from '@/components/staff/bookings/run-sheet/StreetCard';
@@ -37,13 +37,14 @@ export function StaffRunSheetScreen({ route }: ScreenProps<'StaffRunSheet'>) {
         )
       }
     >
-      <FlatList
-        {...getScrollProps([query], 'narrow')}
-        data={runSheet?.streets}
-        keyExtractor={(street) => street.name}
-        renderItem={({ item }) => <StreetCard street={item} />}
-        ListHeaderComponent={hasStops ? <RunSummaryCard runSheet={runSheet} /> : null}
-        ListEmptyComponent={
+      <ScreenList
+        width="narrow"
+        queries={[query]}
+        items={runSheet?.streets}
+        getKey={(street) => street.name}
+        renderItem={(item) => <StreetCard street={item} />}
+        header={hasStops ? <RunSummaryCard runSheet={runSheet} /> : null}
+        placeholder={
           <ListPlaceholder
             query={query}
             icon="truck-outline"

@@ -1,9 +1,9 @@
 import { overviewRoutes } from '@fingerpost/domain/routes/overview';
-import { FlatList } from 'react-native';
 import { Chip } from '@/components/base/Chip';
 import { ListPlaceholder } from '@/components/base/ListPlaceholder';
 import { LoadMoreFooter } from '@/components/base/LoadMoreFooter';
-import { getScrollProps, Screen } from '@/components/screen/Screen';
+import { ScreenList } from '@/components/list/ScreenList';
+import { Screen } from '@/components/screen/Screen';
 import { ActivityRow } from '@/components/staff/desk/ActivityRow';
 import { ACTIVITY_SUBJECTS } from '@/components/staff/desk/activitySubjects';
 import { useStaffOptions } from '@/components/staff/desk/useStaffOptions';
@@ -53,16 +53,13 @@ export function StaffActivityScreen({ route, navigation }: ScreenProps<'StaffAct
       queries={[entries]}
       toolbar={toolbar}
     >
-      <FlatList
-        {...getScrollProps([entries], 'narrow')}
-        // No row is focusable, so a keyboard user scrolls the list itself.
-        tabIndex={0}
-        data={entries.data}
-        keyExtractor={({ id }) => String(id)}
-        renderItem={({ item, index }) => (
-          <ActivityRow entry={item} previousEntry={entries.data?.[index - 1]} />
-        )}
-        ListEmptyComponent={
+      <ScreenList
+        width="narrow"
+        queries={[entries]}
+        items={entries.data}
+        getKey={({ id }) => id}
+        renderItem={(item, index) => <ActivityRow entry={item} previousEntry={entries.data?.[index - 1]} />}
+        placeholder={
           <ListPlaceholder
             query={entries}
             icon="history"
@@ -70,7 +67,7 @@ export function StaffActivityScreen({ route, navigation }: ScreenProps<'StaffAct
             message="Changes that staff make are listed here. If a filter is on, try another."
           />
         }
-        ListFooterComponent={<LoadMoreFooter query={entries} />}
+        footer={<LoadMoreFooter query={entries} />}
       />
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { reportDeskRoutes } from '@fingerpost/domain/routes/report-desk';
-import { FlatList } from 'react-native';
 import { ListPlaceholder } from '@/components/base/ListPlaceholder';
-import { getScrollProps, Screen } from '@/components/screen/Screen';
+import { ScreenList } from '@/components/list/ScreenList';
+import { Screen } from '@/components/screen/Screen';
 import { PhoneCallCard } from '@/components/staff/desk/PhoneCallCard';
 import { STAFF_POLLING } from '@/components/staff/polling';
 import { useRouteQuery } from '@/hooks/useRouteQuery';
@@ -16,11 +16,13 @@ export function StaffPhoneCallsScreen() {
       isScrollable={false}
       queries={[calls]}
     >
-      <FlatList
-        {...getScrollProps([calls], 'narrow')}
-        data={calls.data}
-        renderItem={({ item }) => <PhoneCallCard call={item} />}
-        ListEmptyComponent={
+      <ScreenList
+        width="narrow"
+        queries={[calls]}
+        items={calls.data}
+        getKey={({ id }) => id}
+        renderItem={(item) => <PhoneCallCard call={item} />}
+        placeholder={
           <ListPlaceholder
             query={calls}
             icon="phone-check"

@@ -1,11 +1,10 @@
 import type { CollectionLoad, StaffBooking } from '@fingerpost/domain/records/bookings';
 import { formatCount } from '@fingerpost/domain/text';
-import { FlatList } from 'react-native';
 import { Stack } from '@/components/base/Layout';
 import { ListPlaceholder } from '@/components/base/ListPlaceholder';
 import { LoadMoreFooter } from '@/components/base/LoadMoreFooter';
 import { StatusText } from '@/components/base/StatusText';
-import { getScrollProps } from '@/components/screen/Screen';
+import { ScreenList } from '@/components/list/ScreenList';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import type { QueryState } from '@/hooks/useRouteQuery';
 import { CollectionDayCard } from '../dates/CollectionDayCard';
@@ -28,20 +27,22 @@ export function BookingList({ bookings, queries, isFiltered, selectedLoad }: Boo
     ? `Showing ${formatCount(bookings.data.length, 'booking')}, newest first`
     : '';
   return (
-    <FlatList
-      {...getScrollProps(queries, 'wide')}
-      data={bookings.data}
-      renderItem={({ item }) => <StaffBookingCard booking={item} />}
-      ListHeaderComponent={
+    <ScreenList
+      width="wide"
+      queries={queries}
+      items={bookings.data}
+      getKey={({ id }) => id}
+      renderItem={(item) => <StaffBookingCard booking={item} />}
+      header={
         <Stack gap="sm">
           {selectedLoad && <CollectionDayCard load={selectedLoad} />}
           <StatusText text={countText} />
         </Stack>
       }
-      ListEmptyComponent={
+      placeholder={
         <ListPlaceholder query={bookings} icon={isFiltered ? 'magnify' : 'truck-outline'} {...emptyText} />
       }
-      ListFooterComponent={<LoadMoreFooter query={bookings} />}
+      footer={<LoadMoreFooter query={bookings} />}
     />
   );
 }

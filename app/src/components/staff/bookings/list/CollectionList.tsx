@@ -1,9 +1,8 @@
 import type { CollectionLoad } from '@fingerpost/domain/records/bookings';
 import { formatCount } from '@fingerpost/domain/text';
-import { FlatList } from 'react-native';
 import { Card } from '@/components/base/Card';
 import { ListRow } from '@/components/base/ListRow';
-import { getScrollProps } from '@/components/screen/Screen';
+import { ScreenList } from '@/components/list/ScreenList';
 import { LoadSummary } from '../dates/LoadSummary';
 
 interface CollectionListProps {
@@ -16,15 +15,16 @@ interface CollectionListProps {
 export function CollectionList({ loads, selectedId, onSelect }: CollectionListProps) {
   const requestedCount = loads.reduce((total, load) => total + load.requested_count, 0);
   return (
-    <FlatList
-      {...getScrollProps([], 'wide')}
-      data={loads}
-      ListHeaderComponent={
+    <ScreenList
+      width="wide"
+      items={loads}
+      getKey={({ id }) => id}
+      header={
         <Card isSelected={!selectedId} onPress={() => onSelect(undefined)}>
           <ListRow title="All dates" subtitle={`${formatCount(requestedCount, 'booking')} to confirm`} />
         </Card>
       }
-      renderItem={({ item }) => (
+      renderItem={(item) => (
         <Card isSelected={item.id === selectedId} onPress={() => onSelect(item.id)}>
           <LoadSummary load={item} />
         </Card>

@@ -1,9 +1,9 @@
 import type { DeskReport } from '@fingerpost/domain/records/report-desk';
 import type { RefObject } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ListPlaceholder } from '@/components/base/ListPlaceholder';
 import { LoadMoreFooter } from '@/components/base/LoadMoreFooter';
-import { getScrollProps } from '@/components/screen/Screen';
+import { ScreenList } from '@/components/list/ScreenList';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { QueueRow } from './QueueRow';
 import { useOpenRowScrolling } from './useOpenRowScrolling';
@@ -17,6 +17,8 @@ export interface QueueListProps {
   openRowRef: RefObject<View | null>;
   onOpenReport(id: string): void;
 }
+
+const ROW_COUNT_AFTER_OPEN_ROW = 10;
 
 const NO_MATCHES = {
   icon: 'magnify',
@@ -38,18 +40,22 @@ export function QueueList({
   onOpenReport,
 }: QueueListProps) {
   const { viewportRef, listRef, handleScroll } = useOpenRowScrolling(openRowRef, openReportId);
-  const scrollProps = getScrollProps([query], 'wide');
+  const openRowIndex = query.data?.findIndex(({ id }) => id === openReportId) ?? -1;
 
   return (
     <View ref={viewportRef} collapsable={false} style={styles.viewport}>
-      <FlatList
-        {...scrollProps}
+      <ScreenList
+        width="wide"
+        queries={[query]}
+        // The open row must exist before it can be scrolled to.
+        minRenderCount={openRowIndex + 1 + ROW_COUNT_AFTER_OPEN_ROW}
         ref={listRef}
         onScroll={handleScroll}
         testID="report-queue"
-        contentContainerStyle={[scrollProps.contentContainerStyle, styles.content]}
-        data={query.data}
-        renderItem={({ item }) => (
+        contentStyle={styles.content}
+        items={query.data}
+        getKey={({ id }) => id}
+        renderItem={(item) => (
           <QueueRow
             report={item}
             isOpen={item.id === openReportId}
@@ -59,8 +65,8 @@ export function QueueList({
             onToggle={selection.toggleReport}
           />
         )}
-        ListEmptyComponent={<ListPlaceholder query={query} {...(isFiltered ? NO_MATCHES : NO_REPORTS)} />}
-        ListFooterComponent={<LoadMoreFooter query={query} />}
+        placeholder={<ListPlaceholder query={query} {...(isFiltered ? NO_MATCHES : NO_REPORTS)} />}
+        footer={<LoadMoreFooter query={query} />}
       />
     </View>
   );

@@ -1,15 +1,14 @@
-import type { DeskReport } from '@fingerpost/domain/records/report-desk';
 import { type RefObject, useEffect, useRef } from 'react';
-import type { FlatList, NativeScrollEvent, View } from 'react-native';
+import type { View } from 'react-native';
+import type { ScreenListHandle } from '@/components/list/screenListTypes';
 
 /** Centers the open report's row in the list when it opens out of view, as after Next or a press on its pin. */
 export function useOpenRowScrolling(openRowRef: RefObject<View | null>, openReportId: string | undefined) {
   const viewportRef = useRef<View>(null);
-  const listRef = useRef<FlatList<DeskReport>>(null);
+  const listRef = useRef<ScreenListHandle>(null);
   const scrollOffset = useRef(0);
 
   useEffect(() => {
-    // `scrollToIndex` uses cached offsets, which the web does not update when an earlier row leaves the list.
     openRowRef.current?.measureInWindow((_rowLeft, rowTop, _rowWidth, rowHeight) =>
       viewportRef.current?.measureInWindow((_left, top, _width, height) => {
         if (rowTop >= top && rowTop + rowHeight <= top + height) return;
@@ -19,8 +18,8 @@ export function useOpenRowScrolling(openRowRef: RefObject<View | null>, openRepo
     );
   }, [openRowRef, openReportId]);
 
-  function handleScroll({ nativeEvent }: { nativeEvent: NativeScrollEvent }): void {
-    scrollOffset.current = nativeEvent.contentOffset.y;
+  function handleScroll(offset: number): void {
+    scrollOffset.current = offset;
   }
 
   return { viewportRef, listRef, handleScroll };

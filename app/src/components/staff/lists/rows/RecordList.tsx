@@ -2,12 +2,12 @@ import { LIST_DESCRIPTIONS } from '@fingerpost/domain/lists/descriptions';
 import type { ListName } from '@fingerpost/domain/lists/names';
 import type { ListingContext } from '@fingerpost/domain/rules/hidden-reason';
 import { formatCount } from '@fingerpost/domain/text';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/base/EmptyState';
 import { Stack } from '@/components/base/Layout';
 import { StatusText } from '@/components/base/StatusText';
 import { Text } from '@/components/base/Text';
-import { getScrollProps } from '@/components/screen/Screen';
+import { ScreenList } from '@/components/list/ScreenList';
 import type { QueryState } from '@/hooks/useRouteQuery';
 import { spacing } from '@/styles';
 import { buildPinTask, type Task, TaskCallout } from '../../TaskCallout';
@@ -36,11 +36,13 @@ export function RecordList({ listName, query, recordFilter, context }: RecordLis
   const { groups, matches } = recordFilter;
   const relatedTask = groups.needsPin ? buildPinTask(groups.needsPin.length) : RELATED_TASKS[listName];
   return (
-    <FlatList
-      {...getScrollProps([query], 'wide')}
-      data={matches}
-      windowSize={5}
-      renderItem={({ item, index }) => (
+    <ScreenList
+      width="wide"
+      queries={[query]}
+      searchKey={recordFilter.query}
+      items={matches}
+      getKey={({ id }) => id}
+      renderItem={(item, index) => (
         <>
           {index > 0 && item === groups.ended?.[0] && (
             <Text variant="heading" headingLevel={2} style={styles.pastHeading}>
@@ -50,7 +52,7 @@ export function RecordList({ listName, query, recordFilter, context }: RecordLis
           <RecordRow listName={listName} record={item} context={context} />
         </>
       )}
-      ListHeaderComponent={
+      header={
         <Stack gap="sm">
           <VisibilityChips recordFilter={recordFilter} />
           {recordFilter.query !== '' ? (
@@ -60,7 +62,7 @@ export function RecordList({ listName, query, recordFilter, context }: RecordLis
           )}
         </Stack>
       }
-      ListEmptyComponent={
+      placeholder={
         <EmptyState
           icon="magnify"
           title={`No ${LIST_DESCRIPTIONS[listName].title.toLowerCase()} match`}

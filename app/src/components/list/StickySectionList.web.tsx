@@ -1,6 +1,9 @@
 import { Fragment, useState } from 'react';
 import { ScrollView } from 'react-native';
+import { spacing } from '@/styles';
 import { Stack } from '../base/Layout';
+import { getScrollProps } from '../screen/Screen';
+import { ListSentinel } from './ListSentinel';
 import { StickyHeading } from './StickyHeading';
 import type { StickySection, StickySectionListProps } from './stickySectionTypes';
 
@@ -21,23 +24,6 @@ function truncateSections<Item>(sections: StickySection<Item>[], itemLimit: numb
   return shownSections;
 }
 
-/** Calls `onApproach` when the list's end is within half a window of being visible. */
-function EndMarker({ onApproach }: { onApproach(): void }) {
-  function observeMarker(marker: HTMLDivElement) {
-    const observer = new IntersectionObserver(
-      (entries) => entries.some((entry) => entry.isIntersecting) && onApproach(),
-    );
-    observer.observe(marker);
-    return () => observer.disconnect();
-  }
-  return (
-    <div
-      ref={observeMarker}
-      style={{ position: 'absolute', bottom: 0, width: 1, height: '50vh', pointerEvents: 'none' }}
-    />
-  );
-}
-
 function Section<Item extends { id: string }>({
   section,
   renderItem,
@@ -56,21 +42,25 @@ function Section<Item extends { id: string }>({
 
 /** With sticky headers, react-native-web's `SectionList` renders far beyond its window, so this one grows as it scrolls. */
 export function StickySectionList<Item extends { id: string }>({
+  queries,
   sections,
   renderItem,
   placeholder,
-  ...scrollProps
 }: StickySectionListProps<Item>) {
   const [itemLimit, setItemLimit] = useState(BATCH_SIZE);
   const itemCount = sections.reduce((total, { data }) => total + data.length, 0);
   return (
-    <ScrollView {...scrollProps}>
+    <ScrollView {...getScrollProps(queries, 'wide', { gap: spacing.sm })}>
       {itemCount === 0 && placeholder}
       {truncateSections(sections, itemLimit).map((section) => (
         <Section key={section.title} section={section} renderItem={renderItem} />
       ))}
       {itemLimit < itemCount && (
-        <EndMarker key={itemLimit} onApproach={() => setItemLimit(itemLimit + BATCH_SIZE)} />
+        <ListSentinel
+          key={itemLimit}
+          overscan={0.5}
+          onApproach={() => setItemLimit(itemLimit + BATCH_SIZE)}
+        />
       )}
     </ScrollView>
   );

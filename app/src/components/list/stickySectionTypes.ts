@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { ScrollViewProps } from 'react-native';
+import type { QueryState } from '@/hooks/useRouteQuery';
 
 export interface StickySection<Item> {
   title: string;
@@ -7,7 +7,9 @@ export interface StickySection<Item> {
   data: Item[];
 }
 
-export interface StickySectionListProps<Item> extends ScrollViewProps {
+export interface StickySectionListProps<Item> {
+  /** The queries that pull to refresh reloads. */
+  queries: QueryState<unknown>[];
   sections: StickySection<Item>[];
   renderItem(item: Item): ReactElement;
   /** Shown when there are no sections. */
