@@ -7,8 +7,7 @@ const BACKGROUND_BATCH_SIZE = 200;
 /** The rank of one term. A match's rank is the sum over its terms, and lower ranks are listed first. */
 const RANKS = { titleStart: 0, title: 1, keywords: 2, details: 4, none: Infinity };
 // Worst first, so that an item's better rank overwrites its worse one.
-const TITLE_RANKS = [RANKS.title, RANKS.titleStart];
-const ALL_RANKS = [RANKS.details, RANKS.keywords, ...TITLE_RANKS];
+const MATCH_RANKS = [RANKS.details, RANKS.keywords, RANKS.title, RANKS.titleStart];
 
 export interface SearchFields<Item> {
   getTitle(item: Item): string;
@@ -18,9 +17,10 @@ export interface SearchFields<Item> {
 
 /** One word of a query. An item satisfies it with any of these spellings. */
 export interface SearchTerm {
-  prefixes: string[];
-  wholeWords: string[];
-  isTitleOnly: boolean;
+  prefixes?: string[];
+  wholeWords?: string[];
+  /** The first letter of a word in the title. */
+  titleInitial?: string;
 }
 
 export interface SearchIndex<Item> {
@@ -35,26 +35,44 @@ export interface SearchIndex<Item> {
 /** The indexes of the items that contain one word, by its rank in them. */
 type Postings = Partial<Record<number, number[]>>;
 
+interface IndexedWord {
+  postings: Postings;
+  initialPostings: Postings;
+}
+
+function addPosting(postings: Postings, rank: number, itemIndex: number): void {
+  (postings[rank] ??= []).push(itemIndex);
+}
+
+function addRanks(totalRanks: Float32Array, termRanks: Float32Array): Float32Array {
+  return totalRanks.map((rank, itemIndex) => rank + (termRanks[itemIndex] ?? RANKS.none));
+}
+
 /** Creates an inverted index. A search first indexes whatever `buildInBackground` has not reached. */
 export function createSearchIndex<Item>(items: Item[], fields: SearchFields<Item>): SearchIndex<Item> {
   const vocabulary = new SearchableMap<Postings>();
+  const titleInitials = new SearchableMap<Postings>();
   // Normalization is the costly step and most tokens repeat, so each distinct token is normalized once.
-  const postingsByToken = new Map<string, Postings[]>();
+  const wordsByToken = new Map<string, IndexedWord[]>();
   let indexedCount = 0;
 
-  function resolveToken(token: string): Postings[] {
-    const knownPostings = postingsByToken.get(token);
-    if (knownPostings) return knownPostings;
-    const postings = splitWords(token).map((word) => vocabulary.fetch(word, () => ({})));
-    postingsByToken.set(token, postings);
-    return postings;
+  function resolveToken(token: string): IndexedWord[] {
+    const knownWords = wordsByToken.get(token);
+    if (knownWords) return knownWords;
+    const words = splitWords(token).map((word) => ({
+      postings: vocabulary.fetch(word, () => ({})),
+      initialPostings: titleInitials.fetch(word.charAt(0), () => ({})),
+    }));
+    wordsByToken.set(token, words);
+    return words;
   }
 
   function indexText(itemIndex: number, text: string | undefined, rank: number, firstWordRank = rank): void {
     let wordRank = firstWordRank;
     for (const token of text?.split(' ') ?? []) {
-      for (const postings of resolveToken(token)) {
-        (postings[wordRank] ??= []).push(itemIndex);
+      for (const { postings, initialPostings } of resolveToken(token)) {
+        addPosting(postings, wordRank, itemIndex);
+        if (rank === RANKS.title) addPosting(initialPostings, wordRank, itemIndex);
         wordRank = rank;
       }
     }
@@ -74,18 +92,20 @@ export function createSearchIndex<Item>(items: Item[], fields: SearchFields<Item
     return vocabulary;
   }
 
-  function findPostings({ prefixes, wholeWords }: SearchTerm): Postings[] {
+  function findPostings({ prefixes = [], wholeWords = [], titleInitial = '' }: SearchTerm): Postings[] {
+    const words = getVocabulary();
     return [
-      ...prefixes.flatMap((prefix) => [...getVocabulary().atPrefix(prefix).values()]),
-      ...wholeWords.map((word) => getVocabulary().get(word)).filter((postings) => postings !== undefined),
-    ];
+      ...prefixes.flatMap((prefix) => [...words.atPrefix(prefix).values()]),
+      ...wholeWords.map((word) => words.get(word)),
+      titleInitials.get(titleInitial),
+    ].filter((postings) => postings !== undefined);
   }
 
   /** Returns each item's best rank for `term`. */
   function rankItems(term: SearchTerm): Float32Array {
     const termPostings = findPostings(term);
     const bestRanks = new Float32Array(items.length).fill(RANKS.none);
-    for (const rank of term.isTitleOnly ? TITLE_RANKS : ALL_RANKS) {
+    for (const rank of MATCH_RANKS) {
       for (const postings of termPostings) {
         for (const itemIndex of postings[rank] ?? []) bestRanks[itemIndex] = rank;
       }
@@ -105,18 +125,19 @@ export function createSearchIndex<Item>(items: Item[], fields: SearchFields<Item
     findCorrections: (word) => findCorrections(word, getVocabulary()),
     findMatches(terms) {
       if (terms.length === 0) return { items: [], bestRank: RANKS.none };
-      const termRanks = terms.map(rankItems);
-      // Ranks are small integers, so a bucket sort takes one pass.
-      const itemsByRank: Item[][] = [];
+      const itemRanks = terms.map(rankItems).reduce(addRanks);
+      const matches: Item[] = [];
       let bestRank = RANKS.none;
-      items.forEach((item, itemIndex) => {
-        let rank = 0;
-        for (const ranks of termRanks) rank += ranks[itemIndex] ?? RANKS.none;
-        if (rank === RANKS.none) return;
-        (itemsByRank[rank] ??= []).push(item);
-        bestRank = Math.min(bestRank, rank);
-      });
-      return { items: itemsByRank.flat(), bestRank };
+      // Ranks are small integers, and a native scan for each is faster than one pass in script.
+      for (let rank = 0; rank <= terms.length * RANKS.details; rank++) {
+        let itemIndex = itemRanks.indexOf(rank);
+        if (itemIndex !== -1) bestRank = Math.min(bestRank, rank);
+        while (itemIndex !== -1) {
+          matches.push(items[itemIndex] as Item);
+          itemIndex = itemRanks.indexOf(rank, itemIndex + 1);
+        }
+      }
+      return { items: matches, bestRank };
     },
   };
 }

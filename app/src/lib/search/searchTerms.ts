@@ -6,13 +6,13 @@ import { listInflections, parseQuery } from './words';
 export function buildSearchTerms(query: string, indexes: SearchIndex<unknown>[]): SearchTerm[] {
   const words = parseQuery(query);
   // A single letter starts a word in nearly every description.
-  const isTitleOnly = words.join('').length === 1;
+  if (words.join('').length === 1) return [{ titleInitial: words[0] }];
 
   return words.map((word) => {
     // An inflection matches only as a whole word: "cars" finds "car" but not "care".
-    const term = { prefixes: [word], wholeWords: listInflections(word), isTitleOnly };
+    const term = { prefixes: [word], wholeWords: listInflections(word) };
     if (!isCorrectable(word) || indexes.some((index) => index.hasMatch(term))) return term;
     const corrections = new Set(indexes.flatMap((index) => index.findCorrections(word)));
-    return { prefixes: [...corrections], wholeWords: [], isTitleOnly };
+    return { prefixes: [...corrections] };
   });
 }
