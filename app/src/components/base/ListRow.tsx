@@ -8,8 +8,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
-  title: string;
-  subtitle?: string | null;
+  title: ReactNode;
+  subtitle?: ReactNode;
   icon?: IconName;
   tone?: Tone;
   /** Shown instead of the icon. */
@@ -26,12 +26,17 @@ export function Chevron() {
   return <Icon name="chevron-right" size={22} color="mutedText" />;
 }
 
+export function RowIcon(props: { icon: IconName; tone?: Tone }) {
+  if (useBreakpoints().isLargeText) return null;
+  return <IconBadge {...props} />;
+}
+
 export function ListRow({ title, subtitle, icon, tone, leading, trailing, children, onPress }: ListRowProps) {
   const { isLargeText } = useBreakpoints();
   const style = [styles.row, isLargeText && styles.column];
   const content = (
     <>
-      {leading ?? (icon && !isLargeText && <IconBadge icon={icon} tone={tone} />)}
+      {leading ?? (icon && <RowIcon icon={icon} tone={tone} />)}
       <Stack fill={!isLargeText} style={[styles.text, isLargeText && styles.fullWidth]}>
         <Text variant="subheading">{title}</Text>
         {!!subtitle && <Text variant="caption">{subtitle}</Text>}

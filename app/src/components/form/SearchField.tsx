@@ -1,6 +1,7 @@
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { createStyles, getTextStyle, MIN_TARGET_SIZE, radius, useTheme } from '@/styles';
 import { IconButton } from '../base/Button';
+import { Deferred } from '../base/Deferred';
 import { Icon } from '../base/Icon';
 import { FIXED_BAR_MAX_FONT_SCALE } from '../base/Text';
 import { useControlStyles } from './Field';
@@ -10,6 +11,22 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   value: string;
   onChangeText(text: string): void;
+}
+
+function ClearButton({ onChangeText }: Pick<SearchFieldProps, 'onChangeText'>) {
+  const styles = useStyles();
+  // It appears with the first character, whose results need not wait for it.
+  return (
+    <Deferred>
+      <IconButton
+        label="Clear search"
+        icon="close"
+        variant="quiet"
+        onPress={() => onChangeText('')}
+        style={styles.clearButton}
+      />
+    </Deferred>
+  );
 }
 
 export function SearchField({ label, onChangeText, ...inputProps }: SearchFieldProps) {
@@ -35,15 +52,7 @@ export function SearchField({ label, onChangeText, ...inputProps }: SearchFieldP
       <View style={styles.icon}>
         <Icon name="magnify" size={22} />
       </View>
-      {inputProps.value !== '' && (
-        <IconButton
-          label="Clear search"
-          icon="close"
-          variant="quiet"
-          onPress={() => onChangeText('')}
-          style={styles.clearButton}
-        />
-      )}
+      {inputProps.value !== '' && <ClearButton onChangeText={onChangeText} />}
     </View>
   );
 }

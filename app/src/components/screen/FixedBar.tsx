@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { createSlots } from '../base/createSlots';
 import { FIXED_BAR_MAX_FONT_SCALE, MaxFontScaleContext } from '../base/Text';
 
 interface FixedBarProps {
@@ -7,18 +8,24 @@ interface FixedBarProps {
   children: ReactNode;
 }
 
+const { SlotProvider, Slot } = createSlots<'children'>();
+
 /** A screen's toolbar or footer. In a short window it scrolls instead of displacing the body. */
 export function FixedBar({ contentStyle, children }: FixedBarProps) {
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      scrollsToTop={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bar}
-      contentContainerStyle={contentStyle}
-    >
-      <MaxFontScaleContext value={FIXED_BAR_MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
-    </ScrollView>
+    <SlotProvider value={{ children }}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        scrollsToTop={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.bar}
+        contentContainerStyle={contentStyle}
+      >
+        <MaxFontScaleContext value={FIXED_BAR_MAX_FONT_SCALE}>
+          <Slot name="children" />
+        </MaxFontScaleContext>
+      </ScrollView>
+    </SlotProvider>
   );
 }
 

@@ -2,25 +2,21 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import type { QueryState } from '@/hooks/useRouteQuery';
 import { spacing } from '@/styles';
 import { Deferred } from '../base/Deferred';
 import { SearchField } from '../form/SearchField';
 import { getColumnStyle } from '../screen/Screen';
-import { SearchResults } from './SearchResults';
-import type { SearchSource } from './useSearchSources';
+import { SearchResults, type SearchResultsProps } from './SearchResults';
 
 const URL_UPDATE_DELAY_MS = 600;
 
-interface SearchPanelProps {
+interface SearchPanelProps extends Omit<SearchResultsProps, 'searchText'> {
   /** The `q` parameter. It is the field's initial text, and follows it from then on. */
   urlText: string;
-  sources: SearchSource[];
-  queries: QueryState<unknown>[];
 }
 
 /** The field and its results. The text is state here, so that a keystroke re-renders nothing else. */
-export function SearchPanel({ urlText, sources, queries }: SearchPanelProps) {
+export function SearchPanel({ urlText, ...resultsProps }: SearchPanelProps) {
   const navigation = useNavigation();
   const [inputText, setInputText] = useState(urlText);
   const searchText = inputText.trim();
@@ -45,7 +41,7 @@ export function SearchPanel({ urlText, sources, queries }: SearchPanelProps) {
         />
       </View>
       <Deferred>
-        <SearchResults searchText={searchText} sources={sources} queries={queries} />
+        <SearchResults {...resultsProps} searchText={searchText} />
       </Deferred>
     </>
   );

@@ -1,5 +1,5 @@
 import { createSearchIndex } from '@/lib/search/searchIndex';
-import type { SearchResult } from './SearchResultGroup';
+import type { SearchResult } from './SearchResultRow';
 
 interface AppTask extends SearchResult {
   /** The words that people use for the task, besides its title. */

@@ -6,7 +6,7 @@ import type { SearchableListName } from '@/lib/search/searchFields';
 import { GROUND_STATUS_BADGES } from '../grounds/groundStatusBadges';
 import { getCategoryAppearance, getServiceAppearance } from '../guide/categoryAppearance';
 import { EVENT_APPEARANCE } from '../guide/events/eventAppearance';
-import type { SearchResult } from './SearchResultGroup';
+import type { SearchResult } from './SearchResultRow';
 
 function joinFacts(...facts: (string | null)[]): string {
   return facts.filter(Boolean).join(' · ');

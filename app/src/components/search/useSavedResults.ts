@@ -1,14 +1,10 @@
 import { usePublicList } from '@/hooks/usePublicList';
 import { type SavedKind, useSavedIds } from '@/hooks/useSavedIds';
 import { useVillageTime } from '@/hooks/useVillage';
-import { Card } from '../base/Card';
-import { Stack } from '../base/Layout';
-import { ListRow } from '../base/ListRow';
-import { SUGGESTED_TASKS } from './appTasks';
 import { RESULT_BUILDERS } from './recordResults';
-import { type SearchResult, SearchResultGroup } from './SearchResultGroup';
+import type { SearchResult } from './SearchResultRow';
 
-function useSavedResults<Kind extends SavedKind>(kind: Kind): SearchResult[] {
+function useSavedResultsOfKind<Kind extends SavedKind>(kind: Kind): SearchResult[] {
   const records = usePublicList(kind).data ?? [];
   const { savedIds } = useSavedIds(kind);
   const time = useVillageTime();
@@ -17,26 +13,9 @@ function useSavedResults<Kind extends SavedKind>(kind: Kind): SearchResult[] {
     .map((record) => RESULT_BUILDERS[kind](record, time));
 }
 
-/** What Search shows before anything is typed. */
-export function SearchSuggestions() {
-  const savedResults = [
-    ...useSavedResults('grounds'),
-    ...useSavedResults('events'),
-    ...useSavedResults('businesses'),
-  ];
-  return (
-    <Stack>
-      {savedResults.length > 0 && <SearchResultGroup title="Saved" results={savedResults} />}
-      <SearchResultGroup title="Shortcuts" results={SUGGESTED_TASKS} />
-      {savedResults.length === 0 && (
-        <Card>
-          <ListRow
-            icon="heart-outline"
-            title="Nothing saved yet"
-            subtitle="Tap the heart on a business, event or ground to keep it here. No account needed."
-          />
-        </Card>
-      )}
-    </Stack>
-  );
+export function useSavedResults(): SearchResult[] {
+  const grounds = useSavedResultsOfKind('grounds');
+  const events = useSavedResultsOfKind('events');
+  const businesses = useSavedResultsOfKind('businesses');
+  return [...grounds, ...events, ...businesses];
 }

@@ -4,7 +4,7 @@ import type { SearchableListName } from '@/lib/search/searchFields';
 import type { SearchIndex, SearchTerm } from '@/lib/search/searchIndex';
 import { taskIndex } from './appTasks';
 import { RESULT_BUILDERS } from './recordResults';
-import type { SearchResult } from './SearchResultGroup';
+import type { SearchResult } from './SearchResultRow';
 
 /** One group of Search's results. */
 export interface SearchSource {

@@ -2,10 +2,12 @@ import type { PublicBusiness } from '@fingerpost/domain/records/guide';
 import type { LocalTime } from '@fingerpost/domain/rules/opening-hours';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { spacing } from '@/styles';
 import { Badge } from '../../base/Badge';
 import { Card } from '../../base/Card';
+import { createSlots } from '../../base/createSlots';
 import { Row } from '../../base/Layout';
 import { ListRow } from '../../base/ListRow';
 import { Picture } from '../../base/Picture';
@@ -24,6 +26,14 @@ interface BusinessCardProps {
   onOpen(id: string): void;
 }
 
+const { SlotProvider, Slot } = createSlots<'picture' | 'title' | 'subtitle' | 'facts'>();
+
+function BusinessPicture({ url, category }: { url: string | null; category: string }) {
+  // Each keystroke gives the row another business, so its picture is not downloaded until typing pauses.
+  const isSettled = useDebouncedValue(url, PICTURE_DELAY_MS) === url;
+  return <Picture url={isSettled ? url : null} {...getCategoryAppearance(category)} width={68} />;
+}
+
 export const BusinessCard = memo(function BusinessCard({
   business,
   localTime,
@@ -32,41 +42,38 @@ export const BusinessCard = memo(function BusinessCard({
   isSelected,
   onOpen,
 }: BusinessCardProps) {
-  // Each keystroke gives the row another business, so its picture is not downloaded until typing pauses.
-  const isSettled = useDebouncedValue(business.photo_url, PICTURE_DELAY_MS) === business.photo_url;
+  const openBusiness = useLatestCallback(() => onOpen(business.id));
   const openingStatus = business.weekly_hours && (
     <OpeningStatusText hours={business.weekly_hours} localTime={localTime} variant="smallLabel" />
   );
+  const content = {
+    picture: <BusinessPicture url={business.photo_url} category={business.category} />,
+    title: business.name,
+    subtitle: `${business.category} · ${business.address}`,
+    facts:
+      distanceLabel === undefined && !hasOffer ? (
+        openingStatus
+      ) : (
+        <Row wrap gap="xs" style={styles.facts}>
+          {openingStatus}
+          {distanceLabel !== undefined && <Text variant="smallLabel">{distanceLabel}</Text>}
+          {hasOffer && <Badge label="Offer" icon="tag" tone="warning" />}
+        </Row>
+      ),
+  };
 
   return (
-    <Card
-      onPress={() => onOpen(business.id)}
-      isSelected={isSelected}
-      style={styles.card}
-      testID="business-card"
-    >
-      <ListRow
-        title={business.name}
-        subtitle={`${business.category} · ${business.address}`}
-        leading={
-          <Picture
-            url={isSettled ? business.photo_url : null}
-            {...getCategoryAppearance(business.category)}
-            width={68}
-          />
-        }
-      >
-        {distanceLabel === undefined && !hasOffer ? (
-          openingStatus
-        ) : (
-          <Row wrap gap="xs" style={styles.facts}>
-            {openingStatus}
-            {distanceLabel !== undefined && <Text variant="smallLabel">{distanceLabel}</Text>}
-            {hasOffer && <Badge label="Offer" icon="tag" tone="warning" />}
-          </Row>
-        )}
-      </ListRow>
-    </Card>
+    <SlotProvider value={content}>
+      <Card onPress={openBusiness} isSelected={isSelected} style={styles.card} testID="business-card">
+        <ListRow
+          title={<Slot name="title" />}
+          subtitle={<Slot name="subtitle" />}
+          leading={<Slot name="picture" />}
+        >
+          <Slot name="facts" />
+        </ListRow>
+      </Card>
+    </SlotProvider>
   );
 });
 
