@@ -42,6 +42,7 @@ export function SearchField({ label, onChangeText, ...inputProps }: SearchFieldP
         placeholderTextColor={colors.placeholderText}
         enterKeyHint="search"
         autoCapitalize="none"
+        autoComplete="off"
         autoCorrect={false}
         maxFontSizeMultiplier={FIXED_BAR_MAX_FONT_SCALE}
         maxLength={200}

@@ -1,14 +1,14 @@
-import { memo, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { memo, useImperativeHandle, useLayoutEffect, useMemo, useRef } from 'react';
 import { ScrollView } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { spacing } from '@/styles';
+import { createSlots } from '../base/createSlots';
 import { getScrollProps } from '../screen/Screen';
 import { ListSentinel } from './ListSentinel';
 import type { ScreenListProps } from './screenListTypes';
+import { useRenderCount } from './useRenderCount';
 
-const RENDER_MODES = {
-  searching: { overscan: 0, batchSize: 1 },
-  browsing: { overscan: 2, batchSize: 10 },
-};
+const { SlotProvider, Slot } = createSlots<'content'>();
 
 type ListItemProps<Item> = { item: Item; index: number } & Pick<ScreenListProps<Item>, 'renderItem'>;
 
@@ -27,28 +27,25 @@ export function ScreenList<Item>({
   renderItem,
   width,
   gap = 'sm',
-  queries = [],
+  queries,
   header,
   footer,
   placeholder,
   minRenderCount = 10,
   searchKey,
   onScroll,
+  style,
   contentStyle,
+  testID,
   ref,
-  ...viewProps
 }: ScreenListProps<Item>) {
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffset = useRef(0);
-  const [requestedCount, setRequestedCount] = useState(0);
-  const [scrolledSearchKey, setScrolledSearchKey] = useState<unknown>();
-  if (scrolledSearchKey !== undefined && scrolledSearchKey !== searchKey) {
-    setScrolledSearchKey(undefined);
-    setRequestedCount(0);
-  }
-  const renderCount = Math.max(minRenderCount, requestedCount);
-  const isSearching = searchKey !== undefined && scrolledSearchKey === undefined;
-  const { overscan, batchSize } = isSearching ? RENDER_MODES.searching : RENDER_MODES.browsing;
+  const { renderCount, overscan, renderNextBatch, startBrowsing } = useRenderCount(minRenderCount, searchKey);
+  const scrollProps = useMemo(
+    () => getScrollProps(queries ?? [], width, [{ gap: spacing[gap] }, contentStyle]),
+    [queries, width, gap, contentStyle],
+  );
 
   useImperativeHandle(ref, () => ({
     scrollToOffset: ({ offset, animated }) => scrollViewRef.current?.scrollTo({ y: offset, animated }),
@@ -58,33 +55,38 @@ export function ScreenList<Item>({
     if (scrollOffset.current > 0) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [searchKey]);
 
-  function handleScroll(offset: number): void {
+  const handleScroll = useLatestCallback((offset: number) => {
     scrollOffset.current = offset;
-    if (offset > 0) setScrolledSearchKey(searchKey);
+    if (offset > 0) startBrowsing();
     onScroll?.(offset);
-  }
+  });
 
-  return (
-    <ScrollView
-      {...getScrollProps(queries, width, [{ gap: spacing[gap] }, contentStyle])}
-      {...viewProps}
-      ref={scrollViewRef}
-      onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
-      scrollEventThrottle={50}
-    >
+  const content = (
+    <>
       {header}
       {items.length === 0 && placeholder}
       {items.slice(0, renderCount).map((item, index) => (
         <ListItem key={getKey(item, index)} item={item} index={index} renderItem={renderItem} />
       ))}
       {renderCount < items.length && (
-        <ListSentinel
-          key={renderCount}
-          overscan={overscan}
-          onApproach={() => setRequestedCount(renderCount + batchSize)}
-        />
+        <ListSentinel key={renderCount} overscan={overscan} onApproach={renderNextBatch} />
       )}
       {footer}
-    </ScrollView>
+    </>
+  );
+
+  return (
+    <SlotProvider value={{ content }}>
+      <ScrollView
+        {...scrollProps}
+        ref={scrollViewRef}
+        onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.y)}
+        scrollEventThrottle={50}
+        style={style}
+        testID={testID}
+      >
+        <Slot name="content" />
+      </ScrollView>
+    </SlotProvider>
   );
 }

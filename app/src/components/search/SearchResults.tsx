@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { QueryState } from '@/hooks/useRouteQuery';
+import { useVisibleResultCount } from '@/hooks/useVisibleResultCount';
 import { buildSearchTerms } from '@/lib/search/searchTerms';
 import { Card } from '../base/Card';
 import { ListRow } from '../base/ListRow';
@@ -13,6 +14,7 @@ import type { SearchSource } from './useSearchSources';
 
 const INITIAL_GROUP_SIZE = 3;
 const GROUP_SIZE_INCREMENT = 20;
+const TYPICAL_GROUP_HEIGHT = 300;
 
 export interface SearchResultsProps {
   searchText: string;
@@ -44,6 +46,7 @@ function NothingSaved() {
 export function SearchResults({ searchText, sources, savedResults, queries }: SearchResultsProps) {
   // Keyed by search text too, so that a new search collapses every group.
   const [groupSizes, setGroupSizes] = useState<Record<string, number>>({});
+  const visibleGroupCount = useVisibleResultCount(TYPICAL_GROUP_HEIGHT);
   const terms = buildSearchTerms(
     searchText,
     sources.map(({ index }) => index),
@@ -78,7 +81,7 @@ export function SearchResults({ searchText, sources, savedResults, queries }: Se
       gap="md"
       queries={queries}
       searchKey={searchText}
-      minRenderCount={1}
+      minRenderCount={visibleGroupCount}
       // Index keys let a keystroke update the mounted rows instead of replacing them.
       getKey={(_group, index) => index}
       renderItem={(group) => <SearchResultGroup group={group} />}

@@ -13,19 +13,21 @@ export function DirectoryScreen({ route, navigation }: ScreenProps<'Directory'>)
   const [view, setView] = useState<DirectoryView>('list');
   const businesses = useSearchableList('businesses');
   const offers = usePublicList('offers');
+  const queries = [businesses.query, offers];
   const hasViewSwitch = !isDesk && isMapAvailable();
 
   return (
     <Screen
       title="Directory"
       width="wide"
-      queries={[businesses.query, offers]}
+      queries={queries}
       isScrollable={false}
       actions={hasViewSwitch && <ViewSwitch view={view} onChange={setView} />}
     >
       <DirectoryPanel
         businesses={businesses}
         offers={offers}
+        queries={queries}
         view={hasViewSwitch ? view : 'list'}
         selectedId={isDesk ? route.params?.selected : undefined}
         onDeselect={() => navigation.setParams({ selected: undefined })}

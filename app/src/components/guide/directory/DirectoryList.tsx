@@ -3,11 +3,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { DirectoryState } from '@/hooks/useDirectory';
 import type { QueryState } from '@/hooks/useRouteQuery';
+import { useVisibleResultCount } from '@/hooks/useVisibleResultCount';
 import { QueryView } from '../../base/QueryView';
 import { ScreenList } from '../../list/ScreenList';
 import { DirectoryFilters } from './DirectoryFilters';
 import { DirectoryPreview } from './DirectoryPreview';
 import { NoBusinesses } from './NoBusinesses';
+
+const TYPICAL_ROW_HEIGHT = 102;
 
 interface DirectoryListProps {
   directory: DirectoryState;
@@ -17,6 +20,7 @@ interface DirectoryListProps {
 
 export function DirectoryList({ directory, queries, renderBusiness }: DirectoryListProps) {
   const { query, filters, results } = directory;
+  const visibleRowCount = useVisibleResultCount(TYPICAL_ROW_HEIGHT);
   const hasFilters = !!query.data?.length;
 
   return (
@@ -24,7 +28,7 @@ export function DirectoryList({ directory, queries, renderBusiness }: DirectoryL
       width="wide"
       queries={queries}
       searchKey={filters}
-      minRenderCount={6}
+      minRenderCount={visibleRowCount}
       items={results}
       // Index keys let a keystroke update the mounted rows instead of replacing them.
       getKey={(_business, index) => index}

@@ -21,13 +21,21 @@ import type { DirectoryView } from './ViewSwitch';
 interface DirectoryPanelProps {
   businesses: SearchableList<PublicBusiness>;
   offers: QueryState<PublicOffer[]>;
+  queries: QueryState<unknown>[];
   view: DirectoryView;
   selectedId: string | undefined;
   onDeselect(): void;
 }
 
 /** The filters and their results. The filters are state here, so that a keystroke re-renders nothing else. */
-export function DirectoryPanel({ businesses, offers, view, selectedId, onDeselect }: DirectoryPanelProps) {
+export function DirectoryPanel({
+  businesses,
+  offers,
+  queries,
+  view,
+  selectedId,
+  onDeselect,
+}: DirectoryPanelProps) {
   const directory = useDirectory(businesses);
   const openBusiness = useOpenRecord('BusinessDetail');
   const businessIdsWithOffer = useMemo(
@@ -59,13 +67,7 @@ export function DirectoryPanel({ businesses, offers, view, selectedId, onDeselec
       ) : (
         <SplitView
           listWidth={DIRECTORY_LIST_WIDTH}
-          list={
-            <DirectoryList
-              directory={directory}
-              queries={[businesses.query, offers]}
-              renderBusiness={renderBusiness}
-            />
-          }
+          list={<DirectoryList directory={directory} queries={queries} renderBusiness={renderBusiness} />}
           detail={
             selectedBusiness ? (
               <BusinessPane key={selectedBusiness.id} business={selectedBusiness} onClose={onDeselect} />
