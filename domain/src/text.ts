@@ -17,12 +17,15 @@ export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-/** Removes case, diacritics, apostrophes and repeated whitespace, for comparison. */
-export function normalizeText(text: string): string {
+/** Removes case, diacritics and apostrophes, for comparison. */
+export function foldText(text: string): string {
   return text
     .normalize('NFKD')
-    .replace(/[\u0300-\u036f]|['‘’ʼ`]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim()
+    .replace(/[\u0300-\u036f'‘’ʼ`]/g, '')
     .toLowerCase();
+}
+
+/** Folds `text` and collapses its whitespace. */
+export function normalizeText(text: string): string {
+  return foldText(text).replace(/\s+/g, ' ').trim();
 }

@@ -127,3 +127,17 @@ test('Home prepares the first businesses without downloading the directory', asy
   await expect(page.getByText('Aardvark Antiques')).toBeHidden();
   expect(requestedUrls).not.toContain(`${server.url}/api/businesses`);
 });
+
+test('a row that a search gave another business opens that business', async ({ page, server }) => {
+  const [, espressoBar] = await createBusinesses(server, [
+    { name: 'Corner Bakery' },
+    { name: 'Wharf Espresso' },
+  ]);
+  await page.goto('/directory');
+  await page.getByText('2 businesses').waitFor();
+  await page.getByRole('searchbox').fill('wharf');
+
+  await page.getByTestId('business-card').click();
+
+  await expect(page).toHaveURL(`/directory/${espressoBar.id}`);
+});

@@ -66,3 +66,11 @@ test('results fill a tall window again after a search that found nothing', async
 
   await expect(getRow(page, BUSINESS_NAMES[11])).toBeInViewport();
 });
+
+test('rows behind the on-screen keyboard are not rendered', async ({ page }) => {
+  await page.setViewportSize({ ...PHONE_VIEWPORT, height: 500 });
+
+  await page.getByRole('searchbox').fill('shop');
+
+  await expect(page.getByTestId('business-card')).toHaveCount(3);
+});

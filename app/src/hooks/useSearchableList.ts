@@ -1,5 +1,4 @@
 import type { PublicRecords } from '@fingerpost/domain/lists/names';
-import { useEffect } from 'react';
 import { getListIndex } from '@/lib/search/listIndexes';
 import type { SearchableListName } from '@/lib/search/searchFields';
 import type { SearchIndex } from '@/lib/search/searchIndex';
@@ -20,7 +19,5 @@ export function useSearchableList<Name extends SearchableListName>(
 ): SearchableList<PublicRecords[Name]> {
   const query = usePublicList(listName);
   const records: PublicRecords[Name][] = query.data ?? NO_RECORDS;
-  const index = getListIndex(listName, records);
-  useEffect(() => index.buildInBackground(), [index]);
-  return { query, records, index };
+  return { query, records, index: getListIndex(listName, records) };
 }

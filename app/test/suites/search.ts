@@ -111,9 +111,9 @@ test('a search during the background build finds every item once', () => {
   jest.useFakeTimers();
   const numbers = [...Array(1000).keys()];
   const index = createSearchIndex(numbers, { getTitle: (number) => `Shop ${number}` });
-  const cancelBuild = index.buildInBackground();
+  index.buildInBackground();
   jest.runOnlyPendingTimers();
-  cancelBuild();
+  jest.clearAllTimers();
   jest.useRealTimers();
 
   expect(findItems(index, 'shop')).toEqual(numbers);
@@ -141,4 +141,36 @@ test('the index finds the same items as a scan of their words', () => {
 
 test('screens that search the same records share one index', () => {
   expect(getListIndex('businesses', BUSINESSES)).toBe(getListIndex('businesses', BUSINESSES));
+});
+
+test('requesting a list’s index builds it before the first search', () => {
+  jest.useFakeTimers();
+  const getTitle = jest.spyOn(SEARCH_FIELDS.businesses, 'getTitle');
+
+  getListIndex('businesses', [...BUSINESSES]);
+  jest.runAllTimers();
+  jest.useRealTimers();
+
+  expect(getTitle).toHaveBeenCalledTimes(BUSINESSES.length);
+  getTitle.mockRestore();
+});
+
+test('a single letter finds the titles that have a word with that initial, those that start with it first', () => {
+  const titles = fc.array(fc.stringMatching(/^[bcd]{1,3}$/), { minLength: 1, maxLength: 3 });
+
+  fc.assert(
+    fc.property(fc.array(titles), fc.constantFrom('b', 'c', 'd'), (items, letter) => {
+      const index = createSearchIndex(items, {
+        getTitle: (words) => words.join(' '),
+        getDetails: () => 'b c d',
+      });
+      const hasInitial = (word) => word.startsWith(letter);
+      const expectedItems = [
+        ...items.filter((words) => hasInitial(words[0])),
+        ...items.filter((words) => !hasInitial(words[0]) && words.some(hasInitial)),
+      ];
+
+      expect(findItems(index, letter)).toEqual(expectedItems);
+    }),
+  );
 });

@@ -1,9 +1,8 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { spacing } from '@/styles';
-import { Deferred } from '../base/Deferred';
 import { SearchField } from '../form/SearchField';
 import { getColumnStyle } from '../screen/Screen';
 import { SearchResults, type SearchResultsProps } from './SearchResults';
@@ -20,6 +19,8 @@ export function SearchPanel({ urlText, ...resultsProps }: SearchPanelProps) {
   const navigation = useNavigation();
   const [inputText, setInputText] = useState(urlText);
   const searchText = inputText.trim();
+  // The field shows before the suggestions, but results must not wait for that low-priority render.
+  const shouldShowResults = useDeferredValue(true, false) || searchText !== '';
 
   // Each change of parameters re-renders the navigator, so the URL waits for a pause in typing.
   const settledText = useDebouncedValue(searchText, URL_UPDATE_DELAY_MS);
@@ -40,9 +41,7 @@ export function SearchPanel({ urlText, ...resultsProps }: SearchPanelProps) {
           onChangeText={setInputText}
         />
       </View>
-      <Deferred>
-        <SearchResults {...resultsProps} searchText={searchText} />
-      </Deferred>
+      {shouldShowResults && <SearchResults {...resultsProps} searchText={searchText} />}
     </>
   );
 }

@@ -4,12 +4,19 @@ import { createSearchIndex, type SearchIndex } from './searchIndex';
 
 const indexesByRecords = new WeakMap<object, SearchIndex<unknown>>();
 
-/** Returns the index of `records`, which every screen that searches the same array shares. */
+/**
+ * Returns the index of `records`, which every screen that searches the same array shares. Its build starts
+ * here and not in an effect, so that a tab that is rendered in advance is also indexed in advance.
+ */
 export function getListIndex<Name extends SearchableListName>(
   listName: Name,
   records: PublicRecords[Name][],
 ): SearchIndex<PublicRecords[Name]> {
-  const index = indexesByRecords.get(records) ?? createSearchIndex(records, SEARCH_FIELDS[listName]);
-  indexesByRecords.set(records, index);
+  let index = indexesByRecords.get(records);
+  if (!index) {
+    index = createSearchIndex(records, SEARCH_FIELDS[listName]);
+    index.buildInBackground();
+    indexesByRecords.set(records, index);
+  }
   return index as SearchIndex<PublicRecords[Name]>;
 }

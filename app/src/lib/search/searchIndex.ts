@@ -24,8 +24,8 @@ export interface SearchTerm {
 }
 
 export interface SearchIndex<Item> {
-  /** Indexes the items in short tasks, ahead of the first search. Returns the function that cancels it. */
-  buildInBackground(): () => void;
+  /** Indexes the items in short tasks, ahead of the first search. */
+  buildInBackground(): void;
   hasMatch(term: SearchTerm): boolean;
   findCorrections(word: string): string[];
   /** Returns the items that satisfy every term, best first. Equal ranks keep their original order. */
@@ -34,11 +34,6 @@ export interface SearchIndex<Item> {
 
 /** The indexes of the items that contain one word, by its rank in them. */
 type Postings = Partial<Record<number, number[]>>;
-
-interface IndexedWord {
-  postings: Postings;
-  initialPostings: Postings;
-}
 
 function addPosting(postings: Postings, rank: number, itemIndex: number): void {
   (postings[rank] ??= []).push(itemIndex);
@@ -51,36 +46,37 @@ function addRanks(totalRanks: Float32Array, termRanks: Float32Array): Float32Arr
 /** Creates an inverted index. A search first indexes whatever `buildInBackground` has not reached. */
 export function createSearchIndex<Item>(items: Item[], fields: SearchFields<Item>): SearchIndex<Item> {
   const vocabulary = new SearchableMap<Postings>();
-  const titleInitials = new SearchableMap<Postings>();
-  // Normalization is the costly step and most tokens repeat, so each distinct token is normalized once.
-  const wordsByToken = new Map<string, IndexedWord[]>();
+  // Most words repeat, and a hash lookup is faster than the vocabulary's tree.
+  const postingsByWord = new Map<string, Postings>();
+  const titleInitials: Partial<Record<string, Postings>> = {};
   let indexedCount = 0;
 
-  function resolveToken(token: string): IndexedWord[] {
-    const knownWords = wordsByToken.get(token);
-    if (knownWords) return knownWords;
-    const words = splitWords(token).map((word) => ({
-      postings: vocabulary.fetch(word, () => ({})),
-      initialPostings: titleInitials.fetch(word.charAt(0), () => ({})),
-    }));
-    wordsByToken.set(token, words);
-    return words;
+  function addWord(word: string): Postings {
+    const postings = {};
+    vocabulary.set(word, postings);
+    postingsByWord.set(word, postings);
+    return postings;
   }
 
-  function indexText(itemIndex: number, text: string | undefined, rank: number, firstWordRank = rank): void {
-    let wordRank = firstWordRank;
-    for (const token of text?.split(' ') ?? []) {
-      for (const { postings, initialPostings } of resolveToken(token)) {
-        addPosting(postings, wordRank, itemIndex);
-        if (rank === RANKS.title) addPosting(initialPostings, wordRank, itemIndex);
-        wordRank = rank;
-      }
-    }
+  function indexWord(itemIndex: number, word: string, rank: number): void {
+    addPosting(postingsByWord.get(word) ?? addWord(word), rank, itemIndex);
+  }
+
+  function indexTitle(itemIndex: number, title: string): void {
+    splitWords(title).forEach((word, wordIndex) => {
+      const rank = wordIndex === 0 ? RANKS.titleStart : RANKS.title;
+      indexWord(itemIndex, word, rank);
+      addPosting((titleInitials[word.charAt(0)] ??= {}), rank, itemIndex);
+    });
+  }
+
+  function indexText(itemIndex: number, text: string | undefined, rank: number): void {
+    for (const word of splitWords(text ?? '')) indexWord(itemIndex, word, rank);
   }
 
   function indexItems(maxCount: number): void {
     for (const item of items.slice(indexedCount, indexedCount + maxCount)) {
-      indexText(indexedCount, fields.getTitle(item), RANKS.title, RANKS.titleStart);
+      indexTitle(indexedCount, fields.getTitle(item));
       indexText(indexedCount, fields.getKeywords?.(item), RANKS.keywords);
       indexText(indexedCount, fields.getDetails?.(item), RANKS.details);
       indexedCount++;
@@ -97,7 +93,7 @@ export function createSearchIndex<Item>(items: Item[], fields: SearchFields<Item
     return [
       ...prefixes.flatMap((prefix) => [...words.atPrefix(prefix).values()]),
       ...wholeWords.map((word) => words.get(word)),
-      titleInitials.get(titleInitial),
+      titleInitials[titleInitial],
     ].filter((postings) => postings !== undefined);
   }
 
@@ -119,7 +115,6 @@ export function createSearchIndex<Item>(items: Item[], fields: SearchFields<Item
         indexItems(BACKGROUND_BATCH_SIZE);
         if (indexedCount === items.length) clearInterval(interval);
       });
-      return () => clearInterval(interval);
     },
     hasMatch: (term) => findPostings(term).length > 0,
     findCorrections: (word) => findCorrections(word, getVocabulary()),

@@ -1,13 +1,13 @@
-import { normalizeText } from '@fingerpost/domain/text';
+import { foldText } from '@fingerpost/domain/text';
 
-// A word ends at a space, ASCII punctuation, a dash, a quotation mark or a bullet.
-const WORD = /[^ -/:-@[-`{-~\u2010-\u2027]+/g;
+// A word ends at whitespace, ASCII punctuation, a dash, a quotation mark or a bullet.
+const WORD = /[^\s!-/:-@[-`{-~\u2010-\u2027]+/g;
 const STOP_WORDS = new Set(['a', 'an', 'and', 'at', 'for', 'in', 'is', 'my', 'of', 'on', 'the', 'to']);
 const MIN_INFLECTION_LENGTH = 3;
 
 /** Returns ["joes", "cafe"] for "Joe’s Café". */
 export function splitWords(text: string): string[] {
-  return normalizeText(text).match(WORD) ?? [];
+  return foldText(text).match(WORD) ?? [];
 }
 
 /** Returns the distinct words of `query`, without its stop words unless it has no others. */
