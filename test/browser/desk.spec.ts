@@ -148,6 +148,18 @@ test('Next brings the next report’s row into view', async ({ page, server }) =
   await expect(nextRow).toBeInViewport({ ratio: 1 });
 });
 
+test('closing a report at the end of a long queue returns the focus to its row', async ({ page, server }) => {
+  await insertReports(server, 45);
+  await openDesk(page, staff, `/staff/reports?report=${report.id}`);
+  const row = getQueueRows(page, report.reference);
+  await row.scrollIntoViewIfNeeded();
+
+  await page.getByRole('button', { name: 'Back to the queue' }).click();
+
+  await expect(page).toHaveURL('/staff/reports');
+  await expect(row).toBeFocused();
+});
+
 test('a private note that is sent again after a lost reply is stored once', async ({ page, context }) => {
   await openDesk(page, staff, `/staff/reports/${report.id}`);
   await context.route(/notes$/, (route) => route.fetch().then(() => route.abort()), { times: 1 });

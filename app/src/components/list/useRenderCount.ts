@@ -16,7 +16,9 @@ export function useRenderCount(minRenderCount: number, searchKey: unknown) {
   }
 
   const renderCount = Math.max(minRenderCount, requestedCount);
-  const isSearching = searchKey !== undefined && browsedSearchKey === undefined;
+  const isSearching = searchKey !== browsedSearchKey;
+  // A lower minimum must not remove items that the user may have scrolled to.
+  if (!isSearching && renderCount > requestedCount) setRequestedCount(renderCount);
   const { overscan, batchSize } = isSearching ? RENDER_MODES.searching : RENDER_MODES.browsing;
   return {
     renderCount,
