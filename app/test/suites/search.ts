@@ -41,6 +41,9 @@ test.each([
   ['finds a plural from its singular', 'bakery', ['The Crusty Loaf']],
   ['finds a singular from its plural', 'cars', ['Bay Car Wash']],
   ['corrects two edits in a long word', 'pharmasey', ['Home Care']],
+  ['corrects a word that is not finished', 'pharam', ['Home Care']],
+  ['keeps the first letter of a word that is not finished', 'charm', []],
+  ['needs four right letters in a word that is not finished', 'phat', []],
   ['does not correct a word that matches', 'park', ['Park Coffee Cart']],
   ['does not correct a street number', '1201', []],
 ])('search %s', (_name, query, expectedNames) => {
@@ -65,16 +68,16 @@ test('a word that matches in one index is not corrected in another', () => {
   expect(businessIndex.findMatches(buildSearchTerms('sofa', [taskIndex, businessIndex])).items).toEqual([]);
 });
 
-test('any one typo in a name still finds it', () => {
-  const typos = fc.constantFrom(
-    (head, tail) => head + tail.slice(1),
-    (head, tail) => `${head}x${tail}`,
-    (head, tail) => `${head}x${tail.slice(1)}`,
-    (head, tail) => head + tail[1] + tail[0] + tail.slice(2),
-  );
+const TYPOS = fc.constantFrom(
+  (head, tail) => head + tail.slice(1),
+  (head, tail) => `${head}x${tail}`,
+  (head, tail) => `${head}x${tail.slice(1)}`,
+  (head, tail) => head + tail[1] + tail[0] + tail.slice(2),
+);
 
+test('any one typo in a name still finds it', () => {
   fc.assert(
-    fc.property(fc.stringMatching(/^[a-z]{5,12}$/), fc.nat(), typos, (name, offset, addTypo) => {
+    fc.property(fc.stringMatching(/^[a-z]{5,12}$/), fc.nat(), TYPOS, (name, offset, addTypo) => {
       const index = offset % (name.length - 1);
 
       expect(
@@ -82,6 +85,25 @@ test('any one typo in a name still finds it', () => {
       ).toEqual([name]);
     }),
   );
+});
+
+test('a name with a typo after its first letter is found at each keystroke from the fifth', () => {
+  fc.assert(
+    fc.property(fc.stringMatching(/^[a-z]{6,14}$/), fc.nat(), TYPOS, (name, offset, addTypo) => {
+      const typoIndex = 1 + (offset % (name.length - 2));
+      const query = addTypo(name.slice(0, typoIndex), name.slice(typoIndex));
+      const index = createSearchIndex([name], { getTitle: String });
+
+      for (let length = 5; length <= query.length; length++)
+        expect(findItems(index, query.slice(0, length))).toEqual([name]);
+    }),
+  );
+});
+
+test('a whole word is a better correction than the start of a longer one', () => {
+  const index = createSearchIndex(['Bread', 'Breakfast'], { getTitle: String });
+
+  expect(findItems(index, 'breaf')).toEqual(['Bread']);
 });
 
 test('a name with any characters is found by typing it', () => {

@@ -1,5 +1,5 @@
 import SearchableMap from 'minisearch/SearchableMap';
-import { findCorrections } from './spelling';
+import { findCorrections, isMistypedPrefix } from './spelling';
 import { splitWords } from './words';
 
 const BACKGROUND_BATCH_SIZE = 200;
@@ -19,6 +19,8 @@ export interface SearchFields<Item> {
 export interface SearchTerm {
   prefixes?: string[];
   wholeWords?: string[];
+  /** The start of a word, with one typo after its first letter. */
+  mistypedPrefix?: string;
   /** The first letter of a word in the title. */
   titleInitial?: string;
 }
@@ -48,6 +50,7 @@ export function createSearchIndex<Item>(items: Item[], fields: SearchFields<Item
   const vocabulary = new SearchableMap<Postings>();
   // Most words repeat, and a hash lookup is faster than the vocabulary's tree.
   const postingsByWord = new Map<string, Postings>();
+  const wordsByInitial: Partial<Record<string, string[]>> = {};
   const titleInitials: Partial<Record<string, Postings>> = {};
   let indexedCount = 0;
 
@@ -55,6 +58,7 @@ export function createSearchIndex<Item>(items: Item[], fields: SearchFields<Item
     const postings = {};
     vocabulary.set(word, postings);
     postingsByWord.set(word, postings);
+    (wordsByInitial[word.charAt(0)] ??= []).push(word);
     return postings;
   }
 
@@ -83,18 +87,27 @@ export function createSearchIndex<Item>(items: Item[], fields: SearchFields<Item
     }
   }
 
-  function getVocabulary(): SearchableMap<Postings> {
+  function indexRemainingItems(): void {
     indexItems(items.length);
-    return vocabulary;
   }
 
-  function findPostings({ prefixes = [], wholeWords = [], titleInitial = '' }: SearchTerm): Postings[] {
-    const words = getVocabulary();
-    return [
-      ...prefixes.flatMap((prefix) => [...words.atPrefix(prefix).values()]),
-      ...wholeWords.map((word) => words.get(word)),
-      titleInitials[titleInitial],
-    ].filter((postings) => postings !== undefined);
+  function getWordsWithSameInitial(prefix: string): string[] {
+    return wordsByInitial[prefix.charAt(0)] ?? [];
+  }
+
+  function findPostings(term: SearchTerm): Postings[] {
+    const { prefixes = [], wholeWords = [], mistypedPrefix = '', titleInitial = '' } = term;
+    indexRemainingItems();
+    const words = [
+      ...wholeWords,
+      ...prefixes.flatMap((prefix) =>
+        getWordsWithSameInitial(prefix).filter((word) => word.startsWith(prefix)),
+      ),
+      ...getWordsWithSameInitial(mistypedPrefix).filter((word) => isMistypedPrefix(mistypedPrefix, word)),
+    ];
+    return [...words.map((word) => postingsByWord.get(word)), titleInitials[titleInitial]].filter(
+      (postings) => postings !== undefined,
+    );
   }
 
   /** Returns each item's best rank for `term`. */
@@ -117,7 +130,10 @@ export function createSearchIndex<Item>(items: Item[], fields: SearchFields<Item
       });
     },
     hasMatch: (term) => findPostings(term).length > 0,
-    findCorrections: (word) => findCorrections(word, getVocabulary()),
+    findCorrections(word) {
+      indexRemainingItems();
+      return findCorrections(word, vocabulary);
+    },
     findMatches(terms) {
       if (terms.length === 0) return { items: [], bestRank: RANKS.none };
       const itemRanks = terms.map(rankItems).reduce(addRanks);

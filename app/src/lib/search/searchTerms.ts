@@ -13,6 +13,6 @@ export function buildSearchTerms(query: string, indexes: SearchIndex<unknown>[])
     const term = { prefixes: [word], wholeWords: listInflections(word) };
     if (!isCorrectable(word) || indexes.some((index) => index.hasMatch(term))) return term;
     const corrections = new Set(indexes.flatMap((index) => index.findCorrections(word)));
-    return { prefixes: [...corrections] };
+    return corrections.size > 0 ? { prefixes: [...corrections] } : { mistypedPrefix: word };
   });
 }
