@@ -1,4 +1,5 @@
 import type { PublicListName, PublicRecords } from '@fingerpost/domain/lists/names';
+import type { PublicBusiness } from '@fingerpost/domain/records/guide';
 import { getPublicListRoute } from '@fingerpost/domain/routes/public';
 import { buildRoutePath, type ReplyOf, type Route } from '@fingerpost/domain/routes/route';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -7,6 +8,7 @@ import { offlineStorage } from '@/device/offlineStorage';
 import type { ApiClient, CallInput, TaggedReply } from './apiClient';
 import { createPersister } from './queryPersister';
 import { yieldToFrame } from './scheduling';
+import { getListIndex } from './search/listIndexes';
 import { PRIVATE_KEY_PREFIX } from './storage';
 
 export const PRIVATE_QUERIES = { queryKey: ['private'] };
@@ -54,9 +56,15 @@ export function buildQueryOptions<R extends Route>(api: ApiClient, route: R, inp
 /** The data keeps its `ETag`, so that an unchanged list is neither downloaded nor parsed again. */
 export function buildPublicListQuery<Name extends PublicListName>(api: ApiClient, listName: Name) {
   const route = getPublicListRoute(listName);
-  return buildRouteQuery<TaggedReply<PublicRecords[Name][]>>(route, {}, (cachedReply) =>
-    api.revalidate(route, cachedReply),
-  );
+  const listQuery = buildRouteQuery<TaggedReply<PublicRecords[Name][]>>(route, {}, async (cachedReply) => {
+    const reply = await api.revalidate(route, cachedReply);
+    // A changed directory is indexed before it replaces the cached one, so that no keystroke waits for that.
+    if (listName === 'businesses' && cachedReply)
+      await getListIndex('businesses', reply.value as PublicBusiness[]).buildInBackground();
+    return reply;
+  });
+  // The `ETag` already tells whether a list changed, and comparing a large one record by record blocks input.
+  return { ...listQuery, structuralSharing: false };
 }
 
 export async function hasOfflineCopy(publicQueryKey: QueryKey): Promise<boolean> {

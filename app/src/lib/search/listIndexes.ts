@@ -4,10 +4,7 @@ import { createSearchIndex, type SearchIndex } from './searchIndex';
 
 const indexesByRecords = new WeakMap<object, SearchIndex<unknown>>();
 
-/**
- * Returns the index of `records`, which every screen that searches the same array shares. Its build starts
- * here and not in an effect, so that a tab that is rendered in advance is also indexed in advance.
- */
+/** Returns the index of `records`, which every screen that searches the same array shares, and starts its build. */
 export function getListIndex<Name extends SearchableListName>(
   listName: Name,
   records: PublicRecords[Name][],
@@ -15,7 +12,7 @@ export function getListIndex<Name extends SearchableListName>(
   let index = indexesByRecords.get(records);
   if (!index) {
     index = createSearchIndex(records, SEARCH_FIELDS[listName]);
-    index.buildInBackground();
+    void index.buildInBackground();
     indexesByRecords.set(records, index);
   }
   return index as SearchIndex<PublicRecords[Name]>;

@@ -26,8 +26,8 @@ export interface SearchTerm {
 }
 
 export interface SearchIndex<Item> {
-  /** Indexes the items in short tasks, ahead of the first search. */
-  buildInBackground(): void;
+  /** Indexes the items in short tasks, ahead of the first search. Later calls wait for the same build. */
+  buildInBackground(): Promise<void>;
   hasMatch(term: SearchTerm): boolean;
   findCorrections(word: string): string[];
   /** Returns the items that satisfy every term, best first. Equal ranks keep their original order. */
@@ -53,6 +53,7 @@ export function createSearchIndex<Item>(items: Item[], fields: SearchFields<Item
   const wordsByInitial: Partial<Record<string, string[]>> = {};
   const titleInitials: Partial<Record<string, Postings>> = {};
   let indexedCount = 0;
+  let backgroundBuild: Promise<void> | undefined;
 
   function addWord(word: string): Postings {
     const postings = {};
@@ -91,6 +92,17 @@ export function createSearchIndex<Item>(items: Item[], fields: SearchFields<Item
     indexItems(items.length);
   }
 
+  function indexInBatches(): Promise<void> {
+    return new Promise((resolve) => {
+      const interval = setInterval(() => {
+        indexItems(BACKGROUND_BATCH_SIZE);
+        if (indexedCount < items.length) return;
+        clearInterval(interval);
+        resolve();
+      });
+    });
+  }
+
   function getWordsWithSameInitial(prefix: string): string[] {
     return wordsByInitial[prefix.charAt(0)] ?? [];
   }
@@ -123,12 +135,7 @@ export function createSearchIndex<Item>(items: Item[], fields: SearchFields<Item
   }
 
   return {
-    buildInBackground() {
-      const interval = setInterval(() => {
-        indexItems(BACKGROUND_BATCH_SIZE);
-        if (indexedCount === items.length) clearInterval(interval);
-      });
-    },
+    buildInBackground: () => (backgroundBuild ??= indexInBatches()),
     hasMatch: (term) => findPostings(term).length > 0,
     findCorrections(word) {
       indexRemainingItems();
