@@ -13,11 +13,11 @@ export interface SearchableList<Item> {
   index: SearchIndex<Item>;
 }
 
-/** Reads a public list with its search index, which is built in the background. */
+/** Reads a public list with its search index. */
 export function useSearchableList<Name extends SearchableListName>(
   listName: Name,
 ): SearchableList<PublicRecords[Name]> {
   const query = usePublicList(listName);
   const records: PublicRecords[Name][] = query.data ?? NO_RECORDS;
-  return { query, records, index: getListIndex(listName, records) };
+  return { query, records, index: getListIndex(listName, records, query.storedIndex) };
 }

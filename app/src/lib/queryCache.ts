@@ -1,14 +1,13 @@
 import type { PublicListName, PublicRecords } from '@fingerpost/domain/lists/names';
-import type { PublicBusiness } from '@fingerpost/domain/records/guide';
 import { getPublicListRoute } from '@fingerpost/domain/routes/public';
 import { buildRoutePath, type ReplyOf, type Route } from '@fingerpost/domain/routes/route';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { hashKey, QueryClient, type QueryKey, queryOptions } from '@tanstack/react-query';
 import { offlineStorage } from '@/device/offlineStorage';
-import type { ApiClient, CallInput, TaggedReply } from './apiClient';
+import type { ApiClient, CallInput } from './apiClient';
 import { createPersister } from './queryPersister';
 import { yieldToFrame } from './scheduling';
-import { getListIndex } from './search/listIndexes';
+import { attachIndex, type ListReply } from './search/listIndexes';
 import { PRIVATE_KEY_PREFIX } from './storage';
 
 export const PRIVATE_QUERIES = { queryKey: ['private'] };
@@ -56,13 +55,9 @@ export function buildQueryOptions<R extends Route>(api: ApiClient, route: R, inp
 /** The data keeps its `ETag`, so that an unchanged list is neither downloaded nor parsed again. */
 export function buildPublicListQuery<Name extends PublicListName>(api: ApiClient, listName: Name) {
   const route = getPublicListRoute(listName);
-  const listQuery = buildRouteQuery<TaggedReply<PublicRecords[Name][]>>(route, {}, async (cachedReply) => {
-    const reply = await api.revalidate(route, cachedReply);
-    // A changed directory is indexed before it replaces the cached one, so that no keystroke waits for that.
-    if (listName === 'businesses' && cachedReply)
-      await getListIndex('businesses', reply.value as PublicBusiness[]).buildInBackground();
-    return reply;
-  });
+  const listQuery = buildRouteQuery<ListReply<PublicRecords[Name]>>(route, {}, async (cachedReply) =>
+    attachIndex(listName, await api.revalidate(route, cachedReply)),
+  );
   // The `ETag` already tells whether a list changed, and comparing a large one record by record blocks input.
   return { ...listQuery, structuralSharing: false };
 }

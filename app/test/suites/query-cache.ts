@@ -1,32 +1,15 @@
 import { reportRoutes } from '@fingerpost/domain/routes/reports';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { offlineStorage } from '@/device/offlineStorage';
-import { createAppServices } from '@/lib/appServices';
 import { prefetchTabs } from '@/lib/prefetch';
-import { buildPublicListQuery, buildQueryOptions, hasOfflineCopy } from '@/lib/queryCache';
+import { buildQueryOptions, hasOfflineCopy } from '@/lib/queryCache';
+import { createReply, serveDirectory, startServices, waitForPersister } from '../support/directoryCache';
 import { mockServer, RESIDENT, SERVER_URL } from '../support/renderScreen';
 
 const BAKERY = { id: 'bakery-id', name: 'Corner Bakery' };
 const FLORIST = { id: 'florist-id', name: 'New Florist' };
 
-const createReply = (records, etag) => new Response(JSON.stringify(records), { headers: { ETag: etag } });
-const serveDirectory = (reply) => mockServer({ 'GET /businesses': () => reply });
 const listRequestPaths = () => fetch.mock.calls.map(([url]) => url.replace(`${SERVER_URL}/api`, ''));
-
-// The persister writes in a timer that it starts when a fetch ends.
-const waitForPersister = () => new Promise((resolve) => setTimeout(resolve));
-
-/** Each call stands for a launch: an empty memory cache over the device's storage. */
-function startServices() {
-  const services = createAppServices({ serverUrl: SERVER_URL });
-  const directoryQuery = buildPublicListQuery(services.api, 'businesses');
-  async function loadDirectory() {
-    const { value } = await services.queryClient.fetchQuery({ ...directoryQuery, staleTime: 0 });
-    await waitForPersister();
-    return value;
-  }
-  return { ...services, directoryKey: directoryQuery.queryKey, loadDirectory };
-}
 
 async function startWithDirectory() {
   const services = startServices();

@@ -1,5 +1,5 @@
 import { createSearchIndex } from '@/lib/search/searchIndex';
-import type { SearchResult } from './SearchResultRow';
+import type { SearchResult } from './searchRows';
 
 interface AppTask extends SearchResult {
   /** The words that people use for the task, besides its title. */
@@ -33,6 +33,27 @@ export const SUGGESTED_TASKS: AppTask[] = [
       'sports sportsground oval field pitch wet weather rain closed closure status alert soccer football cricket netball rugby',
   },
   {
+    title: 'Offers',
+    subtitle: 'Deals from local businesses',
+    icon: 'tag-outline',
+    target: ['Offers'],
+    keywords: 'deal discount special coupon voucher',
+  },
+  {
+    title: 'Community services',
+    subtitle: 'Help and support nearby',
+    icon: 'hand-heart-outline',
+    target: ['Services'],
+    keywords: 'help support',
+  },
+  {
+    title: 'Library',
+    subtitle: 'Search the catalogue',
+    icon: 'bookshelf',
+    target: ['Library'],
+    keywords: 'catalogue book borrow dvd',
+  },
+  {
     title: 'Contact council',
     subtitle: 'Phone, email, office hours and the after-hours line',
     icon: 'phone-outline',
@@ -62,27 +83,6 @@ const OTHER_TASKS: AppTask[] = [
     icon: 'calendar-month-outline',
     target: ['Events'],
     keywords: 'whats calendar today tonight this weekend',
-  },
-  {
-    title: 'Offers',
-    subtitle: 'Deals from local businesses',
-    icon: 'tag-outline',
-    target: ['Offers'],
-    keywords: 'deal discount special coupon voucher',
-  },
-  {
-    title: 'Community services',
-    subtitle: 'Help and support nearby',
-    icon: 'hand-heart-outline',
-    target: ['Services'],
-    keywords: 'help support',
-  },
-  {
-    title: 'Library',
-    subtitle: 'Search the catalogue',
-    icon: 'bookshelf',
-    target: ['Library'],
-    keywords: 'catalogue book borrow dvd',
   },
   {
     title: 'My reports',

@@ -6,7 +6,7 @@ import type { SearchableListName } from '@/lib/search/searchFields';
 import { GROUND_STATUS_BADGES } from '../grounds/groundStatusBadges';
 import { getCategoryAppearance, getServiceAppearance } from '../guide/categoryAppearance';
 import { EVENT_APPEARANCE } from '../guide/events/eventAppearance';
-import type { SearchResult } from './SearchResultRow';
+import type { SearchResult } from './searchRows';
 
 function joinFacts(...facts: (string | null)[]): string {
   return facts.filter(Boolean).join(' · ');

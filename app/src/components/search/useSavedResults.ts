@@ -2,7 +2,7 @@ import { usePublicList } from '@/hooks/usePublicList';
 import { type SavedKind, useSavedIds } from '@/hooks/useSavedIds';
 import { useVillageTime } from '@/hooks/useVillage';
 import { RESULT_BUILDERS } from './recordResults';
-import type { SearchResult } from './SearchResultRow';
+import type { SearchResult } from './searchRows';
 
 function useSavedResultsOfKind<Kind extends SavedKind>(kind: Kind): SearchResult[] {
   const records = usePublicList(kind).data ?? [];

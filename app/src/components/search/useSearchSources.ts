@@ -1,10 +1,12 @@
+import { useEffect } from 'react';
 import { useSearchableList } from '@/hooks/useSearchableList';
 import { useVillageTime } from '@/hooks/useVillage';
+import type { SearchTerm } from '@/lib/search/matching';
 import type { SearchableListName } from '@/lib/search/searchFields';
-import type { SearchIndex, SearchTerm } from '@/lib/search/searchIndex';
+import type { SearchIndex } from '@/lib/search/searchIndex';
 import { taskIndex } from './appTasks';
 import { RESULT_BUILDERS } from './recordResults';
-import type { SearchResult } from './SearchResultRow';
+import type { SearchResult } from './searchRows';
 
 /** One group of Search's results. */
 export interface SearchSource {
@@ -43,6 +45,7 @@ function useListSource<Name extends SearchableListName>(listName: Name, title: s
 const taskSource = createSearchSource('In this app', taskIndex, (task) => task);
 
 export function useSearchSources() {
+  useEffect(() => void taskIndex.buildInBackground(), []);
   const lists = [
     useListSource('businesses', 'Businesses'),
     useListSource('events', 'Events'),

@@ -1,6 +1,15 @@
-import type { PublicRecords } from '@fingerpost/domain/lists/names';
-import { SEARCH_FIELDS, type SearchableListName } from './searchFields';
+import type { PublicListName, PublicRecords } from '@fingerpost/domain/lists/names';
+import type { TaggedReply } from '../apiClient';
+import type { InvertedIndex } from './invertedIndex';
+import { isSearchableList, SEARCH_FIELDS, type SearchableListName } from './searchFields';
 import { createSearchIndex, type SearchIndex } from './searchIndex';
+
+// A shorter list is indexed within a frame or two.
+const MIN_LENGTH_FOR_STORED_INDEX = 200;
+
+export interface ListReply<Item> extends TaggedReply<Item[]> {
+  invertedIndex?: InvertedIndex;
+}
 
 const indexesByRecords = new WeakMap<object, SearchIndex<unknown>>();
 
@@ -8,12 +17,25 @@ const indexesByRecords = new WeakMap<object, SearchIndex<unknown>>();
 export function getListIndex<Name extends SearchableListName>(
   listName: Name,
   records: PublicRecords[Name][],
+  storedIndex?: InvertedIndex,
 ): SearchIndex<PublicRecords[Name]> {
   let index = indexesByRecords.get(records);
   if (!index) {
-    index = createSearchIndex(records, SEARCH_FIELDS[listName]);
+    index = createSearchIndex(records, SEARCH_FIELDS[listName], storedIndex);
     void index.buildInBackground();
     indexesByRecords.set(records, index);
   }
   return index as SearchIndex<PublicRecords[Name]>;
+}
+
+/** Indexes a long list before it is shown and stored, so that neither a keystroke nor a later launch has to. */
+export async function attachIndex<Name extends PublicListName>(
+  listName: Name,
+  reply: ListReply<PublicRecords[Name]>,
+): Promise<ListReply<PublicRecords[Name]>> {
+  if (!isSearchableList(listName) || reply.value.length < MIN_LENGTH_FOR_STORED_INDEX) return reply;
+  const records = reply.value as PublicRecords[typeof listName][];
+  const invertedIndex = await getListIndex(listName, records, reply.invertedIndex).buildInBackground();
+  // An unchanged reply keeps its identity, so that it is not stored again.
+  return invertedIndex === reply.invertedIndex ? reply : { ...reply, invertedIndex };
 }

@@ -1,5 +1,5 @@
 import type { PublicRecords } from '@fingerpost/domain/lists/names';
-import type { SearchFields } from './searchIndex';
+import type { SearchFields } from './invertedIndex';
 
 export type SearchableListName =
   'businesses' | 'services' | 'events' | 'offers' | 'grounds' | 'car-parks' | 'contacts';
@@ -32,3 +32,7 @@ export const SEARCH_FIELDS: { [Name in SearchableListName]: SearchFields<PublicR
   },
   contacts: { getTitle: (contact) => contact.label, getDetails: () => 'council' },
 };
+
+export function isSearchableList(listName: string): listName is SearchableListName {
+  return listName in SEARCH_FIELDS;
+}

@@ -1,4 +1,5 @@
-import type { SearchIndex, SearchTerm } from './searchIndex';
+import type { SearchTerm } from './matching';
+import type { SearchIndex } from './searchIndex';
 import { isCorrectable } from './spelling';
 import { listInflections, parseQuery } from './words';
 
