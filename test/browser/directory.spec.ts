@@ -141,3 +141,14 @@ test('a row that a search gave another business opens that business', async ({ p
 
   await expect(page).toHaveURL(`/directory/${espressoBar.id}`);
 });
+
+test('Show all businesses clears a search that found nothing', async ({ page, server }) => {
+  await createRecord(await server.signInStaff(), 'businesses');
+  await page.goto('/directory');
+  await page.getByRole('searchbox').fill('xylophone');
+
+  await page.getByRole('button', { name: 'Show all businesses' }).click();
+
+  await expect(page.getByRole('searchbox')).toHaveValue('');
+  await expect(page.getByTestId('business-card')).toHaveCount(1);
+});

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { createSlots } from '../base/createSlots';
 import { FIXED_BAR_MAX_FONT_SCALE, MaxFontScaleContext } from '../base/Text';
 
 interface FixedBarProps {
@@ -8,24 +7,18 @@ interface FixedBarProps {
   children: ReactNode;
 }
 
-const { SlotProvider, Slot } = createSlots<'children'>();
-
 /** A screen's toolbar or footer. In a short window it scrolls instead of displacing the body. */
 export function FixedBar({ contentStyle, children }: FixedBarProps) {
   return (
-    <SlotProvider value={{ children }}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        scrollsToTop={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.bar}
-        contentContainerStyle={contentStyle}
-      >
-        <MaxFontScaleContext value={FIXED_BAR_MAX_FONT_SCALE}>
-          <Slot name="children" />
-        </MaxFontScaleContext>
-      </ScrollView>
-    </SlotProvider>
+    <ScrollView
+      alwaysBounceVertical={false}
+      scrollsToTop={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={contentStyle}
+    >
+      <MaxFontScaleContext value={FIXED_BAR_MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
+    </ScrollView>
   );
 }
 

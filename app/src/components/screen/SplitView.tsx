@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CONTENT_WIDTHS, spacing, useBreakpoints } from '@/styles';
-import { createSlots } from '../base/createSlots';
 
 interface SplitViewProps {
   /** A `ScreenList` or `StickySectionList`. */
@@ -11,24 +10,14 @@ interface SplitViewProps {
   listWidth?: number;
 }
 
-const { SlotProvider, Slot } = createSlots<'list' | 'detail'>();
-
 /** The body of a non-scrollable, wide `Screen`. */
 export function SplitView({ list, detail, listWidth = 440 }: SplitViewProps) {
   const { isDesk } = useBreakpoints();
   return (
-    <SlotProvider value={{ list, detail }}>
-      <View style={styles.container}>
-        <View style={isDesk ? { width: listWidth, maxWidth: '50%' } : styles.fill}>
-          <Slot name="list" />
-        </View>
-        {isDesk && (
-          <View style={[styles.fill, styles.detail]}>
-            <Slot name="detail" />
-          </View>
-        )}
-      </View>
-    </SlotProvider>
+    <View style={styles.container}>
+      <View style={isDesk ? { width: listWidth, maxWidth: '50%' } : styles.fill}>{list}</View>
+      {isDesk && <View style={[styles.fill, styles.detail]}>{detail}</View>}
+    </View>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { PublicBusiness } from '@fingerpost/domain/records/guide';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { DirectoryState } from '@/hooks/useDirectory';
+import { useDirectoryResults } from '@/hooks/useDirectoryResults';
 import type { QueryState } from '@/hooks/useRouteQuery';
 import { useVisibleResultCount } from '@/hooks/useVisibleResultCount';
 import { QueryView } from '../../base/QueryView';
@@ -19,7 +20,10 @@ interface DirectoryListProps {
 }
 
 export function DirectoryList({ directory, queries, renderBusiness }: DirectoryListProps) {
-  const { query, filters, results } = directory;
+  const { query, filters } = directory;
+  const results = useDirectoryResults(directory);
+  const { searchText } = results;
+  const searchKey = useMemo(() => ({ searchText, filters }), [searchText, filters]);
   const visibleRowCount = useVisibleResultCount(TYPICAL_ROW_HEIGHT);
   const hasFilters = !!query.data?.length;
 
@@ -27,18 +31,18 @@ export function DirectoryList({ directory, queries, renderBusiness }: DirectoryL
     <ScreenList
       width="wide"
       queries={queries}
-      searchKey={filters}
+      searchKey={searchKey}
       minRenderCount={visibleRowCount}
-      items={results}
+      items={results.businesses}
       // Index keys let a keystroke update the mounted rows instead of replacing them.
       getKey={(_business, index) => index}
       renderItem={renderBusiness}
-      header={hasFilters ? <DirectoryFilters directory={directory} /> : null}
+      header={hasFilters ? <DirectoryFilters directory={directory} results={results} /> : null}
       contentStyle={hasFilters && styles.content}
       placeholder={
         <QueryView
           query={query}
-          skeleton={filters.searchText ? undefined : <DirectoryPreview renderBusiness={renderBusiness} />}
+          skeleton={searchText ? undefined : <DirectoryPreview renderBusiness={renderBusiness} />}
         >
           {() => <NoBusinesses directory={directory} />}
         </QueryView>

@@ -1,18 +1,15 @@
 import type { PublicBusiness, PublicOffer } from '@fingerpost/domain/records/guide';
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDirectory } from '@/hooks/useDirectory';
 import { useOpenRecord } from '@/hooks/useOpenRecord';
 import type { QueryState } from '@/hooks/useRouteQuery';
 import type { SearchableList } from '@/hooks/useSearchableList';
 import { spacing } from '@/styles';
-import { Stack } from '../../base/Layout';
-import { QueryView } from '../../base/QueryView';
 import { getColumnStyle } from '../../screen/Screen';
 import { SplitView } from '../../screen/SplitView';
 import { BusinessCard } from './BusinessCard';
 import { BusinessPane } from './BusinessPane';
-import { DirectoryFilters } from './DirectoryFilters';
 import { DirectoryList } from './DirectoryList';
 import { DirectoryMap } from './DirectoryMap';
 import { DIRECTORY_LIST_WIDTH, DirectoryToolbar } from './DirectoryToolbar';
@@ -27,7 +24,7 @@ interface DirectoryPanelProps {
   onDeselect(): void;
 }
 
-/** The filters and their results. The filters are state here, so that a keystroke re-renders nothing else. */
+/** The filters and their results. */
 export function DirectoryPanel({
   businesses,
   offers,
@@ -54,16 +51,15 @@ export function DirectoryPanel({
       onOpen={openBusiness}
     />
   );
-  const map = <DirectoryMap businesses={directory.results} renderBusiness={renderBusiness} />;
+  const map = (
+    <DirectoryMap directory={directory} hasFilters={view === 'map'} renderBusiness={renderBusiness} />
+  );
 
   return (
     <>
       <DirectoryToolbar directory={directory} />
       {view === 'map' ? (
-        <Stack fill gap="sm" style={[getColumnStyle('wide'), styles.mapView]}>
-          <DirectoryFilters directory={directory} />
-          <QueryView query={businesses.query}>{() => map}</QueryView>
-        </Stack>
+        <View style={[getColumnStyle('wide'), styles.mapView]}>{map}</View>
       ) : (
         <SplitView
           listWidth={DIRECTORY_LIST_WIDTH}
@@ -81,4 +77,4 @@ export function DirectoryPanel({
   );
 }
 
-const styles = StyleSheet.create({ mapView: { paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({ mapView: { flex: 1, paddingBottom: spacing.sm } });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { DirectoryState } from '@/hooks/useDirectory';
+import { useStore } from '@/hooks/useStore';
 import { spacing, useBreakpoints } from '@/styles';
 import { SearchField } from '../../form/SearchField';
 import { FixedBar } from '../../screen/FixedBar';
@@ -9,17 +10,18 @@ import { CategoryChips } from '../CategoryChips';
 /** At desk width the search field sits above the list, which has this width with its padding. */
 export const DIRECTORY_LIST_WIDTH = 440;
 
+function DirectorySearchField({ searchTextStore }: Pick<DirectoryState, 'searchTextStore'>) {
+  const searchText = useStore(searchTextStore);
+  return <SearchField label="Search businesses" value={searchText} onChangeText={searchTextStore.setState} />;
+}
+
 export function DirectoryToolbar({ directory }: { directory: DirectoryState }) {
   const { isPhone } = useBreakpoints();
-  const { filters, categories, category, updateFilters, selectCategory } = directory;
+  const { searchTextStore, categories, category, selectCategory } = directory;
   return (
     <FixedBar contentStyle={[getColumnStyle('wide'), isPhone ? styles.toolbar : styles.wideToolbar]}>
       <View style={!isPhone && styles.wideSearch}>
-        <SearchField
-          label="Search businesses"
-          value={filters.searchText}
-          onChangeText={(searchText) => updateFilters({ searchText })}
-        />
+        <DirectorySearchField searchTextStore={searchTextStore} />
       </View>
       <View style={!isPhone && styles.wideCategories}>
         <CategoryChips

@@ -1,12 +1,14 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { DirectoryState } from '@/hooks/useDirectory';
+import { useStore } from '@/hooks/useStore';
 import { Button } from '../../base/Button';
 import { EmptyState } from '../../base/EmptyState';
 import { ContactCouncilButton } from '../../contact/ContactCouncilButton';
 
-export function NoBusinesses({ directory: { query, filters, clearFilters } }: { directory: DirectoryState }) {
+export function NoBusinesses({ directory }: { directory: DirectoryState }) {
+  const { query, filters, searchTextStore, clearFilters } = directory;
   const navigation = useNavigation();
-  const searchText = filters.searchText.trim();
+  const searchText = useStore(searchTextStore).trim();
 
   if (query.data?.length === 0) {
     return (
