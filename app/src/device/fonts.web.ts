@@ -4,8 +4,6 @@ import iconFont from '../../assets/fonts/icons.woff2';
 import bodyFont from '../../assets/fonts/inter.woff2';
 import headingFont from '../../assets/fonts/poppins.woff2';
 
-export { iconFont };
-
 /** Browsers swap each font in when it arrives, so rendering never waits. */
 export function useAppFonts(): boolean {
   useFonts({

@@ -10,6 +10,7 @@ export {
   ThemeContext,
   useColor,
   useTheme,
+  useTintStyles,
 } from './theme';
 export type { Tone } from './tokens/colors';
 export { radius } from './tokens/radius';

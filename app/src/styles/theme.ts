@@ -49,3 +49,10 @@ export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return getSheet(useTheme());
   };
 }
+
+/** Each tone's background. They are registered together, since a new CSS rule makes a browser restyle the page. */
+export const useTintStyles = createStyles(({ colors }) =>
+  Object.fromEntries(
+    Object.entries(colors.tones).map(([tone, { tint }]) => [tone, { backgroundColor: tint }]),
+  ),
+);

@@ -11,7 +11,7 @@ const ICON_GLYPHS = usedGlyphs as Record<IconName, number>;
 
 const IconSet = createIconSet(ICON_GLYPHS, FONT_NAMES.icons, iconFont);
 
-interface IconProps {
+export interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;

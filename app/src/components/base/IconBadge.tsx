@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { createStyleCache, radius, type Tone, useTheme } from '@/styles';
+import { createStyleCache, radius, type Tone, useTintStyles } from '@/styles';
 import { Icon, type IconName } from './Icon';
 
 /** An icon on a tinted disc. */
@@ -12,19 +12,18 @@ export function IconBadge({
   tone?: Tone;
   size?: number;
 }) {
-  const { colors } = useTheme();
+  const tintStyles = useTintStyles();
   return (
-    <View style={getDiscStyle(size, colors.tones[tone].tint)}>
+    <View style={[getDiscStyle(size), tintStyles[tone]]}>
       <Icon name={icon} size={Math.round(size * 0.52)} color={tone} />
     </View>
   );
 }
 
-const getDiscStyle = createStyleCache((size: number, backgroundColor: string) => ({
+const getDiscStyle = createStyleCache((size: number) => ({
   width: size,
   height: size,
   alignItems: 'center',
   justifyContent: 'center',
   borderRadius: radius.pill,
-  backgroundColor,
 }));

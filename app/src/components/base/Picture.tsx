@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { PixelRatio, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useAppServices } from '@/hooks/useAppServices';
-import { createStyleCache, radius, type Tone, useTheme } from '@/styles';
+import { createStyleCache, radius, type Tone, useTintStyles } from '@/styles';
 import { Icon, type IconName } from './Icon';
 
 interface PictureProps {
@@ -21,13 +21,13 @@ interface PictureProps {
 /** A decorative picture; the text beside it names the listing. */
 export function Picture({ url, icon, tone, width, style }: PictureProps) {
   const { serverUrl } = useAppServices();
-  const { colors } = useTheme();
+  const tintStyles = useTintStyles();
   const [failedUri, setFailedUri] = useState<string | null>(null);
   const pixelWidth = PixelRatio.getPixelSizeForLayoutSize(width);
   const uri = url ? `${serverUrl}${url}?width=${selectPictureWidth(pixelWidth)}` : null;
 
   return (
-    <View aria-hidden style={[getTileStyle(colors.tones[tone].tint), style ?? getSquareStyle(width)]}>
+    <View aria-hidden style={[styles.tile, tintStyles[tone], style ?? getSquareStyle(width)]}>
       <Icon name={icon} size={Math.min(56, Math.round(width * 0.44))} color={tone} />
       {uri !== null && uri !== failedUri && (
         <Image
@@ -43,12 +43,9 @@ export function Picture({ url, icon, tone, width, style }: PictureProps) {
   );
 }
 
-const getTileStyle = createStyleCache((backgroundColor: string) => ({
-  alignItems: 'center',
-  justifyContent: 'center',
-  overflow: 'hidden',
-  backgroundColor,
-}));
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});
 
 const getSquareStyle = createStyleCache((size: number) => ({
   width: size,

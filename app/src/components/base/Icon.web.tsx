@@ -1,0 +1,20 @@
+import { FONT_NAMES, useColor } from '@/styles';
+import usedGlyphs from '../../../assets/fonts/icon-glyphs.json';
+import type { IconName, IconProps } from './Icon';
+
+const ICON_GLYPHS = usedGlyphs as Record<IconName, number>;
+
+/** A browser shows the glyph once the font arrives, so it needs none of the icon set's loading state. */
+export function Icon({ name, size = 20, color = 'accentText' }: IconProps) {
+  const style = {
+    fontFamily: FONT_NAMES.icons,
+    fontSize: size,
+    color: useColor(color),
+    userSelect: 'none',
+  } as const;
+  return (
+    <span aria-hidden style={style}>
+      {String.fromCodePoint(ICON_GLYPHS[name])}
+    </span>
+  );
+}
