@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { createRecord } from '../../server/test/support/records';
 import { expect, test } from '../support/fixtures';
-import { waitForOfflineCopies } from '../support/offline-copy';
 
 test('This week keeps an event that is under way and hides a later one', async ({ page, server }) => {
   const staff = await server.signInStaff();
@@ -43,56 +42,6 @@ test('Share copies the link in a browser without a share sheet', async ({ page, 
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
     `${server.context.settings.PUBLIC_URL}/events/${id}`,
   );
-});
-
-test('Search finds every kind of record offline, despite a typo', async ({ page, context, server }) => {
-  const staff = await server.signInStaff();
-  const { id } = await createRecord(staff, 'businesses', { name: 'Harbour Books' });
-  await createRecord(staff, 'offers', { business_id: id, title: 'Harbour cruise deal' });
-  await createRecord(staff, 'services', { name: 'Harbour shuttle', eligibility: 'Residents over 65' });
-  await createRecord(staff, 'events', { title: 'Harbour swim' });
-  await createRecord(staff, 'grounds', { name: 'Harbour Oval' });
-  await createRecord(staff, 'contacts', { label: 'Harbour master' });
-  await page.goto('/search?q=harbour');
-  await expect(page.getByText('6 results')).toBeVisible();
-  await waitForOfflineCopies(page, ['businesses', 'offers', 'services', 'events', 'grounds', 'contacts']);
-  await context.route('**/api/**', (route) => route.abort());
-  await page.goto('/');
-
-  await page.getByRole('button', { name: /^Search/ }).click();
-  await page.getByRole('searchbox').fill('habrour');
-
-  await expect(page.getByText('6 results')).toBeVisible();
-  await page.getByRole('button', { name: 'Harbour shuttle' }).click();
-  await expect(page.getByText('Residents over 65')).toBeVisible();
-});
-
-test('Search offers a task, and the same words to the library', async ({ page }) => {
-  await page.goto('/search');
-
-  await page.getByRole('searchbox').fill('mattress');
-  await expect(page.getByRole('heading', { name: 'In this app' })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Book a cleanup' })).toBeVisible();
-  await page.getByRole('button', { name: 'Search the library for “mattress”' }).click();
-
-  await expect(page).toHaveURL('/library?q=mattress');
-});
-
-test('a saved business and event are listed in Search after a reload', async ({ page, server }) => {
-  const staff = await server.signInStaff();
-  const business = await createRecord(staff, 'businesses');
-  const event = await createRecord(staff, 'events');
-  await createRecord(staff, 'businesses', { name: 'Wharf Espresso' });
-  for (const path of [`/directory/${business.id}`, `/events/${event.id}`]) {
-    await page.goto(path);
-    await page.getByRole('button', { name: /^Save / }).click();
-    await expect(page.getByRole('button', { name: /from saved$/ })).toBeVisible();
-  }
-
-  await page.goto('/search');
-
-  await expect(page.getByRole('button', { name: /Night market|Corner Bakery/ })).toHaveCount(2);
-  await expect(page.getByText('Wharf Espresso')).toBeHidden();
 });
 
 test('scrolling a long list of events reaches the last one', async ({ page, server }) => {

@@ -1,10 +1,11 @@
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { type TextInputProps, View } from 'react-native';
 import { createStyles, getTextStyle, MIN_TARGET_SIZE, radius, useTheme } from '@/styles';
 import { IconButton } from '../base/Button';
 import { Deferred } from '../base/Deferred';
 import { Icon } from '../base/Icon';
 import { FIXED_BAR_MAX_FONT_SCALE } from '../base/Text';
 import { useControlStyles } from './Field';
+import { SearchInput } from './SearchInput';
 
 interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   /** The accessible name, and the default placeholder. */
@@ -35,7 +36,7 @@ export function SearchField({ label, onChangeText, ...inputProps }: SearchFieldP
   const { colors } = useTheme();
   return (
     <View style={styles.container}>
-      <TextInput
+      <SearchInput
         role="searchbox"
         aria-label={label}
         placeholder={label}

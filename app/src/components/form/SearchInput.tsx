@@ -1,0 +1,1 @@
+export { TextInput as SearchInput } from 'react-native';
