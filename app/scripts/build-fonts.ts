@@ -10,6 +10,9 @@ const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/fonts');
 const LATIN_1 = String.fromCodePoint(...Array.from({ length: 0xe0 }, (_, index) => 0x20 + index));
 const TEXT_CHARACTERS = `${LATIN_1}ĀāĒēĪīŌōŪūŒœŴŵŶŷ–—‘’“”•…€`;
 
+// The app uses no ligatures or alternate glyphs.
+const LAYOUT_OPTIONS = { noLayoutClosure: true, keepFeatures: ['kern'] };
+
 /** Returns the glyph of each string literal in the source that names an icon. */
 async function findUsedIconGlyphs(): Promise<Record<string, number>> {
   const fileNames = (await readdir(SOURCE_DIRECTORY, { recursive: true })).filter((name) =>
@@ -28,7 +31,7 @@ async function writeFontSubsets(outputName: string, sourceModule: string, charac
     ['ttf', 'sfnt'],
     ['woff2', 'woff2'],
   ] as const) {
-    const subset = await subsetFont(source, characters, { targetFormat, noLayoutClosure: true });
+    const subset = await subsetFont(source, characters, { targetFormat, ...LAYOUT_OPTIONS });
     await writeFile(path.join(OUTPUT_DIRECTORY, `${outputName}.${extension}`), subset);
   }
 }
