@@ -49,12 +49,14 @@
         border-radius: 20px;
       }
       [data-screen] {
-        display: contents;
+        flex: 1;
+        min-height: 0;
         /* The tab navigator toggles this inherited property, which would restyle every element of two screens. */
         pointer-events: auto;
       }
-      /* A change within a screen then needs no layout of the navigators around it. */
+      /* A change within a screen then needs no layout of the navigators around it. A flex item would. */
       [data-screen] > * {
+        height: 100%;
         contain: strict;
       }
       /* Unlike `display: none`, this keeps the screen's layout for when it returns. */

@@ -69,7 +69,7 @@ export function ScreenList<Item>({
         <ListItem key={getKey(item, index)} item={item} index={index} renderItem={renderItem} />
       ))}
       {renderCount < items.length && (
-        <ListSentinel key={renderCount} overscan={overscan} onApproach={renderNextBatch} />
+        <ListSentinel key={renderCount} overscan={overscan} gap={spacing[gap]} onApproach={renderNextBatch} />
       )}
       {footer}
     </>

@@ -59,6 +59,7 @@ export function StickySectionList<Item extends { id: string }>({
         <ListSentinel
           key={itemLimit}
           overscan={0.5}
+          gap={spacing.sm}
           onApproach={() => setItemLimit(itemLimit + BATCH_SIZE)}
         />
       )}
