@@ -1,5 +1,7 @@
 import { buildRoutePath, type ReplyOf, type Route, type RouteInput } from '@fingerpost/domain/routes/route';
+import { downloadBody } from '@/device/responseBody';
 import { ApiError, NetworkError } from './apiErrors';
+import { waitForTypingPause } from './typingPause';
 
 const READ_TIMEOUT_MS = 10_000;
 const WRITE_TIMEOUT_MS = 30_000;
@@ -72,10 +74,15 @@ async function readTaggedReply<Value>(
   cachedReply: TaggedReply<Value> | undefined,
 ): Promise<TaggedReply<Value>> {
   const etag = response.headers.get('ETag');
+  if (!cachedReply) return { etag, value: await response.json() };
   // The device's HTTP cache may turn a 304 into a 200 with the stored body, which need not be parsed either.
-  const isUnchanged =
-    response.status === NOT_MODIFIED_STATUS || (etag !== null && etag === cachedReply?.etag);
-  return cachedReply && isUnchanged ? cachedReply : { etag, value: await response.json() };
+  if (response.status === NOT_MODIFIED_STATUS || (etag !== null && etag === cachedReply.etag))
+    return cachedReply;
+
+  const body = await downloadBody(response);
+  // Parsing a large list blocks input, and the cached one answers a search meanwhile.
+  await waitForTypingPause();
+  return { etag, value: JSON.parse(await body.text()) };
 }
 
 async function readFile(response: Response): Promise<DownloadedFile> {

@@ -9,6 +9,7 @@ import { createPersister } from './queryPersister';
 import { yieldToFrame } from './scheduling';
 import { attachIndex, type ListReply } from './search/listIndexes';
 import { PRIVATE_KEY_PREFIX } from './storage';
+import { waitForTypingPause } from './typingPause';
 
 export const PRIVATE_QUERIES = { queryKey: ['private'] };
 
@@ -55,9 +56,12 @@ export function buildQueryOptions<R extends Route>(api: ApiClient, route: R, inp
 /** The data keeps its `ETag`, so that an unchanged list is neither downloaded nor parsed again. */
 export function buildPublicListQuery<Name extends PublicListName>(api: ApiClient, listName: Name) {
   const route = getPublicListRoute(listName);
-  const listQuery = buildRouteQuery<ListReply<PublicRecords[Name]>>(route, {}, async (cachedReply) =>
-    attachIndex(listName, await api.revalidate(route, cachedReply)),
-  );
+  const listQuery = buildRouteQuery<ListReply<PublicRecords[Name]>>(route, {}, async (cachedReply) => {
+    const reply = await attachIndex(listName, await api.revalidate(route, cachedReply));
+    // A changed list is stored next, which blocks input.
+    if (cachedReply && reply !== cachedReply) await waitForTypingPause();
+    return reply;
+  });
   // The `ETag` already tells whether a list changed, and comparing a large one record by record blocks input.
   return { ...listQuery, structuralSharing: false };
 }

@@ -1,8 +1,10 @@
+import { getPublicListRoute } from '@fingerpost/domain/routes/public';
 import { reportRoutes } from '@fingerpost/domain/routes/reports';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { offlineStorage } from '@/device/offlineStorage';
 import { prefetchTabs } from '@/lib/prefetch';
 import { buildQueryOptions, hasOfflineCopy } from '@/lib/queryCache';
+import { recordTyping, waitForTypingPause } from '@/lib/typingPause';
 import { createReply, serveDirectory, startServices, waitForPersister } from '../support/directoryCache';
 import { mockServer, RESIDENT, SERVER_URL } from '../support/renderScreen';
 
@@ -104,4 +106,30 @@ test('a reply that arrives after sign-out is not stored', async () => {
   await waitForPersister();
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+describe('while a search is being typed', () => {
+  afterEach(waitForTypingPause);
+
+  test('a changed list is not parsed until typing pauses', async () => {
+    const { api } = startServices();
+    serveDirectory(createReply([FLORIST], 'W/"second"'));
+    const onPause = jest.fn();
+    recordTyping();
+    waitForTypingPause().then(onPause);
+
+    await api.revalidate(getPublicListRoute('businesses'), { etag: 'W/"first"', value: [BAKERY] });
+
+    expect(onPause).toHaveBeenCalled();
+  });
+
+  test('a first download does not wait', async () => {
+    const onPause = jest.fn();
+    recordTyping();
+    waitForTypingPause().then(onPause);
+
+    await startWithDirectory();
+
+    expect(onPause).not.toHaveBeenCalled();
+  });
 });

@@ -1,4 +1,5 @@
 import { type TextInputProps, View } from 'react-native';
+import { recordTyping } from '@/lib/typingPause';
 import { createStyles, getTextStyle, MIN_TARGET_SIZE, radius, useTheme } from '@/styles';
 import { IconButton } from '../base/Button';
 import { Deferred } from '../base/Deferred';
@@ -48,6 +49,8 @@ export function SearchField({ label, onChangeText, ...inputProps }: SearchFieldP
         maxFontSizeMultiplier={FIXED_BAR_MAX_FONT_SCALE}
         maxLength={200}
         {...inputProps}
+        onFocus={recordTyping}
+        onChange={recordTyping}
         onChangeText={onChangeText}
         style={[controlStyles.box, controlStyles.text, styles.input]}
       />
