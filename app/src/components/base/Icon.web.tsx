@@ -6,9 +6,9 @@ const ICON_GLYPHS = usedGlyphs as Record<IconName, number>;
 
 /** A browser shows the glyph once the font arrives, so it needs none of the icon set's loading state. */
 export function Icon({ name, size = 20, color = 'accentText' }: IconProps) {
+  // The shorthand also resets the line height and weight that a map or a heading would pass down.
   const style = {
-    fontFamily: FONT_NAMES.icons,
-    fontSize: size,
+    font: `${size}px ${FONT_NAMES.icons}`,
     color: useColor(color),
     userSelect: 'none',
   } as const;
