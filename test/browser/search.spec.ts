@@ -110,3 +110,11 @@ test('the same text can be searched again after Clear search', async ({ page }) 
 
   await expect(page.getByText('1 result')).toBeVisible();
 });
+
+test('the count is marked as incomplete while the directory downloads', async ({ page, context }) => {
+  await context.route('**/api/businesses', () => {});
+
+  await page.goto('/search?q=mattress');
+
+  await expect(page.getByText('1 result so far')).toBeVisible();
+});

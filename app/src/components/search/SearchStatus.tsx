@@ -29,10 +29,12 @@ export function SearchStatus({
       />
     );
   }
-  if (unloadedQueries.length > 0 && matchCount === 0) return <Skeleton />;
+  const isLoading = unloadedQueries.length > 0;
+  if (isLoading && matchCount === 0) return <Skeleton />;
+  const countText = formatCount(matchCount, 'result');
   return (
     <Stack>
-      <StatusText text={formatCount(matchCount, 'result')} />
+      <StatusText text={isLoading ? `${countText} so far…` : countText} />
       {matchCount === 0 && (
         <EmptyState
           icon="magnify"
