@@ -27,13 +27,25 @@ const APPEARANCES: [keywords: RegExp, icon: IconName, tone: Tone][] = [
   [/shop|retail|fashion|gift/, 'shopping', 'warning'],
 ];
 
+// Each keystroke of a search asks for several of the same few categories.
+const appearancesByCategory = new Map<string, (typeof APPEARANCES)[number] | undefined>();
+
+function findAppearance(category: string) {
+  if (!appearancesByCategory.has(category)) {
+    const normalizedCategory = normalizeText(category);
+    appearancesByCategory.set(
+      category,
+      APPEARANCES.find(([keywords]) => keywords.test(normalizedCategory)),
+    );
+  }
+  return appearancesByCategory.get(category);
+}
+
 export function getCategoryAppearance(
   category: string,
   defaultIcon: IconName = 'storefront',
 ): CategoryAppearance {
-  const normalizedCategory = normalizeText(category);
-  const [, icon = defaultIcon, tone = 'success'] =
-    APPEARANCES.find(([keywords]) => keywords.test(normalizedCategory)) ?? [];
+  const [, icon = defaultIcon, tone = 'success'] = findAppearance(category) ?? [];
   return { icon, tone };
 }
 
