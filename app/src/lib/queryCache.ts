@@ -34,7 +34,7 @@ export function createQueryClient(): QueryClient {
 function buildRouteQuery<Data>(
   route: Route,
   input: object,
-  fetchData: (cachedData: Data | undefined) => Promise<Data>,
+  fetchData: (cachedData: Data | undefined, client: QueryClient) => Promise<Data>,
 ) {
   return queryOptions<Data>({
     queryKey: [route.access === 'public' ? 'public' : 'private', buildRoutePath(route, input)],
@@ -42,7 +42,7 @@ function buildRouteQuery<Data>(
       const cachedData = client.getQueryData<Data>(queryKey);
       // Starting a request takes milliseconds, so a screen that has data is drawn before it is refreshed.
       if (cachedData !== undefined) await yieldToFrame();
-      return fetchData(cachedData);
+      return fetchData(cachedData, client);
     },
     // A route with query parameters is a search, whose replies would accumulate without bound.
     persister: route.query ? undefined : PERSISTERS[route.access],
@@ -55,15 +55,30 @@ export function buildQueryOptions<R extends Route>(api: ApiClient, route: R, inp
 
 /** The data keeps its `ETag`, so that an unchanged list is neither downloaded nor parsed again. */
 export function buildPublicListQuery<Name extends PublicListName>(api: ApiClient, listName: Name) {
+  type Reply = ListReply<PublicRecords[Name]>;
   const route = getPublicListRoute(listName);
-  const listQuery = buildRouteQuery<ListReply<PublicRecords[Name]>>(route, {}, async (cachedReply) => {
-    const reply = await attachIndex(listName, await api.revalidate(route, cachedReply));
-    // A changed list is stored next, which blocks input.
-    if (cachedReply && reply !== cachedReply) await waitForTypingPause();
-    return reply;
-  });
+
+  /** A first download is shown without waiting for its index, which a refresh then stores. */
+  async function storeIndexLater(reply: Reply, client: QueryClient): Promise<void> {
+    const { invertedIndex } = await attachIndex(listName, reply);
+    if (invertedIndex) await client.prefetchQuery({ ...listQuery, staleTime: 0 });
+  }
+
+  async function fetchList(cachedReply: Reply | undefined, client: QueryClient): Promise<Reply> {
+    const reply = await api.revalidate(route, cachedReply);
+    if (!cachedReply) {
+      void storeIndexLater(reply, client);
+      return reply;
+    }
+    const indexedReply = await attachIndex(listName, reply);
+    // A changed reply is stored next, which blocks input.
+    if (indexedReply !== cachedReply) await waitForTypingPause();
+    return indexedReply;
+  }
+
   // The `ETag` already tells whether a list changed, and comparing a large one record by record blocks input.
-  return { ...listQuery, structuralSharing: false };
+  const listQuery = { ...buildRouteQuery(route, {}, fetchList), structuralSharing: false };
+  return listQuery;
 }
 
 export async function hasOfflineCopy(publicQueryKey: QueryKey): Promise<boolean> {

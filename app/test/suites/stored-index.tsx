@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { offlineStorage } from '@/device/offlineStorage';
 import { INDEX_VERSION } from '@/lib/search/invertedIndex';
 import { SEARCH_FIELDS } from '@/lib/search/searchFields';
 import { createSearchIndex } from '@/lib/search/searchIndex';
+import { waitForTypingPause } from '@/lib/typingPause';
 import { SearchScreen } from '@/screens/guide/SearchScreen';
-import { createReply, serveDirectory, startServices } from '../support/directoryCache';
+import { createReply, serveDirectory, startServices, waitForPersister } from '../support/directoryCache';
 import { mockServer, renderScreen } from '../support/renderScreen';
 
 const createBusiness = (name) => ({
@@ -29,16 +30,27 @@ const createEvent = (title, year) => ({
 
 const SHOPS = Array.from({ length: 300 }, (_, index) => createBusiness(`Shop ${index}`));
 
+async function waitForStoredIndex({ queryClient }, listName) {
+  await waitFor(() =>
+    expect(queryClient.getQueryData(['public', `/api/${listName}`])?.invertedIndex).toBeDefined(),
+  );
+  await act(waitForPersister);
+}
+
 async function storeDirectory(businesses, etag) {
   const services = startServices();
-  serveDirectory(createReply(businesses, etag));
+  mockServer({ 'GET /businesses': () => createReply(businesses, etag) });
   await services.loadDirectory();
+  await waitForStoredIndex(services, 'businesses');
   return services;
 }
 
 function renderSearch(query) {
   return renderScreen(SearchScreen, { name: 'Search', params: { q: query } });
 }
+
+// An earlier suite's typing would delay each refresh.
+beforeAll(waitForTypingPause);
 
 test('a later launch searches a long list without indexing it', async () => {
   await storeDirectory(SHOPS, 'W/"first"');
@@ -79,7 +91,8 @@ test('a search finds the right event after an earlier one in the list has ended'
   const futureEvents = Array.from({ length: 300 }, (_, index) => createEvent(`Concert ${index}`, 2099));
   mockServer({ 'GET /events': [createEvent('Parade', 2020), ...futureEvents] });
 
-  await renderSearch('250');
+  const { services } = await renderSearch('250');
+  await waitForStoredIndex(services, 'events');
 
   expect(await screen.findByText('Concert 250')).toBeOnTheScreen();
 });
