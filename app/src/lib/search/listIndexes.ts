@@ -28,7 +28,7 @@ export function getListIndex<Name extends SearchableListName>(
   return index as SearchIndex<PublicRecords[Name]>;
 }
 
-/** Indexes a long list before it is shown and stored, so that neither a keystroke nor a later launch has to. */
+/** Adds its index to the reply of a long list, so that a later launch restores the index instead of building it. */
 export async function attachIndex<Name extends PublicListName>(
   listName: Name,
   reply: ListReply<PublicRecords[Name]>,
